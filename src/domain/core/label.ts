@@ -1,0 +1,13 @@
+/** Text that the domain names and the translator renders. */
+export interface Label {
+  /** A translation key. */
+  key: string;
+  /** A number named `count` selects the plural form. */
+  params?: Record<string, LabelParameter>;
+  /** The side whose name fills `%{side}`. */
+  sideIndex?: number;
+}
+
+/** `{ durationMs }` renders as a clock reading, and `{ scores }` as a left-to-right score line. */
+export type LabelParameter =
+  string | number | Label | { durationMs: number } | { scores: readonly (string | number)[] };

@@ -1,0 +1,86 @@
+import { STRUCTURAL_EVENT_TYPES, type MatchEvent } from '../core/events';
+import { findEntry, isLiveEntry, resolveUndoneEntries } from '../core/undo';
+import type { Engine } from '../engines/engine';
+import type { Rules } from '../engines/ruleFields';
+import { getSport } from '../sports/catalog';
+import type { Match } from './match';
+import type { MatchSession, ReplayStep } from './session';
+
+/** The first event of a chain of corrections. */
+function findOriginalEvent(events: readonly MatchEvent[], event: MatchEvent): MatchEvent {
+  let original = event;
+  for (
+    let replaced = findEntry(events, event.replacesSeq);
+    replaced;
+    replaced = findEntry(events, replaced.replacesSeq)
+  ) {
+    original = replaced;
+  }
+  return original;
+}
+
+/** The event, recorded at its own time, at or directly before which `event` is applied. */
+export function findAnchorEvent(events: readonly MatchEvent[], event: MatchEvent): MatchEvent {
+  const original = findOriginalEvent(events, event);
+  return findEntry(events, original.insertBeforeSeq) ?? original;
+}
+
+export function isRetroactive(event: MatchEvent): boolean {
+  return event.replacesSeq !== undefined || event.insertBeforeSeq !== undefined;
+}
+
+/** Moves corrections and missed events to the position and wall time at which they belong. */
+function sortForReplay(events: readonly MatchEvent[], liveEvents: MatchEvent[]): MatchEvent[] {
+  if (!liveEvents.some(isRetroactive)) return liveEvents;
+  return liveEvents
+    .map((event) => {
+      if (!isRetroactive(event)) return { event, position: event.seq, order: 0 };
+      const original = findOriginalEvent(events, event);
+      const anchor = findAnchorEvent(events, event);
+      const position = original === anchor ? anchor.seq : anchor.seq - 0.5;
+      return { event: { ...event, wallTime: anchor.wallTime }, position, order: original.seq };
+    })
+    .sort((first, second) => first.position - second.position || first.order - second.order)
+    .map(({ event }) => event);
+}
+
+export function createReplayStep(
+  engine: Engine,
+  before: unknown,
+  event: MatchEvent,
+  rules: Rules,
+): ReplayStep {
+  if (event.type === 'match_end') return { event, before, after: before, rejection: null };
+  const rejection = STRUCTURAL_EVENT_TYPES.has(event.type)
+    ? null
+    : engine.validateEvent(before, event, rules);
+  return { event, before, after: rejection ? before : engine.applyEvent(before, event, rules), rejection };
+}
+
+/** Derives the whole session from the stored match and its log. */
+export function replayMatch(match: Match, events: readonly MatchEvent[]): MatchSession {
+  const sport = getSport(match.sportId);
+  const rules = match.rulesSnapshot;
+  const undoneBy = resolveUndoneEntries(events);
+  const liveEvents = events.filter((event) => isLiveEntry(event, undoneBy));
+  const steps: ReplayStep[] = [];
+  let state = sport.engine.createInitialState(rules, match.sides.length);
+  for (const event of sortForReplay(events, liveEvents)) {
+    const step = createReplayStep(sport.engine, state, event, rules);
+    steps.push(step);
+    state = step.after;
+  }
+  const hasGameClock = Boolean(sport.engine.createClock?.(rules));
+  return { match, sport, hasGameClock, rules, clock: match.clock, state, events, undoneBy, steps };
+}
+
+/** The step of the live event with `seq`. */
+export function findStep(session: MatchSession, seq: number): ReplayStep | undefined {
+  return session.steps.findLast((step) => step.event.seq === seq);
+}
+
+/** The `seq` of each event that was undone, replaced, or is not counted after a correction. */
+export function getUncountedSeqs(session: MatchSession): Set<number> {
+  const rejectedSeqs = session.steps.filter((step) => step.rejection !== null).map((step) => step.event.seq);
+  return new Set([...session.undoneBy.keys(), ...rejectedSeqs]);
+}

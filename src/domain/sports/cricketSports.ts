@@ -1,0 +1,3 @@
+import type { SportDef } from './sportDef';
+
+export const CRICKET_SPORTS: SportDef[] = [];

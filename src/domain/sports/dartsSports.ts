@@ -1,0 +1,3 @@
+import type { SportDef } from './sportDef';
+
+export const DARTS_SPORTS: SportDef[] = [];

@@ -1,0 +1,3 @@
+import type { SportDef } from './sportDef';
+
+export const FRAMES_SPORTS: SportDef[] = [];

@@ -1,0 +1,3 @@
+import type { SportDef } from './sportDef';
+
+export const RALLY_SETS_SPORTS: SportDef[] = [];

@@ -1,0 +1,3 @@
+import type { SportDef } from './sportDef';
+
+export const TENNIS_SPORTS: SportDef[] = [];

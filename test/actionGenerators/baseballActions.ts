@@ -1,0 +1,3 @@
+import type { ActionGenerator } from './actionGenerator';
+
+export const baseballActions = {} as ActionGenerator;

@@ -1,0 +1,3 @@
+import type { ActionGenerator } from './actionGenerator';
+
+export const chessClockActions = {} as ActionGenerator;

@@ -1,0 +1,3 @@
+import type { ActionGenerator } from './actionGenerator';
+
+export const intervalTimerActions = {} as ActionGenerator;

@@ -1,0 +1,3 @@
+import type { RecordPlayer } from '../recordedMatch';
+
+export const playCricketRecord: RecordPlayer = () => ({});
