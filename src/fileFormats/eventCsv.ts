@@ -1,0 +1,38 @@
+import { MINUTE_MS, SECOND_MS } from '../domain/core/durations';
+import type { PlayerSnapshot } from '../domain/core/events';
+import { getSideNames } from '../domain/match/match';
+import { getUncountedSeqs } from '../domain/match/replay';
+import type { MatchSession } from '../domain/match/session';
+import { formatCsv } from './csv';
+
+const COLUMNS = ['seq', 'wallTime', 'gameClock', 'period', 'type', 'side', 'player', 'value', 'undone'];
+
+/** `mm:ss.t`, truncated. Minutes take more digits from 100 on. */
+function formatGameClock(gameClockMs: number): string {
+  const readingMs = Math.max(0, gameClockMs);
+  const minutes = String(Math.floor(readingMs / MINUTE_MS)).padStart(2, '0');
+  const seconds = String(Math.floor((readingMs % MINUTE_MS) / SECOND_MS)).padStart(2, '0');
+  return `${minutes}:${seconds}.${Math.floor((readingMs % SECOND_MS) / 100)}`;
+}
+
+function formatPlayer({ name, number }: PlayerSnapshot): string {
+  return number === undefined || name.includes(`#${number}`) ? name : `#${number} ${name}`;
+}
+
+/** One row for each event of the log. The content does not depend on the language. */
+export function formatEventCsv(session: MatchSession): string {
+  const sideNames = getSideNames(session.match);
+  const uncountedSeqs = getUncountedSeqs(session);
+  const rows = session.events.map((event) => [
+    event.seq,
+    new Date(event.wallTime).toISOString(),
+    formatGameClock(event.gameClockMs),
+    event.periodIndex + 1,
+    event.type,
+    event.sideIndex === undefined ? undefined : sideNames[event.sideIndex],
+    event.playerSnapshot && formatPlayer(event.playerSnapshot),
+    event.value,
+    uncountedSeqs.has(event.seq),
+  ]);
+  return formatCsv([COLUMNS, ...rows]);
+}
