@@ -1,0 +1,162 @@
+import Papa from 'papaparse';
+import { MAX_NAME_LENGTH, MAX_SHIRT_NUMBER } from '../domain/core/fieldSchemas';
+import type { Label } from '../domain/core/label';
+import { findHeaderColumns, isTitle, type HeaderColumns } from './nameListHeadings';
+import {
+  isNumberCell,
+  readHeadedRow,
+  readNameRow,
+  readNumberedRow,
+  type RowReading,
+  type RowError,
+} from './nameListRows';
+
+export const MAX_NAME_LIST_ROW_COUNT = 500;
+/** Far above 500 rows of a spreadsheet. Check a file's size against it before reading the file. */
+export const MAX_NAME_LIST_BYTE_COUNT = 1_000_000;
+const MAX_HEADING_ROW_COUNT = 6;
+const DELIMITERS = ['\t', ';', ',', '|'];
+
+export interface NameEntry {
+  name: string;
+  number?: number;
+}
+
+export interface SkippedRow {
+  /** 1-based, counting blank rows. */
+  rowNumber: number;
+  text: string;
+  /** True for a title or header row, which is not an error. */
+  isHeading: boolean;
+  reason: Label;
+}
+
+/** Each row that is not blank is in `entries` or in `skippedRows`. Both are empty when `refusal` is set. */
+export interface NameList {
+  entries: NameEntry[];
+  skippedRows: SkippedRow[];
+  refusal: Label | null;
+}
+
+export interface NameListOptions {
+  /** Reads "Class 7" as a name, and gives no entry a `number`. */
+  digitsBelongToName?: boolean;
+  /** A row equal to one of these is skipped as a duplicate. */
+  existingEntries?: readonly NameEntry[];
+}
+
+interface Row {
+  rowNumber: number;
+  cells: string[];
+}
+
+export const TOO_MANY_ROWS: Label = {
+  key: 'teams.nameList.tooManyRows',
+  params: { max: MAX_NAME_LIST_ROW_COUNT },
+};
+
+/** Removes byte-order, direction and zero-width marks, and unifies line endings. */
+function cleanText(text: string): string {
+  return text
+    .replace(/[\uFEFF\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g, '')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .normalize('NFC');
+}
+
+/** The delimiter that occurs on most lines. Papa's own guess fails on title rows and single columns. */
+function findDelimiter(text: string): string {
+  const lines = text.replace(/"[^"\n]*"/g, '').split('\n');
+  const lineCounts = DELIMITERS.map((delimiter) => lines.filter((line) => line.includes(delimiter)).length);
+  return DELIMITERS[lineCounts.indexOf(Math.max(...lineCounts))] ?? ',';
+}
+
+function splitRows(text: string): Row[] {
+  const delimiter = findDelimiter(text);
+  const csv = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  // In pasted text such as `"Magic" Johnson` the quotes belong to the name; `fastMode` keeps them.
+  const { data } =
+    csv.errors.length === 0 ? csv : Papa.parse<string[]>(text, { delimiter, newline: '\n', fastMode: true });
+  const rows = data
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells: cells.map((cell) => cell.replace(/\s+/g, ' ').trim()),
+    }))
+    .filter((row) => row.cells.some((cell) => cell !== ''));
+  const [onlyRow] = rows;
+  const isOneLineList = rows.length === 1 && !onlyRow?.cells.some(isNumberCell);
+  return onlyRow && isOneLineList
+    ? onlyRow.cells.filter((cell) => cell !== '').map((cell) => ({ ...onlyRow, cells: [cell] }))
+    : rows;
+}
+
+function getRowText(row: Row): string {
+  return row.cells.filter((cell) => cell !== '').join(', ');
+}
+
+/** How many leading rows are titles or a header, and the header's columns. */
+function findHeading(rows: Row[], hasNumbers: boolean): { rowCount: number; columns: HeaderColumns | null } {
+  const leadingRows = rows.slice(0, MAX_HEADING_ROW_COUNT);
+  for (const [index, row] of leadingRows.entries()) {
+    const columns = findHeaderColumns(row.cells);
+    if (columns) return { rowCount: index + 1, columns: row.cells.length > 1 ? columns : null };
+  }
+  const firstNameIndex = leadingRows.findIndex((row) => !isTitle(getRowText(row), hasNumbers));
+  return { rowCount: firstNameIndex === -1 ? leadingRows.length : firstNameIndex, columns: null };
+}
+
+function validateReading(reading: RowReading): RowReading {
+  if ('error' in reading) return reading;
+  if (reading.name === '') return { error: 'noName' };
+  if (reading.name.length > MAX_NAME_LENGTH) return { error: 'nameTooLong' };
+  return (reading.number ?? 0) > MAX_SHIRT_NUMBER ? { error: 'invalidNumber' } : reading;
+}
+
+function getEntryKey(entry: NameEntry): string {
+  return `${entry.number ?? ''}:${entry.name.toLowerCase()}`;
+}
+
+function createSkippedRow(row: Row, cause: RowError | 'heading' | 'duplicate'): SkippedRow {
+  const params = { maxLength: MAX_NAME_LENGTH, maxNumber: MAX_SHIRT_NUMBER };
+  return {
+    rowNumber: row.rowNumber,
+    text: getRowText(row),
+    isHeading: cause === 'heading',
+    reason: { key: `teams.nameList.${cause}`, params },
+  };
+}
+
+/** Reads names, and optional shirt numbers, from pasted text or the content of a CSV file. */
+export function parseNameList(text: string, options: NameListOptions = {}): NameList {
+  const { digitsBelongToName = false, existingEntries = [] } = options;
+  const emptyList = { entries: [], skippedRows: [] };
+  if (text.length > MAX_NAME_LIST_BYTE_COUNT) return { ...emptyList, refusal: TOO_MANY_ROWS };
+  if (text.includes('\uFFFD') || text.includes('\0')) {
+    return { ...emptyList, refusal: { key: 'teams.nameList.notUtf8' } };
+  }
+  const rows = splitRows(cleanText(text));
+  const heading = findHeading(rows, !digitsBelongToName);
+  const nameRows = rows.slice(heading.rowCount);
+  if (nameRows.length > MAX_NAME_LIST_ROW_COUNT) return { ...emptyList, refusal: TOO_MANY_ROWS };
+
+  const readRow = (cells: string[]): RowReading => {
+    if (heading.columns) return readHeadedRow(cells, heading.columns, digitsBelongToName);
+    return digitsBelongToName ? readNameRow(cells) : readNumberedRow(cells);
+  };
+  const entries: NameEntry[] = [];
+  const skippedRows = rows.slice(0, heading.rowCount).map((row) => createSkippedRow(row, 'heading'));
+  const entryKeys = new Set(existingEntries.map(getEntryKey));
+  for (const row of nameRows) {
+    const reading = validateReading(readRow(row.cells));
+    if (findHeaderColumns(row.cells)) {
+      skippedRows.push(createSkippedRow(row, 'heading'));
+    } else if ('error' in reading) {
+      skippedRows.push(createSkippedRow(row, reading.error));
+    } else if (entryKeys.has(getEntryKey(reading))) {
+      skippedRows.push(createSkippedRow(row, 'duplicate'));
+    } else {
+      entryKeys.add(getEntryKey(reading));
+      entries.push(reading);
+    }
+  }
+  return { entries, skippedRows, refusal: null };
+}
