@@ -88,6 +88,10 @@ describe('a roster', () => {
     ]);
   });
 
+  test('reads a single cell above a table without a header as a title', () => {
+    expect(getReasons('Haifa Hawks\n7,Dana\n8,Omar\n9,Noa')).toEqual([[1, 'heading']]);
+  });
+
   test('reports a row that equals an existing entry', () => {
     expect(getReasons('7 Dana Levi', { existingEntries: [DANA] })).toEqual([[1, 'duplicate']]);
   });

@@ -55,12 +55,13 @@ export const TOO_MANY_ROWS: Label = {
   params: { max: MAX_NAME_LIST_ROW_COUNT },
 };
 
-/** Removes byte-order, direction and zero-width marks, and unifies line endings. */
+/** Removes byte-order, direction and zero-width marks and Markdown fences, and unifies line endings. */
 function cleanText(text: string): string {
   return text
     .replace(/[\uFEFF\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g, '')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .normalize('NFC');
+    .replace(/^```\w*$/gm, '')
+    .normalize('NFKC');
 }
 
 /** The delimiter that occurs on most lines. Papa's own guess fails on title rows and single columns. */
@@ -100,6 +101,13 @@ function findHeading(rows: Row[], hasNumbers: boolean): { rowCount: number; colu
     const columns = findHeaderColumns(row.cells);
     if (columns) return { rowCount: index + 1, columns: row.cells.length > 1 ? columns : null };
   }
+  const tableIndex = leadingRows.findIndex((row) => row.cells.length > 1);
+  const tableRows = tableIndex > 0 ? rows.slice(tableIndex) : [];
+  const isTableBelowTitle =
+    tableRows.length > 2 &&
+    tableRows.every((row) => row.cells.some(isNumberCell)) &&
+    !rows.slice(0, tableIndex).some((row) => 'number' in readNumberedRow(row.cells));
+  if (isTableBelowTitle) return { rowCount: tableIndex, columns: null };
   const firstNameIndex = leadingRows.findIndex((row) => !isTitle(getRowText(row), hasNumbers));
   return { rowCount: firstNameIndex === -1 ? leadingRows.length : firstNameIndex, columns: null };
 }
