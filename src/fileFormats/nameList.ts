@@ -15,6 +15,7 @@ export const MAX_NAME_LIST_ROW_COUNT = 500;
 /** Far above 500 rows of a spreadsheet. Check a file's size against it before reading the file. */
 export const MAX_NAME_LIST_BYTE_COUNT = 1_000_000;
 const MAX_HEADING_ROW_COUNT = 6;
+const MIN_TABLE_ROW_COUNT = 3;
 const DELIMITERS = ['\t', ';', ',', '|'];
 
 export interface NameEntry {
@@ -94,6 +95,19 @@ function getRowText(row: Row): string {
   return row.cells.filter((cell) => cell !== '').join(', ');
 }
 
+/** Counts the leading rows that lack a name in the name column of a table whose every row has a number. */
+function countTitlesAboveTable(rows: Row[]): number {
+  const isTableRow = (row: Row): boolean => row.cells.length > 1 && row.cells.some(isNumberCell);
+  const tableIndex = rows.findIndex(isTableRow);
+  const tableRows = rows.slice(tableIndex);
+  if (tableIndex < 1 || tableIndex > MAX_HEADING_ROW_COUNT) return 0;
+  if (tableRows.length < MIN_TABLE_ROW_COUNT || !tableRows.every(isTableRow)) return 0;
+  const nameIndex = tableRows[0]?.cells.findIndex((cell) => !isNumberCell(cell)) ?? 0;
+  const isTitleRow = ({ cells }: Row): boolean =>
+    (cells.length === 1 || !cells[nameIndex]) && !('number' in readNumberedRow(cells));
+  return rows.slice(0, tableIndex).every(isTitleRow) ? tableIndex : 0;
+}
+
 /** How many leading rows are titles or a header, and the header's columns. */
 function findHeading(rows: Row[], hasNumbers: boolean): { rowCount: number; columns: HeaderColumns | null } {
   const leadingRows = rows.slice(0, MAX_HEADING_ROW_COUNT);
@@ -101,13 +115,8 @@ function findHeading(rows: Row[], hasNumbers: boolean): { rowCount: number; colu
     const columns = findHeaderColumns(row.cells);
     if (columns) return { rowCount: index + 1, columns: row.cells.length > 1 ? columns : null };
   }
-  const tableIndex = leadingRows.findIndex((row) => row.cells.length > 1);
-  const tableRows = tableIndex > 0 ? rows.slice(tableIndex) : [];
-  const isTableBelowTitle =
-    tableRows.length > 2 &&
-    tableRows.every((row) => row.cells.some(isNumberCell)) &&
-    !rows.slice(0, tableIndex).some((row) => 'number' in readNumberedRow(row.cells));
-  if (isTableBelowTitle) return { rowCount: tableIndex, columns: null };
+  const titleCount = countTitlesAboveTable(rows);
+  if (titleCount > 0) return { rowCount: titleCount, columns: null };
   const firstNameIndex = leadingRows.findIndex((row) => !isTitle(getRowText(row), hasNumbers));
   return { rowCount: firstNameIndex === -1 ? leadingRows.length : firstNameIndex, columns: null };
 }

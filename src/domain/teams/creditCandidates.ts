@@ -1,0 +1,49 @@
+import { getPlayerLines, getStepCredit, type CreditedPlayer } from '../match/playerCredit';
+import type { PlayerCredit } from '../engines/engine';
+import type { MatchSession, ReplayStep } from '../match/session';
+import { comparePlayers } from './roster';
+import type { Player } from './team';
+
+export interface CreditCandidate extends CreditedPlayer {
+  foulCount: number;
+  /** The player can take no further part, for example after the last personal foul. */
+  isOut: boolean;
+  isSuggested: boolean;
+}
+
+/** The player of the creditable event directly before `step`, when that event is of the same kind. */
+function findPreviousPlayerId(session: MatchSession, step: ReplayStep): string | undefined {
+  const stepIndex = session.steps.lastIndexOf(step);
+  const previous = session.steps.findLast(
+    (other, index) => index < stepIndex && getStepCredit(session, other) !== null,
+  )?.event;
+  const { type, sideIndex, value } = step.event;
+  const isSameKind = previous?.type === type && previous.sideIndex === sideIndex && previous.value === value;
+  return isSameKind ? previous.playerId : undefined;
+}
+
+/** `roster`, and the side's other players who were credited in this match, in shirt-number order. */
+export function getCreditCandidates(
+  session: MatchSession,
+  step: ReplayStep,
+  credit: PlayerCredit,
+  roster: readonly Player[],
+): CreditCandidate[] {
+  const lines = getPlayerLines(session).filter((line) => line.sideIndex === credit.sideIndex);
+  const talliesById = new Map(lines.map((line) => [line.playerId, line.tallies]));
+  const snapshotsById = new Map(lines.map((line) => [line.playerId, line.playerSnapshot]));
+  for (const { id, name, number } of roster) snapshotsById.set(id, { name, number });
+  const suggestedId = credit.suggestsPreviousPlayer ? findPreviousPlayerId(session, step) : undefined;
+  return [...snapshotsById]
+    .map(([playerId, playerSnapshot]) => {
+      const tallies = talliesById.get(playerId) ?? {};
+      return {
+        playerId,
+        playerSnapshot,
+        foulCount: tallies.fouls ?? 0,
+        isOut: session.sport.engine.isPlayerOut?.(tallies, session.rules) ?? false,
+        isSuggested: playerId === suggestedId,
+      };
+    })
+    .sort((first, second) => comparePlayers(first.playerSnapshot, second.playerSnapshot));
+}
