@@ -1,0 +1,40 @@
+import type { Schedule } from './competitionRules';
+import type { Round } from './fixture';
+
+export interface Booking {
+  courtIndex: number;
+  startEpochMs: number;
+}
+
+/**
+ * Books each fixture, in playing order, into the first time slot that has a free court and follows both
+ * participants' earlier fixtures. A knockout round starts after everything before it. Results never move a booking.
+ */
+export function createBookings(rounds: readonly Round[], schedule: Schedule): Map<string, Booking> {
+  const bookings = new Map<string, Booking>();
+  const bookedCourtCounts: number[] = [];
+  const nextFreeTimeSlots = new Map<unknown, number>();
+  const isFull = (timeSlot: number): boolean => bookedCourtCounts[timeSlot] === schedule.courtCount;
+  let firstOpenTimeSlot = 0;
+
+  for (const { fixtures } of rounds) {
+    if (fixtures[0]?.stage === 'knockout') firstOpenTimeSlot = bookedCourtCounts.length;
+    for (const fixture of fixtures) {
+      if (fixture.status === 'bye') continue;
+      const participantIndexes = fixture.stage === 'league' ? fixture.slots : [];
+      let timeSlot = Math.max(
+        firstOpenTimeSlot,
+        ...participantIndexes.map((participantIndex) => nextFreeTimeSlots.get(participantIndex) ?? 0),
+      );
+      while (isFull(timeSlot)) timeSlot += 1;
+      const courtIndex = bookedCourtCounts[timeSlot] ?? 0;
+      bookedCourtCounts[timeSlot] = courtIndex + 1;
+      while (isFull(firstOpenTimeSlot)) firstOpenTimeSlot += 1;
+      for (const participantIndex of participantIndexes)
+        nextFreeTimeSlots.set(participantIndex, timeSlot + 1);
+      const startEpochMs = schedule.startEpochMs + timeSlot * schedule.slotDurationMs;
+      bookings.set(fixture.id, { courtIndex, startEpochMs });
+    }
+  }
+  return bookings;
+}
