@@ -1,3 +1,4 @@
 import type { RecordPlayer } from '../recordedMatch';
+import { playRallyRecord } from './rallySets';
 
-export const playBadmintonRecord: RecordPlayer = () => ({});
+export const playBadmintonRecord: RecordPlayer = (record) => playRallyRecord('badminton', record);

@@ -1,3 +1,5 @@
 import type { RecordPlayer } from '../recordedMatch';
+import { playRallyRecord } from './rallySets';
 
-export const playTableTennisRecord: RecordPlayer = () => ({});
+export const playTableTennisRecord: RecordPlayer = (record) =>
+  playRallyRecord('tableTennis', record, [record.rules.firstServer]);

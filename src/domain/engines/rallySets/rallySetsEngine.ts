@@ -1,0 +1,149 @@
+import { incrementItem, sumItems } from '../../core/arrays';
+import type { MatchEvent } from '../../core/events';
+import type { Label } from '../../core/label';
+import { getLeaderIndex } from '../../core/sides';
+import type { CorrectionChoice, Engine, MatchResult } from '../engine';
+import { createBreak, getBreakCountdown } from '../sets/breaks';
+import { getLead, isSideIndex } from '../sets/scorePairs';
+import { rallyActionSchema } from './actions';
+import { applyRally } from './applyRally';
+import { applyServeChange, readServeChange } from './changeServe';
+import { getEventLabel, getRulesSummary } from './describe';
+import { getSetLabel, rallyRulesSchema, type RallyRules } from './rules';
+import { applySetScore, getScoreForm, readMatchScore } from './setScore';
+import {
+  canChooseDecidingPoint,
+  canScore,
+  createInitialState,
+  getDisplayedPoints,
+  getRemainingTimeoutCount,
+  getSetIndex,
+  isMatchDecided,
+  type RallyState,
+} from './state';
+
+function rejectUnless(isAllowed: boolean, reason: string): Label | null {
+  return isAllowed ? null : { key: `rallySets.rejection.${reason}` };
+}
+
+function validateEvent(state: RallyState, event: MatchEvent, rules: RallyRules): Label | null {
+  if (event.type === 'set_score') {
+    const score = readMatchScore(event, rules);
+    return 'key' in score ? score : null;
+  }
+  if (isMatchDecided(state.setWinCounts, rules)) return { key: 'rallySets.rejection.matchDecided' };
+  switch (event.type) {
+    case 'score':
+    case 'serve_change':
+      return rejectUnless(isSideIndex(event.sideIndex), 'noSide');
+    case 'timeout':
+      if (!isSideIndex(event.sideIndex)) return { key: 'rallySets.rejection.noSide' };
+      return rejectUnless(getRemainingTimeoutCount(state, event.sideIndex, rules) > 0, 'noTimeoutsLeft');
+    case 'let':
+      return rejectUnless(rules.replayCalls !== 'none', 'notInRules');
+    case 'deciding_point':
+      return rejectUnless(canChooseDecidingPoint(state, rules), 'noDecidingPointChoice');
+    case 'warm_up':
+      if (rules.warmUpMs === 0) return { key: 'rallySets.rejection.notInRules' };
+      return rejectUnless(state.completedSets.length === 0 && !state.hasSetStarted, 'playStarted');
+    case 'break_end':
+      return rejectUnless(state.playBreak !== null, 'noBreak');
+    default:
+      return { key: 'rallySets.rejection.notInRules' };
+  }
+}
+
+function applyEvent(state: RallyState, event: MatchEvent, rules: RallyRules): RallyState {
+  const { sideIndex = 0, wallTime } = event;
+  switch (event.type) {
+    case 'score':
+      return applyRally(state, sideIndex, wallTime, rules);
+    case 'serve_change':
+      return applyServeChange(state, sideIndex, readServeChange(event, rules), rules);
+    case 'timeout':
+      return {
+        ...state,
+        usedTimeoutCounts: incrementItem(state.usedTimeoutCounts, sideIndex),
+        playBreak: createBreak({ key: 'rallySets.break.timeout', sideIndex }, wallTime, rules.timeoutMs),
+      };
+    case 'let':
+      return { ...state, cue: null, playBreak: null };
+    case 'deciding_point':
+      return { ...state, hasDecidingPoint: true };
+    case 'warm_up':
+      return {
+        ...state,
+        playBreak: createBreak({ key: 'rallySets.break.warmUp' }, wallTime, rules.warmUpMs),
+      };
+    case 'break_end':
+      return { ...state, playBreak: null };
+    case 'set_score':
+      return applySetScore(state, event, rules);
+    default:
+      return state;
+  }
+}
+
+/** With the sets level in an undecided match, the points of the current set give the leader. */
+function getMatchResult(state: RallyState, rules: RallyRules): MatchResult {
+  const { completedSets, points, setWinCounts } = state;
+  const setScores = sumItems(points) > 0 ? [...completedSets, points] : completedSets;
+  return {
+    scores: [...setWinCounts],
+    scoreTexts: setWinCounts.map(String),
+    periods: setScores.map((scores, setIndex) => ({
+      label: { key: `rallySets.${rules.setName}.short`, params: { number: setIndex + 1 } },
+      scores: [...scores],
+    })),
+    isDecided: isMatchDecided(setWinCounts, rules),
+    leaderSideIndex: getLeaderIndex(setWinCounts) ?? getLeaderIndex(points),
+  };
+}
+
+function getCorrectionChoices(rules: RallyRules): CorrectionChoice[] {
+  const rally: CorrectionChoice = {
+    category: 'score',
+    label: { key: `rallySets.correction.${rules.scoring === 'rally' ? 'point' : 'rally'}` },
+    action: { type: 'score', value: 1 },
+    needsSide: true,
+  };
+  const timeout: CorrectionChoice = {
+    category: 'timeout',
+    label: { key: 'rallySets.correction.timeout' },
+    action: { type: 'timeout' },
+    needsSide: true,
+  };
+  return rules.timeoutCount > 0 ? [rally, timeout] : [rally];
+}
+
+export const rallySetsEngine: Engine<RallyRules, RallyState> = {
+  id: 'rallySets',
+  rulesSchema: rallyRulesSchema,
+  actionSchema: rallyActionSchema,
+  createInitialState,
+  validateEvent,
+  applyEvent,
+  getMatchResult,
+  getRunningScore(state, rules) {
+    const points = getDisplayedPoints(state, rules);
+    return { scoreTexts: points.map(String), lead: getLead(points) };
+  },
+  getPeriodLabel: getSetLabel,
+  getEventLabel,
+  getRulesSummary,
+  getCorrectionChoices,
+  getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
+  getEventTiming: ({ state, rules }, _action, timing) => ({
+    ...timing,
+    periodIndex: getSetIndex(state, rules),
+  }),
+  getBreakCountdown,
+  getPlayerCredit({ type, sideIndex = 0 }, rules, { before }) {
+    if (type !== 'score' || !canScore(before, sideIndex, rules)) return null;
+    return { sideIndex, prompt: { key: 'rallySets.creditPrompt' } };
+  },
+  getPlayerTallies: ({ sideIndex }, _rules, { before }) => ({
+    points: 1,
+    pointsOnServe: before.serve.sideIndex === sideIndex ? 1 : 0,
+  }),
+};

@@ -1,0 +1,117 @@
+import { sumItems } from '../../core/arrays';
+import type { MatchAction } from '../../core/events';
+import type { Label } from '../../core/label';
+import type { ScoreFormRow } from '../engine';
+import { addWin, isFinalScore, isOpenScore, ZERO_PAIR, type ScorePair } from '../sets/scorePairs';
+import {
+  createSetRows,
+  createSideRow,
+  readFormPair,
+  readFormValue,
+  readSetScores,
+} from '../sets/setScoreForm';
+import { getOpeningCourt } from './changeServe';
+import { getMaxSetCount, getSetCondition, getSetLabel, hasTwoServers, type RallyRules } from './rules';
+import { countServeTurns, createFirstServe, type Serve } from './serve';
+import { isMatchDecided, type RallyState } from './state';
+
+type MatchScore = Pick<RallyState, 'points' | 'completedSets' | 'setWinCounts'>;
+
+/** The set's first server matters for the next set, and only serve turns determine it from the score. */
+function needsFirstServer(rules: RallyRules): boolean {
+  return rules.nextSetServer === 'alternate' && rules.servesPerTurn === 0 && getMaxSetCount(rules) > 1;
+}
+
+export function getScoreForm(state: RallyState, rules: RallyRules): ScoreFormRow[] {
+  const isDecided = isMatchDecided(state.setWinCounts, rules);
+  const setScores = isDecided ? state.completedSets : [...state.completedSets, state.points];
+  const rows = createSetRows(setScores, getMaxSetCount(rules), (setIndex) => getSetLabel(setIndex, rules));
+  rows.push(createSideRow('server', { key: 'rallySets.form.server' }, state.serve.sideIndex));
+  if (hasTwoServers(rules)) {
+    const label = { key: 'rallySets.form.serverNumber' };
+    rows.push({
+      id: 'serverNumber',
+      label,
+      kind: 'number',
+      min: 1,
+      max: 2,
+      values: [state.serve.serverNumber],
+    });
+  }
+  if (needsFirstServer(rules)) {
+    const label = { key: `rallySets.${rules.setName}.firstServer` };
+    rows.push(createSideRow('firstServer', label, state.firstServe.sideIndex));
+  }
+  if (rules.timeoutCount > 0) {
+    const label = { key: 'rallySets.form.usedTimeouts' };
+    const values = [...state.usedTimeoutCounts];
+    rows.push({ id: 'usedTimeouts', label, kind: 'perSide', min: 0, max: rules.timeoutCount, values });
+  }
+  return rows;
+}
+
+function isCompletedSet(points: ScorePair, setIndex: number, isLastRow: boolean, rules: RallyRules): boolean {
+  if (isFinalScore(points, getSetCondition(setIndex, rules))) return true;
+  return (
+    rules.hasDecidingPointChoice && !isLastRow && isFinalScore(points, getSetCondition(setIndex, rules, true))
+  );
+}
+
+/** The score in the form, or why no match can reach it. */
+export function readMatchScore(action: MatchAction, rules: RallyRules): MatchScore | Label {
+  const setScores = readSetScores(action, getMaxSetCount(rules));
+  const completedSets: ScorePair[] = [];
+  let setWinCounts = ZERO_PAIR;
+  for (const [setIndex, points] of setScores.entries()) {
+    const params = { set: getSetLabel(setIndex, rules), score: { scores: points } };
+    const isLastRow = setIndex === setScores.length - 1;
+    if (isMatchDecided(setWinCounts, rules)) return { key: 'rallySets.rejection.setAfterResult', params };
+    if (!isCompletedSet(points, setIndex, isLastRow, rules)) {
+      if (!isOpenScore(points, getSetCondition(setIndex, rules)))
+        return { key: 'rallySets.rejection.impossibleScore', params };
+      return isLastRow
+        ? { points, completedSets, setWinCounts }
+        : { key: 'rallySets.rejection.unfinishedSet', params };
+    }
+    completedSets.push(points);
+    setWinCounts = addWin(setWinCounts, points);
+  }
+  return { points: ZERO_PAIR, completedSets, setWinCounts };
+}
+
+function readServe(state: RallyState, action: MatchAction, points: ScorePair, rules: RallyRules): Serve {
+  const sideIndex = readFormValue(action, 'server', 1) ?? state.serve.sideIndex;
+  const serve = sideIndex === state.serve.sideIndex ? state.serve : createFirstServe(sideIndex, rules);
+  const serverNumber =
+    (hasTwoServers(rules) && readFormValue(action, 'serverNumber', 2)) || serve.serverNumber;
+  return { ...serve, serverNumber, court: getOpeningCourt(points, sideIndex, rules) };
+}
+
+function readFirstServerIndex(
+  action: MatchAction,
+  score: MatchScore,
+  serverIndex: number,
+  rules: RallyRules,
+): number {
+  if (sumItems(score.points) === 0) return serverIndex;
+  if (rules.servesPerTurn === 0) return readFormValue(action, 'firstServer', 1) ?? serverIndex;
+  const { target } = getSetCondition(score.completedSets.length, rules);
+  return (serverIndex + countServeTurns(score.points, target, rules)) % 2;
+}
+
+export function applySetScore(state: RallyState, action: MatchAction, rules: RallyRules): RallyState {
+  const score = readMatchScore(action, rules);
+  if ('key' in score) return state;
+  const serve = readServe(state, action, score.points, rules);
+  return {
+    ...state,
+    ...score,
+    serve,
+    firstServe: createFirstServe(readFirstServerIndex(action, score, serve.sideIndex, rules), rules),
+    hasSetStarted: sumItems(score.points) > 0,
+    hasDecidingPoint: false,
+    usedTimeoutCounts: readFormPair(action, 'usedTimeouts', rules.timeoutCount) ?? ZERO_PAIR,
+    cue: null,
+    playBreak: null,
+  };
+}
