@@ -1,0 +1,88 @@
+import { incrementItem } from '../../core/arrays';
+import type { MatchAction, MatchEvent } from '../../core/events';
+import { getOpponentIndex } from '../../core/sides';
+import { applyKickOff, giveBall } from './drive';
+import { hasGameClock, type ScoreType, type TimedPeriodsRules } from './rules';
+import { createShotClock, getSide, updateSide, type TimedPeriodsState } from './state';
+import { applyPowerPlayGoal, endPossessionSuspensions } from './suspensions';
+
+export function createScoreAction(scoreType: ScoreType, sideIndex?: number): MatchAction {
+  return { type: 'score', sideIndex, value: scoreType.value, detail: { scoreType: scoreType.kind } };
+}
+
+/** Without `detail.scoreType`, the first score type with the action's value. */
+export function findScoreType(action: MatchAction, rules: TimedPeriodsRules): ScoreType | undefined {
+  const kind = action.detail?.scoreType;
+  return rules.scoreTypes.find(
+    (type) => type.value === action.value && (kind === undefined || type.kind === kind),
+  );
+}
+
+export function isConversion({ kind }: ScoreType): boolean {
+  return kind === 'conversion' || kind === 'extraPoint' || kind === 'twoPointConversion';
+}
+
+function earnsConversion({ kind }: ScoreType): boolean {
+  return kind === 'try' || kind === 'touchdown';
+}
+
+/** False for a conversion that no try or touchdown has earned. The defence can return a two-point attempt. */
+export function isScoreAvailable(
+  state: TimedPeriodsState,
+  sideIndex: number,
+  scoreType: ScoreType,
+  rules: TimedPeriodsRules,
+): boolean {
+  if (!isConversion(scoreType) || !rules.scoreTypes.some(earnsConversion)) return true;
+  if (scoreType.kind === 'twoPointConversion') return state.conversionSideIndex !== null;
+  return state.conversionSideIndex === sideIndex;
+}
+
+/** Who has the ball after a score in a sport with downs. */
+function updateDrive(
+  state: TimedPeriodsState,
+  sideIndex: number,
+  scoreType: ScoreType,
+  rules: TimedPeriodsRules,
+): TimedPeriodsState {
+  if (earnsConversion(scoreType))
+    return { ...giveBall(state, sideIndex, state.drive, rules), playClock: null };
+  if (scoreType.kind === 'safety') return applyKickOff(state, getOpponentIndex(sideIndex), rules);
+  return applyKickOff(
+    state,
+    (isConversion(scoreType) ? state.conversionSideIndex : null) ?? sideIndex,
+    rules,
+  );
+}
+
+/** The side with the next centre pass. Other markers do not change by themselves. */
+export function alternateCentrePass(state: TimedPeriodsState, rules: TimedPeriodsRules): number | null {
+  const { possessionSideIndex } = state;
+  const alternates = rules.possessionMarker === 'centrePass' && possessionSideIndex !== null;
+  return alternates ? getOpponentIndex(possessionSideIndex) : possessionSideIndex;
+}
+
+export function applyScore(
+  state: TimedPeriodsState,
+  sideIndex: number,
+  event: MatchEvent,
+  rules: TimedPeriodsRules,
+): TimedPeriodsState {
+  const scoreType = findScoreType(event, rules);
+  if (!scoreType) return state;
+  const { score, periodScores } = getSide(state, sideIndex);
+  let next = updateSide(state, sideIndex, {
+    score: score + scoreType.value,
+    periodScores: incrementItem(periodScores, periodScores.length - 1, scoreType.value),
+  });
+  next = endPossessionSuspensions(applyPowerPlayGoal(next, sideIndex, event.playedTimeMs, rules));
+  if (rules.downCount > 0) next = updateDrive(next, sideIndex, scoreType, rules);
+  return {
+    ...next,
+    possessionSideIndex: alternateCentrePass(next, rules),
+    conversionSideIndex: earnsConversion(scoreType) ? sideIndex : null,
+    shotClock: createShotClock(event.playedTimeMs, rules.shotClockMs),
+    // Without a game clock, a score is the only sign that play has restarted.
+    activeBreak: hasGameClock(rules) || state.isPeriodEnded ? next.activeBreak : null,
+  };
+}

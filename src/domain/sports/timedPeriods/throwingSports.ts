@@ -1,0 +1,150 @@
+import { MINUTE_MS, SECOND_MS } from '../../core/durations';
+import { createPenalty, defineTimedSport, RULE_GROUPS } from './baseRules';
+
+export const handball = defineTimedSport({
+  id: 'handball',
+  icon: 'handball',
+  rules: {
+    periodCount: 2,
+    periodDurationMs: 30 * MINUTE_MS,
+    countsUp: true,
+    foulStopsClock: true,
+    intervalMs: MINUTE_MS,
+    halfTimeMs: 10 * MINUTE_MS,
+    penaltyTypes: [
+      createPenalty('suspension', 2 * MINUTE_MS),
+      createPenalty('yellowCard'),
+      createPenalty('redCard', 2 * MINUTE_MS),
+    ],
+    playerSuspensionLimit: 3,
+    timeoutCount: 3,
+    timeoutScope: 'regulation',
+    halfTimeoutLimit: 2,
+    finalTimeoutLimit: 1,
+    finalTimeoutWindowMs: 5 * MINUTE_MS,
+    overtimePeriodCount: 2,
+    overtimeRoundLimit: 2,
+  },
+  ruleSchema: [
+    ...RULE_GROUPS.periods,
+    ...RULE_GROUPS.reading,
+    'foulStopsClock',
+    ...RULE_GROUPS.intervals,
+    ...RULE_GROUPS.timeouts,
+    'halfTimeoutLimit',
+    ...RULE_GROUPS.finalTimeouts,
+    ...RULE_GROUPS.overtime,
+    ...RULE_GROUPS.tieBreak,
+    'penaltyTypes',
+    'playerSuspensionLimit',
+  ],
+  presets: [
+    { id: 'league', rules: {} },
+    { id: 'knockout', rules: { hasOvertime: true, tieBreak: 'shootOut' } },
+    { id: 'youth', rules: { periodDurationMs: 25 * MINUTE_MS } },
+    { id: 'children', rules: { periodDurationMs: 20 * MINUTE_MS } },
+  ],
+});
+
+export const waterPolo = defineTimedSport({
+  id: 'waterPolo',
+  icon: 'water-polo',
+  rules: {
+    periodCount: 4,
+    periodDurationMs: 8 * MINUTE_MS,
+    foulStopsClock: true,
+    scoreStopsClock: true,
+    intervalMs: 2 * MINUTE_MS,
+    halfTimeMs: 5 * MINUTE_MS,
+    shotClockMs: 28 * SECOND_MS,
+    shortShotClockMs: 18 * SECOND_MS,
+    playerFoulLimit: 3,
+    penaltyTypes: [
+      createPenalty('exclusion', 18 * SECOND_MS, 'goalOrPossession'),
+      createPenalty('penaltyFoul'),
+      createPenalty('redCard', 4 * MINUTE_MS),
+    ],
+    timeoutCount: 2,
+    timeoutScope: 'match',
+  },
+  ruleSchema: [
+    ...RULE_GROUPS.periods,
+    ...RULE_GROUPS.shotClock,
+    'showTenths',
+    ...RULE_GROUPS.stoppages,
+    ...RULE_GROUPS.intervals,
+    ...RULE_GROUPS.timeouts,
+    ...RULE_GROUPS.overtime,
+    ...RULE_GROUPS.tieBreak,
+    'penaltyTypes',
+    'playerFoulLimit',
+  ],
+  presets: [
+    { id: 'league', rules: {} },
+    { id: 'knockout', rules: { tieBreak: 'shootOut' } },
+    {
+      id: 'earlier',
+      rules: {
+        shotClockMs: 30 * SECOND_MS,
+        shortShotClockMs: 20 * SECOND_MS,
+        penaltyTypes: [
+          createPenalty('exclusion', 20 * SECOND_MS, 'goalOrPossession'),
+          createPenalty('penaltyFoul'),
+          createPenalty('redCard', 4 * MINUTE_MS),
+        ],
+      },
+    },
+    { id: 'youth7', rules: { periodDurationMs: 7 * MINUTE_MS } },
+    { id: 'youth6', rules: { periodDurationMs: 6 * MINUTE_MS } },
+  ],
+});
+
+export const netball = defineTimedSport({
+  id: 'netball',
+  icon: 'basketball-hoop',
+  rules: {
+    periodCount: 4,
+    periodDurationMs: 15 * MINUTE_MS,
+    foulStopsClock: true,
+    intervalMs: 4 * MINUTE_MS,
+    halfTimeMs: 12 * MINUTE_MS,
+    endsChange: 'everyPeriod',
+    possessionMarker: 'centrePass',
+    penaltyTypes: [createPenalty('suspension', 2 * MINUTE_MS), createPenalty('redCard')],
+    overtimeDurationMs: 7 * MINUTE_MS,
+    overtimePeriodCount: 2,
+  },
+  ruleSchema: [
+    ...RULE_GROUPS.periods,
+    'showTenths',
+    'foulStopsClock',
+    ...RULE_GROUPS.intervals,
+    ...RULE_GROUPS.overtime,
+    'tieBreak',
+    'possessionMarker',
+    'scoreTypes',
+    'penaltyTypes',
+  ],
+  presets: [
+    { id: 'league', rules: {} },
+    { id: 'knockout', rules: { hasOvertime: true, tieBreak: 'twoGoalLead' } },
+    {
+      id: 'school',
+      rules: { periodDurationMs: 10 * MINUTE_MS, intervalMs: 2 * MINUTE_MS, halfTimeMs: 4 * MINUTE_MS },
+    },
+    {
+      id: 'fast5',
+      rules: {
+        periodDurationMs: 6 * MINUTE_MS,
+        intervalMs: MINUTE_MS,
+        halfTimeMs: MINUTE_MS,
+        possessionMarker: 'none',
+        scoreTypes: [
+          { kind: 'point', value: 1 },
+          { kind: 'point', value: 2 },
+          { kind: 'point', value: 3 },
+        ],
+      },
+    },
+  ],
+});
