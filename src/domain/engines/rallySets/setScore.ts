@@ -2,20 +2,20 @@ import { sumItems } from '../../core/arrays';
 import type { MatchAction } from '../../core/events';
 import type { Label } from '../../core/label';
 import type { ScoreFormRow } from '../engine';
-import { addWin, isFinalScore, isOpenScore, ZERO_PAIR, type ScorePair } from '../sets/scorePairs';
+import { ZERO_PAIR, type ScorePair } from '../sets/scorePairs';
 import {
   createSetRows,
   createSideRow,
   readFormPair,
   readFormValue,
-  readSetScores,
+  readSetProgress,
+  createPairRow,
+  type SetProgress,
 } from '../sets/setScoreForm';
 import { getOpeningCourt } from './changeServe';
 import { getMaxSetCount, getSetCondition, getSetLabel, hasTwoServers, type RallyRules } from './rules';
 import { countServeTurns, createFirstServe, type Serve } from './serve';
 import { isMatchDecided, type RallyState } from './state';
-
-type MatchScore = Pick<RallyState, 'points' | 'completedSets' | 'setWinCounts'>;
 
 /** The set's first server matters for the next set, and only serve turns determine it from the score. */
 function needsFirstServer(rules: RallyRules): boolean {
@@ -44,39 +44,21 @@ export function getScoreForm(state: RallyState, rules: RallyRules): ScoreFormRow
   }
   if (rules.timeoutCount > 0) {
     const label = { key: 'rallySets.form.usedTimeouts' };
-    const values = [...state.usedTimeoutCounts];
-    rows.push({ id: 'usedTimeouts', label, kind: 'perSide', min: 0, max: rules.timeoutCount, values });
+    rows.push(createPairRow('usedTimeouts', label, state.usedTimeoutCounts, rules.timeoutCount));
   }
   return rows;
 }
 
-function isCompletedSet(points: ScorePair, setIndex: number, isLastRow: boolean, rules: RallyRules): boolean {
-  if (isFinalScore(points, getSetCondition(setIndex, rules))) return true;
-  return (
-    rules.hasDecidingPointChoice && !isLastRow && isFinalScore(points, getSetCondition(setIndex, rules, true))
-  );
-}
-
 /** The score in the form, or why no match can reach it. */
-export function readMatchScore(action: MatchAction, rules: RallyRules): MatchScore | Label {
-  const setScores = readSetScores(action, getMaxSetCount(rules));
-  const completedSets: ScorePair[] = [];
-  let setWinCounts = ZERO_PAIR;
-  for (const [setIndex, points] of setScores.entries()) {
-    const params = { set: getSetLabel(setIndex, rules), score: { scores: points } };
-    const isLastRow = setIndex === setScores.length - 1;
-    if (isMatchDecided(setWinCounts, rules)) return { key: 'rallySets.rejection.setAfterResult', params };
-    if (!isCompletedSet(points, setIndex, isLastRow, rules)) {
-      if (!isOpenScore(points, getSetCondition(setIndex, rules)))
-        return { key: 'rallySets.rejection.impossibleScore', params };
-      return isLastRow
-        ? { points, completedSets, setWinCounts }
-        : { key: 'rallySets.rejection.unfinishedSet', params };
-    }
-    completedSets.push(points);
-    setWinCounts = addWin(setWinCounts, points);
-  }
-  return { points: ZERO_PAIR, completedSets, setWinCounts };
+export function readMatchScore(action: MatchAction, rules: RallyRules): SetProgress | Label {
+  return readSetProgress(action, {
+    engineId: 'rallySets',
+    maxSetCount: getMaxSetCount(rules),
+    getSetLabel: (setIndex) => getSetLabel(setIndex, rules),
+    getCondition: (setIndex) => getSetCondition(setIndex, rules),
+    getAlternativeCondition: (setIndex) => getSetCondition(setIndex, rules, rules.hasDecidingPointChoice),
+    isDecided: (setWinCounts) => isMatchDecided(setWinCounts, rules),
+  });
 }
 
 function readServe(state: RallyState, action: MatchAction, points: ScorePair, rules: RallyRules): Serve {
@@ -89,26 +71,28 @@ function readServe(state: RallyState, action: MatchAction, points: ScorePair, ru
 
 function readFirstServerIndex(
   action: MatchAction,
-  score: MatchScore,
+  score: SetProgress,
   serverIndex: number,
   rules: RallyRules,
 ): number {
-  if (sumItems(score.points) === 0) return serverIndex;
+  if (sumItems(score.currentSet) === 0) return serverIndex;
   if (rules.servesPerTurn === 0) return readFormValue(action, 'firstServer', 1) ?? serverIndex;
   const { target } = getSetCondition(score.completedSets.length, rules);
-  return (serverIndex + countServeTurns(score.points, target, rules)) % 2;
+  return (serverIndex + countServeTurns(score.currentSet, target, rules)) % 2;
 }
 
 export function applySetScore(state: RallyState, action: MatchAction, rules: RallyRules): RallyState {
   const score = readMatchScore(action, rules);
   if ('key' in score) return state;
-  const serve = readServe(state, action, score.points, rules);
+  const serve = readServe(state, action, score.currentSet, rules);
   return {
     ...state,
-    ...score,
+    points: score.currentSet,
+    completedSets: score.completedSets,
+    setWinCounts: score.setWinCounts,
     serve,
     firstServe: createFirstServe(readFirstServerIndex(action, score, serve.sideIndex, rules), rules),
-    hasSetStarted: sumItems(score.points) > 0,
+    hasSetStarted: sumItems(score.currentSet) > 0,
     hasDecidingPoint: false,
     usedTimeoutCounts: readFormPair(action, 'usedTimeouts', rules.timeoutCount) ?? ZERO_PAIR,
     cue: null,

@@ -18,6 +18,10 @@ export function isSideIndex(value: number | undefined): value is number {
   return value === 0 || value === 1;
 }
 
+export function isSameScore(first: ScorePair, second: ScorePair): boolean {
+  return first[0] === second[0] && first[1] === second[1];
+}
+
 /** How far side 0 leads side 1. */
 export function getLead(scores: ScorePair): number {
   return getItem(scores, 0) - getItem(scores, 1);

@@ -1,0 +1,141 @@
+import { sumItems } from '../../core/arrays';
+import type { MatchEvent } from '../../core/events';
+import type { Label } from '../../core/label';
+import { getLeaderIndex } from '../../core/sides';
+import type { Engine, MatchResult, RunningScore } from '../engine';
+import { createBreak, getBreakCountdown } from '../sets/breaks';
+import { getLead, isSideIndex } from '../sets/scorePairs';
+import { getPointType, tennisActionSchema } from './actions';
+import { applyPoint } from './applyPoint';
+import { describeSet, getEventLabel, getRulesSummary, isGameWon, isServeBreak } from './describe';
+import { getSetLabel, isAmericano, tennisRulesSchema, type TennisRules } from './rules';
+import { assignServe } from './serve';
+import { applySetScore, getScoreForm, readMatchScore } from './setScore';
+import {
+  createInitialState,
+  getActiveTiebreak,
+  getPointTexts,
+  getSetIndex,
+  hasPlayStarted,
+  isMatchDecided,
+  type TennisState,
+} from './state';
+
+function rejectUnless(isAllowed: boolean, reason: string): Label | null {
+  return isAllowed ? null : { key: `tennis.rejection.${reason}` };
+}
+
+function validateEvent(state: TennisState, event: MatchEvent, rules: TennisRules): Label | null {
+  if (event.type === 'set_score') {
+    const score = readMatchScore(state, event, rules);
+    return 'key' in score ? score : null;
+  }
+  if (isMatchDecided(state, rules)) return { key: 'tennis.rejection.matchDecided' };
+  switch (event.type) {
+    case 'score':
+      return rejectUnless(isSideIndex(event.sideIndex), 'noSide');
+    case 'serve_change':
+      return rejectUnless(isSideIndex(event.sideIndex) && [undefined, 0, 1].includes(event.value), 'noSide');
+    case 'fault':
+      return rejectUnless(!state.isSecondServe, 'secondFault');
+    case 'let':
+      return null;
+    case 'warm_up':
+      return (
+        rejectUnless(rules.warmUpMs > 0, 'notInRules') ?? rejectUnless(!hasPlayStarted(state), 'playStarted')
+      );
+    case 'break_end':
+      return rejectUnless(state.playBreak !== null, 'noBreak');
+    default:
+      return { key: 'tennis.rejection.notInRules' };
+  }
+}
+
+function applyEvent(state: TennisState, event: MatchEvent, rules: TennisRules): TennisState {
+  const { sideIndex = 0, wallTime } = event;
+  switch (event.type) {
+    case 'score':
+      return applyPoint(state, sideIndex, wallTime, rules);
+    case 'serve_change':
+      return assignServe(state, sideIndex, event.value, rules);
+    case 'fault':
+      return { ...state, isSecondServe: true, cue: null, playBreak: null };
+    case 'let':
+      return { ...state, isSecondServe: false, cue: null, playBreak: null };
+    case 'warm_up':
+      return { ...state, playBreak: createBreak({ key: 'tennis.break.warmUp' }, wallTime, rules.warmUpMs) };
+    case 'break_end':
+      return { ...state, playBreak: null };
+    case 'set_score':
+      return applySetScore(state, event, rules);
+    default:
+      return state;
+  }
+}
+
+/** With the sets level in an undecided match, the games and then the points of the current set give the leader. */
+function getMatchResult(state: TennisState, rules: TennisRules): MatchResult {
+  const { completedSets, games, points, setWinCounts } = state;
+  const scores = isAmericano(rules) ? points : setWinCounts;
+  const tiebreak = getActiveTiebreak(state, rules) && sumItems(points) > 0 ? points : undefined;
+  const sets = sumItems(games) > 0 || tiebreak ? [...completedSets, { games, tiebreak }] : completedSets;
+  return {
+    scores: [...scores],
+    scoreTexts: scores.map(String),
+    periods: sets.map(describeSet),
+    isDecided: isMatchDecided(state, rules),
+    leaderSideIndex: getLeaderIndex(scores) ?? getLeaderIndex(games) ?? getLeaderIndex(points),
+  };
+}
+
+/** The lead is in games over the whole match. A decided match shows its sets, since no game is in play. */
+function getRunningScore(state: TennisState, rules: TennisRules): RunningScore {
+  if (isAmericano(rules)) return { scoreTexts: getPointTexts(state, rules), lead: getLead(state.points) };
+  const lead = sumItems(state.completedSets.map((set) => getLead(set.games))) + getLead(state.games);
+  return {
+    scoreTexts: isMatchDecided(state, rules) ? state.setWinCounts.map(String) : getPointTexts(state, rules),
+    lead,
+  };
+}
+
+export const tennisEngine: Engine<TennisRules, TennisState> = {
+  id: 'tennis',
+  rulesSchema: tennisRulesSchema,
+  actionSchema: tennisActionSchema,
+  createInitialState,
+  validateEvent,
+  applyEvent,
+  getMatchResult,
+  getRunningScore,
+  getPeriodLabel: getSetLabel,
+  getEventLabel,
+  getRulesSummary,
+  getCorrectionChoices: () => [
+    {
+      category: 'score',
+      label: { key: 'tennis.correction.point' },
+      action: { type: 'score', value: 1 },
+      needsSide: true,
+    },
+    {
+      category: 'score',
+      label: { key: 'tennis.correction.ace' },
+      action: { type: 'score', value: 1, detail: { pointType: 'ace' } },
+      needsSide: true,
+    },
+  ],
+  getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
+  getEventTiming: ({ state, rules }, _action, timing) => ({
+    ...timing,
+    periodIndex: getSetIndex(state, rules),
+  }),
+  getBreakCountdown,
+  getPlayerCredit: ({ type, sideIndex = 0 }) =>
+    type === 'score' ? { sideIndex, prompt: { key: 'tennis.creditPrompt' } } : null,
+  getPlayerTallies: (event, _rules, transition) => ({
+    points: 1,
+    aces: Number(getPointType(event) === 'ace'),
+    games: Number(isGameWon(transition)),
+    serveBreaks: Number(isServeBreak(transition, event.sideIndex ?? 0)),
+  }),
+};
