@@ -101,7 +101,7 @@ export function getNextServe(serve: Serve, rally: Rally, rules: RallyRules): Ser
   }
   const isTurnOver =
     countServeTurns(pointsAfter, target, rules) > countServeTurns(pointsBefore, target, rules);
-  return isTurnOver ? passServeTurn(serve, rules) : { ...serve, court: getOtherCourt(serve.court) };
+  return isTurnOver ? passServeTurn(serve, rules) : serve;
 }
 
 /** The first serve of the set after the one that `firstServe` opened and `setWinnerIndex` won. */

@@ -12,7 +12,7 @@ import {
   createPairRow,
   type SetProgress,
 } from '../sets/setScoreForm';
-import { getOpeningCourt } from './changeServe';
+import { canChooseCourt, getOpeningCourt } from './changeServe';
 import { getMaxSetCount, getSetCondition, getSetLabel, hasTwoServers, type RallyRules } from './rules';
 import { countServeTurns, createFirstServe, type Serve } from './serve';
 import { isMatchDecided, type RallyState } from './state';
@@ -66,7 +66,8 @@ function readServe(state: RallyState, action: MatchAction, points: ScorePair, ru
   const serve = sideIndex === state.serve.sideIndex ? state.serve : createFirstServe(sideIndex, rules);
   const serverNumber =
     (hasTwoServers(rules) && readFormValue(action, 'serverNumber', 2)) || serve.serverNumber;
-  return { ...serve, serverNumber, court: getOpeningCourt(points, sideIndex, rules) };
+  const court = canChooseCourt(rules) ? serve.court : getOpeningCourt(points, sideIndex, rules);
+  return { ...serve, serverNumber, court };
 }
 
 function readFirstServerIndex(
