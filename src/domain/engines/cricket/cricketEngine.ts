@@ -1,0 +1,97 @@
+import { createRange, getItem } from '../../core/arrays';
+import type { MatchEvent } from '../../core/events';
+import { getOpponentIndex } from '../../core/sides';
+import type { Engine, MatchResult, PeriodResult, PlayerCredit, RunningScore, Transition } from '../engine';
+import { cricketActionSchema } from './cricketActions';
+import { formatInningsScore, formatOvers, getMarginLabel } from './cricketFigures';
+import { getCorrectionChoices, getEventLabel, getPeriodLabel } from './cricketLabels';
+import { cricketRulesSchema, getRulesSummary, type CricketRules } from './cricketRules';
+import { getScoreForm } from './cricketScoreForm';
+import { applyEvent, validateEvent } from './cricketScoring';
+import {
+  createInitialState,
+  getCurrentInnings,
+  getPairResult,
+  isMatchDecided,
+  isSuperOver,
+  type CricketState,
+  type Innings,
+} from './cricketState';
+import { getBatterRuns, isBowlerDismissal, isDeliveryAction, readDelivery } from './delivery';
+
+/** The two innings of the pair at `pairIndex`, in side order. */
+function getPairBySide(state: CricketState, pairIndex: number): Innings[] {
+  const first = getItem(state.innings, pairIndex * 2);
+  const second = getItem(state.innings, pairIndex * 2 + 1);
+  return first.sideIndex === 0 ? [first, second] : [second, first];
+}
+
+function getPeriodResult(state: CricketState, pairIndex: number, rules: CricketRules): PeriodResult {
+  const pair = getPairBySide(state, pairIndex);
+  const waitingInnings = state.innings[state.inningsIndex + 1];
+  return {
+    label: pairIndex === 0 ? { key: 'cricket.period.innings' } : getPeriodLabel(pairIndex * 2),
+    scores: pair.map((innings) => (innings === waitingInnings ? null : innings.runs)),
+    scoreTexts: pair.map((innings) =>
+      innings === waitingInnings ? '–' : `${formatInningsScore(innings)} (${formatOvers(innings.ballCount, rules)})`,
+    ),
+  };
+}
+
+/** A super over decides the winner and adds nothing to the scores. An unfinished match has no winner. */
+function getMatchResult(state: CricketState, rules: CricketRules): MatchResult {
+  const mainInnings = getPairBySide(state, 0);
+  const result = getPairResult(state, rules);
+  return {
+    scores: mainInnings.map((innings) => innings.runs),
+    scoreTexts: mainInnings.map(formatInningsScore),
+    periods: createRange(state.innings.length / 2).map((pairIndex) => getPeriodResult(state, pairIndex, rules)),
+    isDecided: isMatchDecided(state, rules),
+    leaderSideIndex: result && result.kind !== 'tie' ? result.winnerSideIndex : null,
+    note: getMarginLabel(state, rules) ?? undefined,
+  };
+}
+
+function getRunningScore(state: CricketState): RunningScore {
+  return { scoreTexts: getPairBySide(state, state.innings.length / 2 - 1).map(formatInningsScore), lead: null };
+}
+
+/** The bowler for a wicket, otherwise the batter for runs off the bat. A super over counts in no player's record. */
+function getPlayerCredit(event: MatchEvent, rules: CricketRules, { before }: Transition<CricketState>): PlayerCredit | null {
+  if (!isDeliveryAction(event) || isSuperOver(before.inningsIndex)) return null;
+  const delivery = readDelivery(event, rules);
+  const { sideIndex } = getCurrentInnings(before);
+  if (delivery.dismissal && isBowlerDismissal(delivery.dismissal)) {
+    return { sideIndex: getOpponentIndex(sideIndex), prompt: { key: 'cricket.credit.wicket' } };
+  }
+  const count = getBatterRuns(delivery);
+  return count > 0 ? { sideIndex, prompt: { key: 'cricket.credit.runs', params: { count } } } : null;
+}
+
+function getPlayerTallies(event: MatchEvent, rules: CricketRules): Record<string, number> {
+  const runs = getBatterRuns(readDelivery(event, rules));
+  if (runs === 0) return { wickets: 1 };
+  return { points: runs, fours: runs === 4 ? 1 : 0, sixes: runs === 6 ? 1 : 0 };
+}
+
+export const cricketEngine: Engine<CricketRules, CricketState> = {
+  id: 'cricket',
+  rulesSchema: cricketRulesSchema,
+  actionSchema: cricketActionSchema,
+  createInitialState,
+  validateEvent,
+  applyEvent,
+  getMatchResult,
+  getRunningScore,
+  getPeriodLabel,
+  getEventLabel,
+  getRulesSummary,
+  getCorrectionChoices,
+  getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
+  getEventTiming: ({ state }, action, timing) => ({
+    ...timing,
+    periodIndex: state.inningsIndex + (action.type === 'period_start' ? 1 : 0),
+  }),
+  getPlayerCredit,
+  getPlayerTallies,
+};

@@ -1,0 +1,79 @@
+import type { MatchEvent } from '../../core/events';
+import { getLeaderIndex } from '../../core/sides';
+import type { Engine, MatchResult, RunningScore } from '../engine';
+import { MAX_VISIT_TOTAL } from './dartboard';
+import { dartsActionSchema } from './dartsActions';
+import { getCorrectionChoices, getEventLabel, getPeriodLabel } from './dartsLabels';
+import { dartsRulesSchema, getRulesSummary, hasSets, type DartsRules } from './dartsRules';
+import { getScoreForm } from './dartsScoreForm';
+import { applyEvent, getVisitAfterEvent, validateEvent } from './dartsScoring';
+import { createInitialState, getMatchScores, getPeriodIndex, type DartsState, type Visit } from './dartsState';
+
+function getMatchResult(state: DartsState, rules: DartsRules): MatchResult {
+  const scores = getMatchScores(state, rules);
+  const legCounts = state.players.map((player) => player.legCount);
+  const hasOpenSet = hasSets(rules) && state.winnerIndex === null && legCounts.some((legCount) => legCount > 0);
+  const periods = hasOpenSet
+    ? [...state.completedPeriods, { periodIndex: getPeriodIndex(state, rules), scores: legCounts }]
+    : state.completedPeriods;
+  return {
+    scores,
+    scoreTexts: scores.map(String),
+    periods: periods.map((period) => ({
+      label: {
+        key: hasSets(rules) ? 'darts.period.setShort' : 'darts.period.legShort',
+        params: { number: period.periodIndex + 1 },
+      },
+      scores: period.scores,
+    })),
+    isDecided: state.winnerIndex !== null,
+    leaderSideIndex: getLeaderIndex(scores),
+  };
+}
+
+function getRunningScore({ players }: DartsState): RunningScore {
+  const [first, second, third] = players;
+  return {
+    scoreTexts: players.map((player) => String(player.remaining)),
+    lead: first && second && !third ? second.remaining - first.remaining : null,
+  };
+}
+
+/** The visit that `event` completes, or null. */
+function findCompletedVisit(event: MatchEvent, rules: DartsRules, before: DartsState): Visit | null {
+  if (event.type !== 'score' && event.type !== 'bust') return null;
+  const visit = getVisitAfterEvent(before, event, rules);
+  return visit.outcome === 'inProgress' ? null : visit;
+}
+
+export const dartsEngine: Engine<DartsRules, DartsState> = {
+  id: 'darts',
+  rulesSchema: dartsRulesSchema,
+  actionSchema: dartsActionSchema,
+  createInitialState,
+  validateEvent,
+  applyEvent,
+  getMatchResult,
+  getRunningScore,
+  getPeriodLabel,
+  getEventLabel,
+  getRulesSummary,
+  getCorrectionChoices,
+  getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
+  getEventTiming: ({ state, rules }, _action, timing) => ({ ...timing, periodIndex: getPeriodIndex(state, rules) }),
+
+  getPlayerCredit(event, rules, { before }) {
+    const visit = findCompletedVisit(event, rules, before);
+    return visit && { sideIndex: before.throwerIndex, prompt: { key: 'darts.credit', params: { points: visit.points } } };
+  },
+
+  getPlayerTallies(event, rules, { before }): Record<string, number> {
+    const visit = getVisitAfterEvent(before, event, rules);
+    return {
+      points: visit.points,
+      darts: visit.dartCount,
+      legs: visit.outcome === 'checkout' ? 1 : 0,
+      maximums: visit.points === MAX_VISIT_TOTAL ? 1 : 0,
+    };
+  },
+};
