@@ -1,4 +1,9 @@
-import { createBaseAction, createPitchAction, createPlayAction, type Pitch } from '../../src/domain/engines/baseball/baseballActions';
+import {
+  createBaseAction,
+  createPitchAction,
+  createPlayAction,
+  type Pitch,
+} from '../../src/domain/engines/baseball/baseballActions';
 import { PLAY_NAMES, type Play } from '../../src/domain/engines/baseball/plays';
 import { createSetScoreAction } from '../support/createSetScoreAction';
 import type { ActionGenerator } from './actionGenerator';

@@ -4,7 +4,14 @@ import { getCheckoutHint, getThrower } from '../../src/domain/engines/darts/dart
 import { createSetScoreAction } from '../support/createSetScoreAction';
 import type { ActionGenerator } from './actionGenerator';
 
-const DARTS = [createDart('treble', 20), createDart('single', 20), createDart('double', 16), OUTER_BULL, BULL, MISS];
+const DARTS = [
+  createDart('treble', 20),
+  createDart('single', 20),
+  createDart('double', 16),
+  OUTER_BULL,
+  BULL,
+  MISS,
+];
 
 export const dartsActions: ActionGenerator = {
   listActions(session) {
@@ -14,7 +21,9 @@ export const dartsActions: ActionGenerator = {
     const hintDarts = getCheckoutHint(state, throwerIndex, rules)?.slice(0, 1) ?? [];
     return [
       ...[...DARTS, ...hintDarts, ...hintDarts].map((dart) => createDartAction(throwerIndex, dart)),
-      ...[0, 60, 140, 179, 180, Math.min(remaining, 180)].map((total) => createVisitAction(throwerIndex, total)),
+      ...[0, 60, 140, 179, 180, Math.min(remaining, 180)].map((total) =>
+        createVisitAction(throwerIndex, total),
+      ),
       createVisitAction(throwerIndex, Math.min(remaining, 100), 2),
       { type: 'bust', sideIndex: throwerIndex },
       { type: 'first_thrower', sideIndex: 1 },

@@ -7,5 +7,8 @@ export function createSetScoreAction(
   changes: Record<string, (number | null)[]>,
 ): MatchAction {
   const rows = session.sport.engine.getScoreForm?.(session, session.match.createdAt) ?? [];
-  return { type: 'set_score', detail: { ...Object.fromEntries(rows.map((row) => [row.id, row.values])), ...changes } };
+  return {
+    type: 'set_score',
+    detail: { ...Object.fromEntries(rows.map((row) => [row.id, row.values])), ...changes },
+  };
 }

@@ -10,7 +10,9 @@ const TOKEN_PATTERN = /^(\d+)(?:wd(\d+))?(?:nb(\d+))?(?:b(\d+))?(?:lb(\d+))?(?:p
 function recordToken(driver: MatchDriver<CricketState>, token: string) {
   const match = TOKEN_PATTERN.exec(token);
   if (!match) throw new Error(`token "${token}" does not match ${TOKEN_PATTERN}`);
-  const [batRuns, wides, noBalls, byes, legByes, penaltyRuns] = match.slice(1, 7).map((digits) => Number(digits ?? 0));
+  const [batRuns, wides, noBalls, byes, legByes, penaltyRuns] = match
+    .slice(1, 7)
+    .map((digits) => Number(digits ?? 0));
   const rules = driver.session.rules as CricketRules;
   const { sideIndex } = getCurrentInnings(driver.state);
   const call = wides > 0 ? 'wide' : noBalls > 0 ? 'noBall' : undefined;

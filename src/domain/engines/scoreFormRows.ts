@@ -15,14 +15,23 @@ type RowFactory = (
 
 /** Returns a function that creates a row whose label is `<engineId>.form.<id>`. */
 export function createRowFactory(engineId: EngineId): RowFactory {
-  return (id, kind, min, max, values) => ({ id, label: { key: `${engineId}.form.${id}` }, kind, min, max, values: [...values] });
+  return (id, kind, min, max, values) => ({
+    id,
+    label: { key: `${engineId}.form.${id}` },
+    kind,
+    min,
+    max,
+    values: [...values],
+  });
 }
 
 function matchesRow(values: unknown, row: ScoreFormRow): boolean {
   if (values === undefined) return row.isOptional === true;
   if (!Array.isArray(values) || values.length !== row.values.length) return false;
   return values.every((value) =>
-    value === null ? row.isOptional === true : Number.isInteger(value) && value >= row.min && value <= row.max,
+    value === null
+      ? row.isOptional === true
+      : Number.isInteger(value) && value >= row.min && value <= row.max,
   );
 }
 

@@ -9,7 +9,16 @@ export const CRICKET_SPORTS: SportDef[] = [
     engine: cricketEngine,
     boardLayout: 'cricket',
     sides: TWO_TEAMS,
-    ruleSchema: ['overCount', 'ballsPerOver', 'wicketCount', 'powerplayOverCount', 'wideRuns', 'noBallRuns', 'hasFreeHit', 'hasSuperOver'],
+    ruleSchema: [
+      'overCount',
+      'ballsPerOver',
+      'wicketCount',
+      'powerplayOverCount',
+      'wideRuns',
+      'noBallRuns',
+      'hasFreeHit',
+      'hasSuperOver',
+    ],
     defaultRules: {
       overCount: 20,
       ballsPerOver: 6,

@@ -1,4 +1,9 @@
-import { createPitchAction, createPlayAction, findPitchPlay, type Pitch } from '../../../src/domain/engines/baseball/baseballActions';
+import {
+  createPitchAction,
+  createPlayAction,
+  findPitchPlay,
+  type Pitch,
+} from '../../../src/domain/engines/baseball/baseballActions';
 import type { BaseballRules } from '../../../src/domain/engines/baseball/baseballRules';
 import type { BaseballState } from '../../../src/domain/engines/baseball/baseballState';
 import { getPlayDefinition, type Play } from '../../../src/domain/engines/baseball/plays';
@@ -27,7 +32,8 @@ function getBatterPlay(driver: Driver, lastPitch: string, result: string): Play 
   if (lastPitch === 'X') return PLAYS_BY_OUT_COUNT[countLetter(result, 'O')];
   if (lastPitch === 'H') return 'hitByPitch';
   const play = findPitchPlay(driver.state, PITCHES[lastPitch], getRules(driver));
-  if (!play) throw new Error(`pitch "${lastPitch}" does not end the plate appearance with result "${result}"`);
+  if (!play)
+    throw new Error(`pitch "${lastPitch}" does not end the plate appearance with result "${result}"`);
   return play === 'strikeout' && !result.includes('K') ? 'droppedThirdStrike' : play;
 }
 
@@ -55,7 +61,13 @@ function recordToken(driver: Driver, token: string): string | null {
 export const playBaseballRecord: RecordPlayer = ({ rules, actions }) => {
   const { innings, outsPerHalfInning, ballsPerWalk, strikesPerOut, extraInnings } = rules;
   const driver: Driver = new MatchDriver('baseball', {
-    rules: { inningCount: innings, outsPerHalfInning, ballsPerWalk, strikesPerOut, hasExtraInnings: extraInnings },
+    rules: {
+      inningCount: innings,
+      outsPerHalfInning,
+      ballsPerWalk,
+      strikesPerOut,
+      hasExtraInnings: extraInnings,
+    },
   });
   const playsPerHalfInning: number[] = [];
   const counts = (actions as string).split(' ').flatMap((token) => {

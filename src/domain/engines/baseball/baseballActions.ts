@@ -17,9 +17,16 @@ export const baseballActionSchema = z.discriminatedUnion('type', [
     value: z.int().min(0).max(MAX_PLAY_RUNS),
     detail: z.object({ play: z.enum(PLAY_NAMES) }).optional(),
   }),
-  z.object({ type: z.literal('play'), value: z.undefined().optional(), detail: z.object({ play: z.enum(PLAY_NAMES) }) }),
+  z.object({
+    type: z.literal('play'),
+    value: z.undefined().optional(),
+    detail: z.object({ play: z.enum(PLAY_NAMES) }),
+  }),
   z.object({ type: z.literal(['ball', 'strike', 'foul_ball', 'period_end']) }),
-  z.object({ type: z.literal('base'), detail: z.object({ baseIndex: z.int().min(0).max(2), isOccupied: z.boolean() }) }),
+  z.object({
+    type: z.literal('base'),
+    detail: z.object({ baseIndex: z.int().min(0).max(2), isOccupied: z.boolean() }),
+  }),
   z.object({ type: z.literal('set_score'), detail: scoreFormDetailSchema }),
 ]);
 
@@ -51,7 +58,9 @@ export function findPitchPlay(state: BaseballState, pitch: Pitch, rules: Basebal
 
 export function createPitchAction(state: BaseballState, pitch: Pitch, rules: BaseballRules): MatchAction {
   const play = findPitchPlay(state, pitch, rules);
-  return play ? createPlayAction(state, play, rules) : { type: pitch, sideIndex: getBattingSideIndex(state.halfIndex) };
+  return play
+    ? createPlayAction(state, play, rules)
+    : { type: pitch, sideIndex: getBattingSideIndex(state.halfIndex) };
 }
 
 /** Puts a runner on the base at `baseIndex` (0 is first base), or takes the runner off it. */

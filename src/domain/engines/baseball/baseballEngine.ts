@@ -7,7 +7,13 @@ import { getCorrectionChoices, getEventLabel, getPeriodLabel } from './baseballL
 import { baseballRulesSchema, getRulesSummary, type BaseballRules } from './baseballRules';
 import { getScoreForm } from './baseballScoreForm';
 import { applyEvent, validateEvent } from './baseballScoring';
-import { createInitialState, getBattingSideIndex, getInningNumber, getLineScore, type BaseballState } from './baseballState';
+import {
+  createInitialState,
+  getBattingSideIndex,
+  getInningNumber,
+  getLineScore,
+  type BaseballState,
+} from './baseballState';
 import { getPlayDefinition } from './plays';
 
 /** The line score's mark for a bottom half that the home side did not need. */
@@ -29,18 +35,20 @@ function getMatchResult(state: BaseballState): MatchResult {
   };
 }
 
-/** The batter for a hit or a run batted in, and the runner for a run between plate appearances. */
+/** The batter, for a hit or for runs batted in. */
 function getPlayerCredit(event: MatchEvent): PlayerCredit | null {
   if (event.type !== 'score' && event.type !== 'play') return null;
-  const { isHit, endsPlateAppearance } = getPlayDefinition(readPlay(event));
-  if (!isHit && !event.value) return null;
-  const key = endsPlateAppearance ? 'baseball.credit.batter' : 'baseball.credit.runner';
-  return { sideIndex: getBattingSideIndex(event.periodIndex), prompt: { key } };
+  if (!getPlayDefinition(readPlay(event)).isHit && !event.value) return null;
+  return { sideIndex: getBattingSideIndex(event.periodIndex), prompt: { key: 'baseball.credit' } };
 }
 
 function getPlayerTallies(event: MatchEvent): Record<string, number> {
   const play = readPlay(event);
-  return { points: event.value ?? 0, hits: getPlayDefinition(play).isHit ? 1 : 0, homeRuns: play === 'homeRun' ? 1 : 0 };
+  return {
+    points: event.value ?? 0,
+    hits: getPlayDefinition(play).isHit ? 1 : 0,
+    homeRuns: play === 'homeRun' ? 1 : 0,
+  };
 }
 
 export const baseballEngine: Engine<BaseballRules, BaseballState> = {
@@ -51,7 +59,10 @@ export const baseballEngine: Engine<BaseballRules, BaseballState> = {
   validateEvent,
   applyEvent,
   getMatchResult,
-  getRunningScore: ({ runs }) => ({ scoreTexts: runs.map(String), lead: getItem(runs, 0) - getItem(runs, 1) }),
+  getRunningScore: ({ runs }) => ({
+    scoreTexts: runs.map(String),
+    lead: getItem(runs, 0) - getItem(runs, 1),
+  }),
   getPeriodLabel,
   getEventLabel,
   getRulesSummary,

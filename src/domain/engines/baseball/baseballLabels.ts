@@ -36,7 +36,11 @@ export function getEventLabel(
   switch (event.type) {
     case 'score':
     case 'play':
-      return { category: 'score', title: getPlayTitle(event), caption: transition && getPlayCaption(transition, event) };
+      return {
+        category: 'score',
+        title: getPlayTitle(event),
+        caption: transition && getPlayCaption(transition, event),
+      };
     case 'ball':
     case 'strike':
     case 'foul_ball': {
@@ -47,7 +51,8 @@ export function getEventLabel(
       return { category: 'other', title: { key: `baseball.pitch.${event.type}` }, caption };
     }
     case 'base': {
-      const key = event.detail?.isOccupied === true ? 'baseball.event.baseOccupied' : 'baseball.event.baseCleared';
+      const key =
+        event.detail?.isOccupied === true ? 'baseball.event.baseOccupied' : 'baseball.event.baseCleared';
       return { category: 'other', title: { key, params: { number: Number(event.detail?.baseIndex) + 1 } } };
     }
     case 'period_end':

@@ -49,7 +49,11 @@ function readHalfInningRuns(event: MatchEvent, halfCount: number): number[] {
   );
 }
 
-export function validateSetScore(state: BaseballState, event: MatchEvent, rules: BaseballRules): Label | null {
+export function validateSetScore(
+  state: BaseballState,
+  event: MatchEvent,
+  rules: BaseballRules,
+): Label | null {
   if (!matchesScoreForm(event, getScoreForm(state, rules))) return { key: 'baseball.rejection.invalidScore' };
   const laterRuns = readHalfInningRuns(event, MAX_INNING_COUNT * 2).slice(readHalfIndex(event) + 1);
   return laterRuns.some((runs) => runs > 0) ? { key: 'baseball.rejection.runsInLaterInning' } : null;

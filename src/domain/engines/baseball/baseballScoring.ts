@@ -22,7 +22,11 @@ function enterEventHalf(state: BaseballState, event: MatchEvent, rules: Baseball
   return isLaterHalf ? startHalfInning(state, event.periodIndex, rules) : state;
 }
 
-export function validateEvent(previousState: BaseballState, event: MatchEvent, rules: BaseballRules): Label | null {
+export function validateEvent(
+  previousState: BaseballState,
+  event: MatchEvent,
+  rules: BaseballRules,
+): Label | null {
   if (event.type === 'set_score') return validateSetScore(previousState, event, rules);
   if (previousState.ending) return createRejection('gameDecided');
   const state = enterEventHalf(previousState, event, rules);
@@ -73,7 +77,11 @@ function setBase(bases: Bases, { detail }: MatchEvent): Bases {
   return [getOccupancy(0), getOccupancy(1), getOccupancy(2)];
 }
 
-export function applyEvent(previousState: BaseballState, event: MatchEvent, rules: BaseballRules): BaseballState {
+export function applyEvent(
+  previousState: BaseballState,
+  event: MatchEvent,
+  rules: BaseballRules,
+): BaseballState {
   if (event.type === 'set_score') return applySetScore(previousState, event, rules);
   // A replay passes `period_end` unvalidated, also when a correction has already ended its half-inning.
   if (previousState.ending || event.periodIndex < previousState.halfIndex) return previousState;

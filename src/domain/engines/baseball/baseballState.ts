@@ -60,7 +60,9 @@ export function getHalfIndex(inningIndex: number, sideIndex: number): number {
 /** Each side's runs in the first `inningCount` innings; null for a half-inning that has not been played. */
 export function getLineScore(state: BaseballState, inningCount: number): (number | null)[][] {
   return createRange(inningCount).map((inningIndex) =>
-    [HOME_SIDE_INDEX, AWAY_SIDE_INDEX].map((sideIndex) => state.halfInningRuns[getHalfIndex(inningIndex, sideIndex)] ?? null),
+    [HOME_SIDE_INDEX, AWAY_SIDE_INDEX].map(
+      (sideIndex) => state.halfInningRuns[getHalfIndex(inningIndex, sideIndex)] ?? null,
+    ),
   );
 }
 

@@ -22,7 +22,10 @@ function isLastInning(state: BaseballState, rules: BaseballRules): boolean {
 function getWinningLead(state: BaseballState, rules: BaseballRules): number {
   if (isLastInning(state, rules)) return 1;
   const inningNumber = getInningNumber(state.halfIndex);
-  return rules.mercyRules.reduce((lead, rule) => (rule.inning <= inningNumber ? Math.min(lead, rule.lead) : lead), Infinity);
+  return rules.mercyRules.reduce(
+    (lead, rule) => (rule.inning <= inningNumber ? Math.min(lead, rule.lead) : lead),
+    Infinity,
+  );
 }
 
 function getRunsToWalkOff(state: BaseballState, rules: BaseballRules): number {
@@ -40,7 +43,11 @@ export function getRunsToEndHalf(state: BaseballState, rules: BaseballRules): nu
 }
 
 /** Starts the half-inning at `halfIndex`, which is after the current one. */
-export function startHalfInning(state: BaseballState, halfIndex: number, rules: BaseballRules): BaseballState {
+export function startHalfInning(
+  state: BaseballState,
+  halfIndex: number,
+  rules: BaseballRules,
+): BaseballState {
   const hasRunner = rules.hasExtraInningRunner && getInningNumber(halfIndex) > rules.inningCount;
   return {
     ...state,
@@ -67,7 +74,8 @@ export function endHalfInning(state: BaseballState, rules: BaseballRules): Baseb
 
 /** Ends the game or the half-inning when the runs or outs of `state` require it. */
 export function resolveHalfInning(state: BaseballState, rules: BaseballRules): BaseballState {
-  if (getRunsToWalkOff(state, rules) <= 0) return { ...state, ending: isLastInning(state, rules) ? 'walkOff' : 'mercy' };
+  if (getRunsToWalkOff(state, rules) <= 0)
+    return { ...state, ending: isLastInning(state, rules) ? 'walkOff' : 'mercy' };
   const isOver = state.outCount >= rules.outsPerHalfInning || getRunsToRunLimit(state, rules) <= 0;
   return isOver ? endHalfInning(state, rules) : state;
 }

@@ -21,7 +21,9 @@ export interface PlayDefinition {
 /** Moves every runner `baseCount` bases, and the batter too when `includesBatter` is true. */
 function advanceRunners(bases: Bases, baseCount: number, includesBatter: boolean): RunnerMovement {
   // Position 0 is the batter, 1 to 3 are the bases, and a higher one has scored.
-  const positions = [includesBatter, ...bases].flatMap((isOccupied, position) => (isOccupied ? [position + baseCount] : []));
+  const positions = [includesBatter, ...bases].flatMap((isOccupied, position) =>
+    isOccupied ? [position + baseCount] : [],
+  );
   return {
     bases: [positions.includes(1), positions.includes(2), positions.includes(3)],
     runCount: positions.filter((position) => position > 3).length,
@@ -30,7 +32,10 @@ function advanceRunners(bases: Bases, baseCount: number, includesBatter: boolean
 
 /** Puts the batter on first base, and moves only the runners who are forced. */
 function forceRunners([first, second, third]: Bases): RunnerMovement {
-  return { bases: [true, first || second, (first && second) || third], runCount: first && second && third ? 1 : 0 };
+  return {
+    bases: [true, first || second, (first && second) || third],
+    runCount: first && second && third ? 1 : 0,
+  };
 }
 
 function holdRunners(bases: Bases): RunnerMovement {
@@ -79,9 +84,17 @@ export const PLAYS = {
   doublePlay: defineBatterPlay(2, (bases) => holdRunners(removeTrailingRunner(bases))),
   triplePlay: defineBatterPlay(3, () => holdRunners(EMPTY_BASES)),
   run: { endsPlateAppearance: false, outCount: 0, moveRunners: scoreLeadRunner },
-  runnerOut: { endsPlateAppearance: false, outCount: 1, moveRunners: (bases) => holdRunners(removeLeadRunner(bases)) },
+  runnerOut: {
+    endsPlateAppearance: false,
+    outCount: 1,
+    moveRunners: (bases) => holdRunners(removeLeadRunner(bases)),
+  },
   /** A wild pitch, passed ball or balk. */
-  runnersAdvance: { endsPlateAppearance: false, outCount: 0, moveRunners: (bases) => advanceRunners(bases, 1, false) },
+  runnersAdvance: {
+    endsPlateAppearance: false,
+    outCount: 0,
+    moveRunners: (bases) => advanceRunners(bases, 1, false),
+  },
   error: { endsPlateAppearance: false, outCount: 0, isError: true, moveRunners: holdRunners },
 } satisfies Record<string, PlayDefinition>;
 

@@ -20,7 +20,9 @@ export const cricketActionSchema = z.discriminatedUnion('type', [
       })
       .optional(),
   }),
-  z.object({ type: z.literal(['bat_first', 'retired_out', 'retired_not_out', 'period_start', 'period_end']) }),
+  z.object({
+    type: z.literal(['bat_first', 'retired_out', 'retired_not_out', 'period_start', 'period_end']),
+  }),
   z.object({ type: z.literal('set_score'), detail: scoreFormDetailSchema }),
 ]);
 

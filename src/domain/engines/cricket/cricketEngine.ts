@@ -33,7 +33,9 @@ function getPeriodResult(state: CricketState, pairIndex: number, rules: CricketR
     label: pairIndex === 0 ? { key: 'cricket.period.innings' } : getPeriodLabel(pairIndex * 2),
     scores: pair.map((innings) => (innings === waitingInnings ? null : innings.runs)),
     scoreTexts: pair.map((innings) =>
-      innings === waitingInnings ? '–' : `${formatInningsScore(innings)} (${formatOvers(innings.ballCount, rules)})`,
+      innings === waitingInnings
+        ? '–'
+        : `${formatInningsScore(innings)} (${formatOvers(innings.ballCount, rules)})`,
     ),
   };
 }
@@ -45,7 +47,9 @@ function getMatchResult(state: CricketState, rules: CricketRules): MatchResult {
   return {
     scores: mainInnings.map((innings) => innings.runs),
     scoreTexts: mainInnings.map(formatInningsScore),
-    periods: createRange(state.innings.length / 2).map((pairIndex) => getPeriodResult(state, pairIndex, rules)),
+    periods: createRange(state.innings.length / 2).map((pairIndex) =>
+      getPeriodResult(state, pairIndex, rules),
+    ),
     isDecided: isMatchDecided(state, rules),
     leaderSideIndex: result && result.kind !== 'tie' ? result.winnerSideIndex : null,
     note: getMarginLabel(state, rules) ?? undefined,
@@ -53,11 +57,18 @@ function getMatchResult(state: CricketState, rules: CricketRules): MatchResult {
 }
 
 function getRunningScore(state: CricketState): RunningScore {
-  return { scoreTexts: getPairBySide(state, state.innings.length / 2 - 1).map(formatInningsScore), lead: null };
+  return {
+    scoreTexts: getPairBySide(state, state.innings.length / 2 - 1).map(formatInningsScore),
+    lead: null,
+  };
 }
 
 /** The bowler for a wicket, otherwise the batter for runs off the bat. A super over counts in no player's record. */
-function getPlayerCredit(event: MatchEvent, rules: CricketRules, { before }: Transition<CricketState>): PlayerCredit | null {
+function getPlayerCredit(
+  event: MatchEvent,
+  rules: CricketRules,
+  { before }: Transition<CricketState>,
+): PlayerCredit | null {
   if (!isDeliveryAction(event) || isSuperOver(before.inningsIndex)) return null;
   const delivery = readDelivery(event, rules);
   const { sideIndex } = getCurrentInnings(before);

@@ -17,9 +17,12 @@ import {
 } from './delivery';
 
 export function getPeriodLabel(inningsIndex: number): Label {
-  if (!isSuperOver(inningsIndex)) return { key: inningsIndex === 0 ? 'cricket.period.first' : 'cricket.period.second' };
+  if (!isSuperOver(inningsIndex))
+    return { key: inningsIndex === 0 ? 'cricket.period.first' : 'cricket.period.second' };
   const number = Math.floor(inningsIndex / 2);
-  return number === 1 ? { key: 'cricket.period.superOver' } : { key: 'cricket.period.laterSuperOver', params: { number } };
+  return number === 1
+    ? { key: 'cricket.period.superOver' }
+    : { key: 'cricket.period.laterSuperOver', params: { number } };
 }
 
 /** The translation key suffix for how the runs of a delivery were scored. */
@@ -43,8 +46,12 @@ export function getDeliveryLabel(delivery: Delivery): Label {
 
 function getCaption({ after }: Transition<CricketState>, rules: CricketRules): Label {
   const innings = getCurrentInnings(after);
-  const params = { score: { scores: [formatInningsScore(innings)] }, overs: formatOvers(innings.ballCount, rules) };
-  if (isInningsComplete(after, rules)) return getResultLabel(after, rules) ?? { key: 'cricket.caption.inningsComplete', params };
+  const params = {
+    score: { scores: [formatInningsScore(innings)] },
+    overs: formatOvers(innings.ballCount, rules),
+  };
+  if (isInningsComplete(after, rules))
+    return getResultLabel(after, rules) ?? { key: 'cricket.caption.inningsComplete', params };
   return { key: innings.isFreeHit ? 'cricket.caption.freeHit' : 'cricket.caption.score', params };
 }
 
@@ -55,10 +62,15 @@ export function getEventLabel(
 ): EventDescription {
   const { sideIndex } = event;
   const caption = transition && getCaption(transition, rules);
-  if (isDeliveryAction(event)) return { category: 'score', title: getDeliveryLabel(readDelivery(event, rules)), caption };
+  if (isDeliveryAction(event))
+    return { category: 'score', title: getDeliveryLabel(readDelivery(event, rules)), caption };
   switch (event.type) {
     case 'score':
-      return { category: 'score', title: { key: 'cricket.event.penalty', params: { value: event.value ?? 0 }, sideIndex }, caption };
+      return {
+        category: 'score',
+        title: { key: 'cricket.event.penalty', params: { value: event.value ?? 0 }, sideIndex },
+        caption,
+      };
     case 'retired_out':
       return { category: 'score', title: { key: 'cricket.event.retiredOut' }, caption };
     case 'retired_not_out':
@@ -88,7 +100,9 @@ const CORRECTABLE_DELIVERIES: Delivery[] = [
 function createDeliveryChoice(delivery: Delivery, rules: CricketRules): CorrectionChoice {
   const { dismissal, call, runs } = delivery;
   const { type, value, detail } = createDeliveryAction(0, delivery, rules);
-  const label = { key: dismissal ? `cricket.dismissal.${dismissal}` : `cricket.correction.${getRunsKind(delivery)}` };
+  const label = {
+    key: dismissal ? `cricket.dismissal.${dismissal}` : `cricket.correction.${getRunsKind(delivery)}`,
+  };
   if (dismissal && isBowlerDismissal(dismissal)) {
     return { category: 'score', label, action: { type, value, detail }, needsSide: false };
   }
@@ -101,8 +115,23 @@ export function getCorrectionChoices(rules: CricketRules): CorrectionChoice[] {
   const { type, value, detail } = createPenaltyAction(0);
   return [
     ...CORRECTABLE_DELIVERIES.map((delivery) => createDeliveryChoice(delivery, rules)),
-    { category: 'score', label: { key: 'cricket.event.retiredOut' }, action: { type: 'retired_out' }, needsSide: false },
-    { category: 'score', label: { key: 'cricket.event.retiredNotOut' }, action: { type: 'retired_not_out' }, needsSide: false },
-    { category: 'score', label: { key: 'cricket.correction.penalty' }, action: { type, value, detail }, needsSide: true },
+    {
+      category: 'score',
+      label: { key: 'cricket.event.retiredOut' },
+      action: { type: 'retired_out' },
+      needsSide: false,
+    },
+    {
+      category: 'score',
+      label: { key: 'cricket.event.retiredNotOut' },
+      action: { type: 'retired_not_out' },
+      needsSide: false,
+    },
+    {
+      category: 'score',
+      label: { key: 'cricket.correction.penalty' },
+      action: { type, value, detail },
+      needsSide: true,
+    },
   ];
 }

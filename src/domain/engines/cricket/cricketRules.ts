@@ -2,18 +2,17 @@ import * as z from 'zod';
 import type { Label } from '../../core/label';
 import { createBooleanRule, createIntegerRule } from '../ruleFields';
 
-export const cricketRulesSchema = z
-  .object({
-    overCount: createIntegerRule({ min: 1, max: 50 }),
-    ballsPerOver: createIntegerRule({ min: 4, max: 8 }),
-    /** The wickets that end an innings. */
-    wicketCount: createIntegerRule({ min: 1, max: 10 }),
-    powerplayOverCount: createIntegerRule({ min: 1, max: 50, canBeOff: true }),
-    wideRuns: createIntegerRule({ min: 1, max: 5 }),
-    noBallRuns: createIntegerRule({ min: 1, max: 5 }),
-    hasFreeHit: createBooleanRule(),
-    hasSuperOver: createBooleanRule(),
-  });
+export const cricketRulesSchema = z.object({
+  overCount: createIntegerRule({ min: 1, max: 50 }),
+  ballsPerOver: createIntegerRule({ min: 4, max: 8 }),
+  /** The wickets that end an innings. */
+  wicketCount: createIntegerRule({ min: 1, max: 10 }),
+  powerplayOverCount: createIntegerRule({ min: 1, max: 50, canBeOff: true }),
+  wideRuns: createIntegerRule({ min: 1, max: 5 }),
+  noBallRuns: createIntegerRule({ min: 1, max: 5 }),
+  hasFreeHit: createBooleanRule(),
+  hasSuperOver: createBooleanRule(),
+});
 
 export type CricketRules = z.infer<typeof cricketRulesSchema>;
 

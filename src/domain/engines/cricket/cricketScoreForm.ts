@@ -16,7 +16,6 @@ import {
 
 const MAX_RUNS = 999;
 
-
 const createRow = createRowFactory('cricket');
 
 /** The form edits the current pair of innings: the main ones, or the super over in progress. */
@@ -24,7 +23,9 @@ export function getScoreForm(state: CricketState, rules: CricketRules): ScoreFor
   const { ballsPerOver } = rules;
   const current = getCurrentInnings(state);
   const maxOverCount = isSuperOver(state.inningsIndex) ? 1 : rules.overCount;
-  const sideInnings = [0, 1].map((sideIndex) => getItem(state.innings, getSideInningsIndex(state, sideIndex)));
+  const sideInnings = [0, 1].map((sideIndex) =>
+    getItem(state.innings, getSideInningsIndex(state, sideIndex)),
+  );
   const createSideRow = (id: string, min: number, max: number, getValue: (innings: Innings) => number) =>
     createRow(id, 'perSide', min, max, sideInnings.map(getValue));
   return [
@@ -67,7 +68,11 @@ export function applySetScore(state: CricketState, event: MatchEvent, rules: Cri
     };
   });
   const earlierInnings = state.innings.slice(0, -2);
-  return { innings: [...earlierInnings, ...pair], inningsIndex: earlierInnings.length + indexInPair, hasStarted: true };
+  return {
+    innings: [...earlierInnings, ...pair],
+    inningsIndex: earlierInnings.length + indexInPair,
+    hasStarted: true,
+  };
 }
 
 export function validateSetScore(state: CricketState, event: MatchEvent, rules: CricketRules): Label | null {

@@ -60,7 +60,8 @@ function validateSide(event: MatchEvent): Label | null {
 export function validateEvent(state: CricketState, event: MatchEvent, rules: CricketRules): Label | null {
   if (isDeliveryAction(event)) {
     return (
-      validateBatting(state, event, rules) ?? validateDelivery(getCurrentInnings(state), readDelivery(event, rules))
+      validateBatting(state, event, rules) ??
+      validateDelivery(getCurrentInnings(state), readDelivery(event, rules))
     );
   }
   switch (event.type) {
@@ -100,7 +101,8 @@ function addDelivery(innings: Innings, delivery: Delivery, rules: CricketRules):
   const overIndex = Math.floor(innings.ballCount / rules.ballsPerOver);
   const over = overIndex === innings.over.index ? innings.over : { runs: 0, deliveries: [] };
   // A wide on a free hit is bowled again as a free hit.
-  const isFreeHit = delivery.call === 'noBall' ? rules.hasFreeHit : delivery.call === 'wide' && innings.isFreeHit;
+  const isFreeHit =
+    delivery.call === 'noBall' ? rules.hasFreeHit : delivery.call === 'wide' && innings.isFreeHit;
   return {
     ...innings,
     runs: innings.runs + totalRuns,
@@ -117,7 +119,11 @@ function addDelivery(innings: Innings, delivery: Delivery, rules: CricketRules):
 }
 
 function updateInnings(state: CricketState, inningsIndex: number, innings: Innings): CricketState {
-  return { innings: replaceItem(state.innings, inningsIndex, innings), inningsIndex: state.inningsIndex, hasStarted: true };
+  return {
+    innings: replaceItem(state.innings, inningsIndex, innings),
+    inningsIndex: state.inningsIndex,
+    hasStarted: true,
+  };
 }
 
 function addPenaltyRuns(state: CricketState, sideIndex: number, runs: number): CricketState {
@@ -155,7 +161,10 @@ export function applyEvent(state: CricketState, event: MatchEvent, rules: Cricke
     case 'period_start':
       return startNextInnings(state, rules);
     case 'bat_first':
-      return { ...state, innings: createInningsPair(event.sideIndex ?? 0, rules.overCount, rules.wicketCount) };
+      return {
+        ...state,
+        innings: createInningsPair(event.sideIndex ?? 0, rules.overCount, rules.wicketCount),
+      };
     case 'set_score':
       return applySetScore(state, event, rules);
     default:

@@ -48,7 +48,8 @@ export interface CricketState {
 }
 
 /** `margin` is in runs when the side batting first won, and in wickets otherwise. */
-export type PairResult = { kind: 'runs' | 'wickets'; winnerSideIndex: number; margin: number } | { kind: 'tie' };
+export type PairResult =
+  { kind: 'runs' | 'wickets'; winnerSideIndex: number; margin: number } | { kind: 'tie' };
 
 export function createInningsPair(firstSideIndex: number, overLimit: number, wicketLimit: number): Innings[] {
   return [firstSideIndex, getOpponentIndex(firstSideIndex)].map((sideIndex) => ({
@@ -71,7 +72,11 @@ export function createSuperOver(firstSideIndex: number, rules: CricketRules): In
 }
 
 export function createInitialState(rules: CricketRules): CricketState {
-  return { innings: createInningsPair(0, rules.overCount, rules.wicketCount), inningsIndex: 0, hasStarted: false };
+  return {
+    innings: createInningsPair(0, rules.overCount, rules.wicketCount),
+    inningsIndex: 0,
+    hasStarted: false,
+  };
 }
 
 export function getCurrentInnings(state: CricketState): Innings {
@@ -123,7 +128,11 @@ export function getPairResult(state: CricketState, rules: CricketRules): PairRes
 }
 
 export function isSuperOverDue(state: CricketState, rules: CricketRules): boolean {
-  return rules.hasSuperOver && state.innings.length < MAX_INNINGS_COUNT && getPairResult(state, rules)?.kind === 'tie';
+  return (
+    rules.hasSuperOver &&
+    state.innings.length < MAX_INNINGS_COUNT &&
+    getPairResult(state, rules)?.kind === 'tie'
+  );
 }
 
 export function isMatchDecided(state: CricketState, rules: CricketRules): boolean {

@@ -3,7 +3,15 @@ import type { CricketRules } from './cricketRules';
 
 export const CALLS = ['wide', 'noBall'] as const;
 export const BYE_KINDS = ['bye', 'legBye'] as const;
-export const DISMISSALS = ['bowled', 'caught', 'lbw', 'runOut', 'stumped', 'hitWicket', 'obstruction'] as const;
+export const DISMISSALS = [
+  'bowled',
+  'caught',
+  'lbw',
+  'runOut',
+  'stumped',
+  'hitWicket',
+  'obstruction',
+] as const;
 /** The most runs that the batters can make from one delivery, overthrows included. */
 export const MAX_DELIVERY_RUNS = 9;
 
@@ -37,7 +45,11 @@ export function isBowlerDismissal(dismissal: Dismissal): boolean {
 }
 
 /** `value` is every run of the delivery. The type is `wicket` for a dismissal that scores nothing. */
-export function createDeliveryAction(sideIndex: number, delivery: Delivery, rules: CricketRules): MatchAction {
+export function createDeliveryAction(
+  sideIndex: number,
+  delivery: Delivery,
+  rules: CricketRules,
+): MatchAction {
   const { runs, call, byeKind, dismissal } = delivery;
   const value = runs + getCallRuns(call, rules);
   return {

@@ -21,7 +21,11 @@ export function createDartAction(sideIndex: number, dart: Dart): MatchAction {
 }
 
 /** `dartCount` is below 3 only for a checkout. */
-export function createVisitAction(sideIndex: number, total: number, dartCount = DARTS_PER_VISIT): MatchAction {
+export function createVisitAction(
+  sideIndex: number,
+  total: number,
+  dartCount = DARTS_PER_VISIT,
+): MatchAction {
   return { type: 'score', sideIndex, value: total, detail: { dartCount } };
 }
 

@@ -7,12 +7,19 @@ import { getCorrectionChoices, getEventLabel, getPeriodLabel } from './dartsLabe
 import { dartsRulesSchema, getRulesSummary, hasSets, type DartsRules } from './dartsRules';
 import { getScoreForm } from './dartsScoreForm';
 import { applyEvent, getVisitAfterEvent, validateEvent } from './dartsScoring';
-import { createInitialState, getMatchScores, getPeriodIndex, type DartsState, type Visit } from './dartsState';
+import {
+  createInitialState,
+  getMatchScores,
+  getPeriodIndex,
+  type DartsState,
+  type Visit,
+} from './dartsState';
 
 function getMatchResult(state: DartsState, rules: DartsRules): MatchResult {
   const scores = getMatchScores(state, rules);
   const legCounts = state.players.map((player) => player.legCount);
-  const hasOpenSet = hasSets(rules) && state.winnerIndex === null && legCounts.some((legCount) => legCount > 0);
+  const hasOpenSet =
+    hasSets(rules) && state.winnerIndex === null && legCounts.some((legCount) => legCount > 0);
   const periods = hasOpenSet
     ? [...state.completedPeriods, { periodIndex: getPeriodIndex(state, rules), scores: legCounts }]
     : state.completedPeriods;
@@ -60,11 +67,19 @@ export const dartsEngine: Engine<DartsRules, DartsState> = {
   getRulesSummary,
   getCorrectionChoices,
   getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
-  getEventTiming: ({ state, rules }, _action, timing) => ({ ...timing, periodIndex: getPeriodIndex(state, rules) }),
+  getEventTiming: ({ state, rules }, _action, timing) => ({
+    ...timing,
+    periodIndex: getPeriodIndex(state, rules),
+  }),
 
   getPlayerCredit(event, rules, { before }) {
     const visit = findCompletedVisit(event, rules, before);
-    return visit && { sideIndex: before.throwerIndex, prompt: { key: 'darts.credit', params: { points: visit.points } } };
+    return (
+      visit && {
+        sideIndex: before.throwerIndex,
+        prompt: { key: 'darts.credit', params: { points: visit.points } },
+      }
+    );
   },
 
   getPlayerTallies(event, rules, { before }): Record<string, number> {

@@ -9,10 +9,17 @@ import { getVisitAfterEvent } from './dartsScoring';
 import { needsDoubleIn, type DartsState } from './dartsState';
 
 export function getPeriodLabel(periodIndex: number, rules: DartsRules): Label {
-  return { key: hasSets(rules) ? 'darts.period.set' : 'darts.period.leg', params: { number: periodIndex + 1 } };
+  return {
+    key: hasSets(rules) ? 'darts.period.set' : 'darts.period.leg',
+    params: { number: periodIndex + 1 },
+  };
 }
 
-function getThrowCaption(event: MatchEvent, rules: DartsRules, { before, after }: Transition<DartsState>): Label {
+function getThrowCaption(
+  event: MatchEvent,
+  rules: DartsRules,
+  { before, after }: Transition<DartsState>,
+): Label {
   const sideIndex = before.throwerIndex;
   const { remaining, setCount } = getItem(after.players, sideIndex);
   const visit = getVisitAfterEvent(before, event, rules);
@@ -33,7 +40,11 @@ function getThrowCaption(event: MatchEvent, rules: DartsRules, { before, after }
 function getThrowTitle(event: MatchEvent, sideIndex: number | undefined): Label {
   if (event.type === 'bust') return { key: 'darts.event.bust', sideIndex };
   const dart = readDart(event);
-  return { key: 'darts.event.score', params: { score: dart ? getDartLabel(dart) : (event.value ?? 0) }, sideIndex };
+  return {
+    key: 'darts.event.score',
+    params: { score: dart ? getDartLabel(dart) : (event.value ?? 0) },
+    sideIndex,
+  };
 }
 
 export function getEventLabel(
@@ -57,7 +68,11 @@ export function getEventLabel(
 }
 
 export function getCorrectionChoices(): CorrectionChoice[] {
-  const createChoice = (name: string, action: CorrectionChoice['action'], maxValue?: number): CorrectionChoice => ({
+  const createChoice = (
+    name: string,
+    action: CorrectionChoice['action'],
+    maxValue?: number,
+  ): CorrectionChoice => ({
     category: 'score',
     label: { key: `darts.correction.${name}` },
     action,
@@ -66,7 +81,9 @@ export function getCorrectionChoices(): CorrectionChoice[] {
   });
   return [
     createChoice('visit', { type: 'score', value: 0 }, MAX_VISIT_TOTAL),
-    ...RINGS.map((ring) => createChoice(ring, { type: 'score', value: 0, detail: { ring } }, MAX_DART_POINTS)),
+    ...RINGS.map((ring) =>
+      createChoice(ring, { type: 'score', value: 0, detail: { ring } }, MAX_DART_POINTS),
+    ),
     createChoice('bust', { type: 'bust' }),
   ];
 }

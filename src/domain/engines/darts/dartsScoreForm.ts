@@ -6,8 +6,6 @@ import { createRowFactory, matchesScoreForm, readFormValue } from '../scoreFormR
 import { getLowestCheckout, hasSets, type DartsRules } from './dartsRules';
 import { EMPTY_VISIT, getPeriodIndex, type DartsState } from './dartsState';
 
-
-
 const createRow = createRowFactory('darts');
 
 export function getScoreForm(state: DartsState, rules: DartsRules): ScoreFormRow[] {
@@ -32,7 +30,9 @@ export function validateSetScore(state: DartsState, event: MatchEvent, rules: Da
 export function applySetScore(state: DartsState, event: MatchEvent, rules: DartsRules): DartsState {
   const sideCount = state.players.length;
   const legStarterIndex = readFormValue(event, 'legStarter');
-  const playedLegCount = sumItems(state.players.map((_, sideIndex) => readFormValue(event, 'legs', sideIndex)));
+  const playedLegCount = sumItems(
+    state.players.map((_, sideIndex) => readFormValue(event, 'legs', sideIndex)),
+  );
   const nextState: DartsState = {
     ...state,
     players: state.players.map((player, sideIndex) => ({

@@ -5,7 +5,14 @@ import { DARTS_PER_VISIT, isFinishingDart, isOnDartboard, MAX_DART_POINTS, type 
 import { readDart, readDartCount } from './dartsActions';
 import { getLowestCheckout, hasSets, type DartsRules } from './dartsRules';
 import { applySetScore, validateSetScore } from './dartsScoreForm';
-import { EMPTY_VISIT, getPeriodIndex, getThrower, needsDoubleIn, type DartsState, type Visit } from './dartsState';
+import {
+  EMPTY_VISIT,
+  getPeriodIndex,
+  getThrower,
+  needsDoubleIn,
+  type DartsState,
+  type Visit,
+} from './dartsState';
 import { isPossibleCheckout, isPossibleTotal } from './visitTotals';
 
 function createRejection(reason: string, params?: Label['params']): Label {
@@ -79,8 +86,10 @@ function awardLeg(state: DartsState, rules: DartsRules): DartsState {
     periodIndex: getPeriodIndex(state, rules),
     scores: players.map((player) => (hasSets(rules) ? player.legCount : rules.startScore - player.remaining)),
   };
-  const completedPeriods = winsSet || !hasSets(rules) ? [...state.completedPeriods, period] : state.completedPeriods;
-  if (setCount === rules.setsToWin) return { ...state, players, completedPeriods, winnerIndex: state.throwerIndex };
+  const completedPeriods =
+    winsSet || !hasSets(rules) ? [...state.completedPeriods, period] : state.completedPeriods;
+  if (setCount === rules.setsToWin)
+    return { ...state, players, completedPeriods, winnerIndex: state.throwerIndex };
 
   const setStarterIndex = winsSet ? getNextSideIndex(state, state.setStarterIndex) : state.setStarterIndex;
   const legStarterIndex = winsSet ? setStarterIndex : getNextSideIndex(state, state.legStarterIndex);
@@ -126,7 +135,8 @@ function getVisitAfterDart(state: DartsState, dart: Dart, rules: DartsRules): Vi
   const dartPoints = needsDoubleIn(state, rules) && dart.ring !== 'double' ? 0 : dart.points;
   const remaining = getThrower(state).remaining - dartPoints;
   const points = state.visit.points + dartPoints;
-  if (remaining === 0 && isFinishingDart(dart, rules.outRule)) return { darts, dartCount, points, outcome: 'checkout' };
+  if (remaining === 0 && isFinishingDart(dart, rules.outRule))
+    return { darts, dartCount, points, outcome: 'checkout' };
   if (remaining < getLowestCheckout(rules)) return { darts, dartCount, points: 0, outcome: 'bust' };
   return { darts, dartCount, points, outcome: dartCount === DARTS_PER_VISIT ? 'scored' : 'inProgress' };
 }
@@ -134,14 +144,16 @@ function getVisitAfterDart(state: DartsState, dart: Dart, rules: DartsRules): Vi
 function getVisitFromTotal(state: DartsState, event: MatchEvent, rules: DartsRules): Visit {
   const points = event.value ?? 0;
   const dartCount = readDartCount(event);
-  if (isCheckout(state, points, dartCount, rules)) return { darts: [], dartCount, points, outcome: 'checkout' };
+  if (isCheckout(state, points, dartCount, rules))
+    return { darts: [], dartCount, points, outcome: 'checkout' };
   const isBust = getThrower(state).remaining - points < getLowestCheckout(rules);
   return { darts: [], dartCount, points: isBust ? 0 : points, outcome: isBust ? 'bust' : 'scored' };
 }
 
 /** The thrower's visit once the `score` or `bust` `event` is applied. */
 export function getVisitAfterEvent(state: DartsState, event: MatchEvent, rules: DartsRules): Visit {
-  if (event.type === 'bust') return { ...state.visit, dartCount: DARTS_PER_VISIT, points: 0, outcome: 'bust' };
+  if (event.type === 'bust')
+    return { ...state.visit, dartCount: DARTS_PER_VISIT, points: 0, outcome: 'bust' };
   const dart = readDart(event);
   return dart ? getVisitAfterDart(state, dart, rules) : getVisitFromTotal(state, event, rules);
 }

@@ -12,7 +12,10 @@ function addDart(totals: Iterable<number>, darts: readonly Dart[]): Set<number> 
 function listTotalsByDartCount(openingDarts: readonly Dart[]): Set<number>[] {
   const addNextDart = (totals: Set<number>): Set<number> => {
     const openedTotals = [...totals].filter((total) => total > 0);
-    return new Set([...addDart([0], [MISS, ...openingDarts]), ...addDart(openedTotals, [MISS, ...SCORING_DARTS])]);
+    return new Set([
+      ...addDart([0], [MISS, ...openingDarts]),
+      ...addDart(openedTotals, [MISS, ...SCORING_DARTS]),
+    ]);
   };
   const noDarts = new Set([0]);
   const oneDart = addNextDart(noDarts);
@@ -36,6 +39,7 @@ export function isPossibleCheckout(
   outRule: OutRule,
 ): boolean {
   return SCORING_DARTS.some(
-    (dart) => isFinishingDart(dart, outRule) && isPossibleTotal(total - dart.points, dartCount - 1, needsDoubleIn),
+    (dart) =>
+      isFinishingDart(dart, outRule) && isPossibleTotal(total - dart.points, dartCount - 1, needsDoubleIn),
   );
 }
