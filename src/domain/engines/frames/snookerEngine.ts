@@ -1,0 +1,96 @@
+import * as z from 'zod';
+import type { MatchEvent } from '../../core/events';
+import { getLeaderIndex } from '../../core/sides';
+import { setScoreActionSchema, twoSidedIndexSchema } from '../commonActions';
+import type { Engine, MatchResult, Transition } from '../engine';
+import { createFramesLabel } from './framesLabel';
+import { getPointsRunningScore } from './scorecard';
+import { applySnookerEvent, getSnookerForm, validateSnookerEvent } from './snookerEvents';
+import { describeSnookerEvent, getSnookerCorrectionChoices } from './snookerLabels';
+import {
+  BLACK_VALUE,
+  createSnookerState,
+  getFrameIndex,
+  isMatchWon,
+  snookerRulesSchema,
+  type SnookerRules,
+  type SnookerState,
+} from './snookerState';
+
+const CENTURY_POINTS = 100;
+
+function getMatchResult(state: SnookerState, rules: SnookerRules): MatchResult {
+  const { frame, framesWon, completedFrames, highestBreaks } = state;
+  const isDecided = isMatchWon(state, rules);
+  const isFrameOpen = !isDecided && Math.max(...frame.points) > 0;
+  const openFrames = isFrameOpen ? [{ frameIndex: getFrameIndex(state, rules), points: frame.points }] : [];
+  const frameColumns = [...completedFrames, ...openFrames].map(({ frameIndex, points }) => ({
+    label: createFramesLabel('period.number', { number: frameIndex + 1 }),
+    scores: points,
+  }));
+  return {
+    scores: framesWon,
+    scoreTexts: framesWon.map(String),
+    periods: [...frameColumns, { label: createFramesLabel('snooker.highestBreak'), scores: highestBreaks }],
+    isDecided,
+    leaderSideIndex: getLeaderIndex(framesWon),
+  };
+}
+
+function getPlayerTallies(
+  { type, value = 0 }: MatchEvent,
+  _rules: SnookerRules,
+  { before }: Transition<SnookerState>,
+): Record<string, number> {
+  if (type === 'foul') return { fouls: 1 };
+  const { breakPoints } = before.frame;
+  const completesCentury = breakPoints < CENTURY_POINTS && breakPoints + value >= CENTURY_POINTS;
+  return { points: value, pots: 1, centuries: Number(completesCentury) };
+}
+
+export const snookerEngine: Engine<SnookerRules, SnookerState> = {
+  id: 'frames',
+  rulesSchema: snookerRulesSchema,
+  actionSchema: z.discriminatedUnion('type', [
+    setScoreActionSchema,
+    z.object({ type: z.literal(['play_again', 'balls_replaced', 'red_removed']) }),
+    z.object({
+      type: z.literal(['turn_end', 'first_side', 'frame_conceded']),
+      sideIndex: twoSidedIndexSchema,
+    }),
+    z.object({
+      type: z.literal(['score', 'foul']),
+      sideIndex: twoSidedIndexSchema,
+      value: z.int().min(1).max(BLACK_VALUE),
+    }),
+  ]),
+
+  createInitialState: createSnookerState,
+  validateEvent: validateSnookerEvent,
+  applyEvent: applySnookerEvent,
+
+  getMatchResult,
+  getRunningScore: (state) => getPointsRunningScore(state.frame),
+  getPeriodLabel: (periodIndex) => createFramesLabel('period.frame', { number: periodIndex + 1 }),
+  getEventLabel: describeSnookerEvent,
+  getRulesSummary: (rules) => [
+    createFramesLabel('summary.bestOf', { count: 2 * rules.framesToWin - 1 }),
+    createFramesLabel('summary.reds', { count: rules.redCount }),
+  ],
+  getCorrectionChoices: getSnookerCorrectionChoices,
+  getScoreForm: ({ state, rules }) => getSnookerForm(state, rules),
+  getEventTiming: ({ state, rules }, _action, timing) => ({
+    ...timing,
+    periodIndex: getFrameIndex(state, rules),
+  }),
+
+  getPlayerCredit: ({ type, sideIndex = 0 }) =>
+    type === 'score' || type === 'foul'
+      ? {
+          sideIndex,
+          prompt: createFramesLabel(type === 'foul' ? 'credit.foul' : 'credit.pot'),
+          suggestsPreviousPlayer: true,
+        }
+      : null,
+  getPlayerTallies,
+};
