@@ -63,8 +63,9 @@ export function applyPenalty(
   const side = getSide(state, sideIndex);
   const penaltyType = findPenaltyType(event, rules);
   if (!penaltyType || getPlayerCard(side, event) === 'redCard') return state;
-  const penalized = applyPenaltyType(state, sideIndex, penaltyType, event, rules);
   const redCard =
     isSecondYellow(side, event, rules) && rules.penaltyTypes.find(({ kind }) => kind === 'redCard');
-  return redCard ? applyPenaltyType(penalized, sideIndex, redCard, event, rules) : penalized;
+  if (!redCard) return applyPenaltyType(state, sideIndex, penaltyType, event, rules);
+  const booked = updateSide(state, sideIndex, addCard(side, 'yellowCard', event));
+  return applyPenaltyType(booked, sideIndex, redCard, event, rules);
 }

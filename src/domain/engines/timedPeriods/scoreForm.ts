@@ -6,7 +6,7 @@ import { enterPeriod } from './periodChanges';
 import { getPeriodLabel } from './periodLabels';
 import { getLastPeriodIndex, getStage } from './periods';
 import type { TimedPeriodsRules } from './rules';
-import { SIDE_INDEXES, type TimedPeriodsContext, type TimedPeriodsState } from './state';
+import { getSide, SIDE_INDEXES, type TimedPeriodsContext, type TimedPeriodsState } from './state';
 import { getTimeoutAllowance } from './timeouts';
 
 export const MAX_FORM_VALUE = 999;
@@ -76,8 +76,8 @@ export function applySetScore(
   rules: TimedPeriodsRules,
 ): TimedPeriodsState {
   const periodIndex = findLastScoredPeriod(event, rules);
-  const current =
-    periodIndex === state.periodIndex ? state : enterPeriod(state, periodIndex, event.playedTimeMs, rules);
+  const isSamePeriod = periodIndex === getSide(state, 0).periodScores.length - 1;
+  const current = isSamePeriod ? state : enterPeriod(state, periodIndex, event.playedTimeMs, rules);
   const sides = current.sides.map((side, sideIndex) => {
     const periodScores = side.periodScores.map(
       (_, index) => readValue(event, `period${index}`, sideIndex) ?? 0,
