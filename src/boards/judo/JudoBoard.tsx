@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import type { BoardProps } from '../boardProps';
+
+export function JudoBoard(_props: BoardProps): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../theme/tokens';
+import { Header, type HeaderProps } from './Header';
+import { sharedStyles } from './sharedStyles';
+
+interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+  /** False when `children` is a list that scrolls itself, with `sharedStyles.content` as its container style. */
+  isScrollable?: boolean;
+  /** Buttons pinned below the content, in a row. */
+  footer?: ReactNode;
+  testID?: string;
+}
+
+/** A management screen: the header, content clear of the keyboard and safe areas, and a host for dialogs. */
+export function Screen({ children, isScrollable = true, footer, testID, ...headerProps }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
+  return (
+    <Portal.Host>
+      <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+        <Header {...headerProps} />
+        <View style={[sharedStyles.fill, sideInsets, { paddingBottom: footer ? 0 : insets.bottom }]}>
+          {isScrollable ? (
+            <ScrollView contentContainerStyle={sharedStyles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+        {footer ? (
+          <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
+            <View style={[sharedStyles.content, styles.footerRow]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </Portal.Host>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  footerRow: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+});

@@ -1,0 +1,74 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { colors, fonts, fontSizes, radii, spacing } from '../theme/tokens';
+import { useTranslator } from '../translations/TranslatorContext';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  /** Shown above the field unless `isLabelHidden`, and always its accessible name. */
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string | null;
+  hint?: string;
+  icon?: IconName;
+  /** A unit or button inside the field, at the end edge. */
+  trailing?: ReactNode;
+  isCentered?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({ label, isLabelHidden, error, hint, icon, trailing, isCentered, style, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+  const { isRightToLeft } = useTranslator();
+  const [isFocused, setIsFocused] = useState(false);
+  // Unlike Text, TextInput does not flip `textAlign` in a right-to-left layout.
+  const startAlignment = isRightToLeft ? 'right' : 'left';
+  return (
+    <View style={[styles.container, style]}>
+      {!isLabelHidden && <AppText variant="label">{label}</AppText>}
+      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && <Icon name={icon} color={colors.caption} />}
+        <TextInput
+          accessibilityLabel={label}
+          placeholderTextColor={colors.caption}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, { textAlign: isCentered ? 'center' : startAlignment }]}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <AppText role="alert" variant="caption" color={colors.danger}>
+          {error}
+        </AppText>
+      ) : (
+        hint !== undefined && <AppText variant="caption">{hint}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  input: { flex: 1, minWidth: 0, minHeight: 46, paddingVertical: 0, fontFamily: fonts.regular, fontSize: fontSizes.label, color: colors.title, outlineWidth: 0, outlineStyle: 'solid' },
+  multiline: { minHeight: 132, paddingVertical: spacing.sm, textAlignVertical: 'top' },
+});

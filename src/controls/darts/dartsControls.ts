@@ -1,0 +1,3 @@
+import { defineControls } from '../controlDef';
+
+export const dartsControls = defineControls({ Panel: () => null, minHeight: 320 });

@@ -1,0 +1,3 @@
+import { defineControls } from '../controlDef';
+
+export const judoControls = defineControls({ Panel: () => null, minHeight: 320 });

@@ -1,0 +1,3 @@
+import { defineControls } from '../controlDef';
+
+export const raceControls = defineControls({ Panel: () => null, minHeight: 320 });

@@ -1,0 +1,3 @@
+import { defineControls } from '../controlDef';
+
+export const rallySetsControls = defineControls({ Panel: () => null, minHeight: 320 });

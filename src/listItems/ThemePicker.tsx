@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { BoardCanvas } from '../boards/parts/BoardCanvas';
+import { Digits } from '../boards/parts/Digits';
+import { sharedStyles } from '../components/sharedStyles';
+import { BOARD_THEMES } from '../theme/boardThemes';
+import { colors, radii, spacing } from '../theme/tokens';
+import { useTranslator } from '../translations/TranslatorContext';
+
+const SWATCH = { width: 72, height: 48 };
+const DIGITS_RECT = { x: 8, y: 11, width: 56, height: 26 };
+
+interface ThemePickerProps {
+  themeId: string;
+  isSevenSegment: boolean;
+  onChange: (themeId: string) => void;
+}
+
+/** A scrolling row of the board themes. */
+export function ThemePicker({ themeId, isSevenSegment, onChange }: ThemePickerProps): ReactElement {
+  const { translateLabel } = useTranslator();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      {BOARD_THEMES.map((theme) => (
+        <Pressable
+          key={theme.id}
+          role="radio"
+          aria-checked={theme.id === themeId}
+          accessibilityLabel={translateLabel({ key: `common.theme.${theme.id}` })}
+          onPress={() => onChange(theme.id)}
+          testID={`theme-${theme.id}`}
+          style={({ pressed }) => [styles.swatch, { backgroundColor: theme.bg }, theme.id === themeId && styles.selected, pressed && sharedStyles.pressed]}
+        >
+          <BoardCanvas {...SWATCH} theme={theme} isSevenSegment={isSevenSegment} isAnimated={false}>
+            <Digits text="24" rect={DIGITS_RECT} />
+          </BoardCanvas>
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, padding: spacing.xs + 1 },
+  swatch: { overflow: 'hidden', borderWidth: 1, borderRadius: radii.card, borderColor: colors.border },
+  selected: { outlineWidth: 3, outlineOffset: 2, outlineStyle: 'solid', outlineColor: colors.primary },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MatchBoard } from '../../boards/MatchBoard';
+import { sharedStyles } from '../../components/sharedStyles';
+import { useWindowSize } from '../../components/WindowSizeProvider';
+import { CONTROL_DEFS } from '../../controls/controlDefs';
+import { CONTROL_GAP } from '../../controls/parts/ButtonRow';
+import { UNDO_BAR_HEIGHT } from '../../controls/parts/UndoBar';
+import type { MatchSession } from '../../domain/match/session';
+import { useAppStore } from '../../stores/StoresContext';
+import { getBoardTheme } from '../../theme/boardThemes';
+import { darkColors, sizes } from '../../theme/tokens';
+
+const MIN_PREVIEW_HEIGHT = 72;
+/** A preview that is short for its width is drawn narrower than the screen, at this ratio. */
+const MAX_PREVIEW_ASPECT_RATIO = 2.4;
+const BAR_HEIGHT = UNDO_BAR_HEIGHT + CONTROL_GAP;
+
+interface ControlLayoutProps {
+  session: MatchSession;
+  header: ReactNode;
+  /** End Match, once the rules have decided the match. As high as `undoBar`. */
+  resultBar: ReactNode;
+  undoBar: ReactNode;
+}
+
+function Preview({ session, width, height }: { session: MatchSession; width: number; height: number }): ReactElement {
+  const isSevenSegment = useAppStore('settings', (state) => state.settings.sevenSegment);
+  return (
+    <View style={[sharedStyles.centered, { backgroundColor: getBoardTheme(session.match.themeId).bg }]}>
+      <MatchBoard session={session} width={Math.min(width, height * MAX_PREVIEW_ASPECT_RATIO)} height={height} isSevenSegment={isSevenSegment} isAnimated testID="preview-board" />
+    </View>
+  );
+}
+
+/** Upright, the preview is above the panel and takes the height that the panel leaves. In landscape they are side by side. */
+export function ControlLayout({ session, header, resultBar, undoBar }: ControlLayoutProps): ReactElement {
+  const { width, height } = useWindowSize();
+  const insets = useSafeAreaInsets();
+  const { Panel, minHeight, hidesPreview } = CONTROL_DEFS[session.sport.boardLayout];
+  const paddingBottom = Math.max(insets.bottom, CONTROL_GAP);
+  const freeHeight = height - insets.top - sizes.header - paddingBottom - BAR_HEIGHT * (resultBar ? 2 : 1);
+
+  if (width > height) {
+    const sideInset = Math.max(insets.left, insets.right);
+    const columnWidth = width / 2 - sideInset;
+    return (
+      <View style={[styles.page, styles.landscape, { paddingBottom, paddingHorizontal: sideInset }]}>
+        <View style={styles.column}>
+          {header}
+          <View style={[sharedStyles.fill, styles.previewFrame]}>
+            <Preview session={session} width={columnWidth} height={Math.min(columnWidth * 0.75, freeHeight - CONTROL_GAP)} />
+          </View>
+          {resultBar}
+          {undoBar}
+        </View>
+        <ScrollView style={sharedStyles.fill} contentContainerStyle={[styles.landscapePanel, { minHeight, paddingTop: insets.top + CONTROL_GAP }]}>
+          <Panel session={session} />
+        </ScrollView>
+      </View>
+    );
+  }
+
+  const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, Math.min((width * 9) / 16, freeHeight - minHeight - CONTROL_GAP));
+  return (
+    <View style={[styles.page, styles.column, { paddingBottom }]}>
+      <View>
+        {header}
+        {!hidesPreview && <Preview session={session} width={width} height={previewHeight} />}
+      </View>
+      <View style={styles.column} testID="control-panel">
+        <Panel session={session} />
+      </View>
+      {resultBar}
+      {undoBar}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: darkColors.page },
+  landscape: { flexDirection: 'row' },
+  column: { flex: 1, gap: CONTROL_GAP },
+  previewFrame: { justifyContent: 'center' },
+  landscapePanel: { flexGrow: 1, gap: CONTROL_GAP },
+});

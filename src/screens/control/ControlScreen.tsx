@@ -1,0 +1,75 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+import { Header } from '../../components/Header';
+import { useStableCallback } from '../../components/useStableCallback';
+import { ControlCommandsContext, ControlSessionContext } from '../../controls/ControlContext';
+import { ButtonRow } from '../../controls/parts/ButtonRow';
+import { ControlButton } from '../../controls/parts/ControlButton';
+import { UNDO_BAR_HEIGHT, UndoBar } from '../../controls/parts/UndoBar';
+import { createEndAction, getMatchOutcome } from '../../domain/match/outcome';
+import type { MatchSession } from '../../domain/match/session';
+import { useStores } from '../../stores/StoresContext';
+import { useTranslator } from '../../translations/TranslatorContext';
+import { BoardHeaderActions } from '../BoardHeaderActions';
+import { MatchUnavailable } from '../MatchUnavailable';
+import type { ScreenProps } from '../navigation';
+import { useFullscreen } from '../useFullscreen';
+import { useMatchCommands } from '../useMatchCommands';
+import { useMatchSession } from '../useMatchSession';
+import { ControlDialogs } from './ControlDialogs';
+import { ControlLayout } from './ControlLayout';
+import { FullscreenMatch } from './FullscreenMatch';
+import { PlayerCreditHost } from './PlayerCreditHost';
+import { useControlState } from './useControlState';
+
+function MatchControl({ session, navigation }: { session: MatchSession; navigation: ScreenProps<'Control'>['navigation'] }): ReactElement {
+  const matchId = session.match.id;
+  const { display } = useStores();
+  const { translate, translateLabel } = useTranslator();
+  const { dispatchAction, undoEvent, redoEvent } = useMatchCommands(matchId);
+  const { commands, dialog, setDialog } = useControlState(session);
+  const fullscreen = useFullscreen();
+  const enterFullscreen = useStableCallback(fullscreen.enterFullscreen);
+  const title = translateLabel({ key: session.sport.nameKey });
+  const header = useMemo(() => <Header title={title} actions={<BoardHeaderActions onEnterFullscreen={enterFullscreen} />} />, [title, enterFullscreen]);
+
+  useFocusEffect(useCallback(() => display.getState().showBoard({ kind: 'match', id: matchId }), [display, matchId]));
+
+  function endMatch(endAction = createEndAction()): void {
+    if (dispatchAction(endAction)) navigation.replace('MatchReport', { matchId });
+  }
+
+  const endLabel = translate('control.endMatch');
+  const resultBar = getMatchOutcome(session).isDecided && (
+    <ButtonRow isInset minHeight={UNDO_BAR_HEIGHT}>
+      <ControlButton variant="light" icon="flag-checkered" label={endLabel} accessibilityLabel={endLabel} onPress={() => endMatch()} testID="end-match-button" />
+    </ButtonRow>
+  );
+  const undoBar = (
+    <UndoBar onUndo={undoEvent} onRedo={redoEvent} onShowRecentEvents={() => setDialog({ kind: 'recentEvents' })} onOpenLog={() => navigation.navigate('Log', { matchId })} />
+  );
+
+  return (
+    <ControlCommandsContext value={commands}>
+      <ControlSessionContext value={session}>
+        {fullscreen.isFullscreen ? (
+          <FullscreenMatch session={session} onExit={fullscreen.exitFullscreen} />
+        ) : (
+          <Portal.Host>
+            <ControlLayout session={session} header={header} resultBar={resultBar} undoBar={undoBar} />
+            {session.match.playerCreditOn && <PlayerCreditHost session={session} />}
+            {dialog && <ControlDialogs session={session} dialog={dialog} onChange={setDialog} onEndMatch={endMatch} />}
+          </Portal.Host>
+        )}
+      </ControlSessionContext>
+    </ControlCommandsContext>
+  );
+}
+
+export function ControlScreen({ route, navigation }: ScreenProps<'Control'>): ReactElement {
+  const { translate } = useTranslator();
+  const { session, isMissing } = useMatchSession(route.params.matchId);
+  if (!session) return <MatchUnavailable title={translate('common.appName')} isMissing={isMissing} />;
+  return <MatchControl key={session.match.id} session={session} navigation={navigation} />;
+}

@@ -1,0 +1,186 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { MatchAction } from '../domain/core/events';
+import type { Label } from '../domain/core/label';
+import { recordCorrection, type Correction } from '../domain/match/corrections';
+import { createMatch, type MatchSetup } from '../domain/match/createMatch';
+import { abandonMatch, reopenMatch } from '../domain/match/lifecycle';
+import { isInProgress } from '../domain/match/match';
+import { creditPlayer, type CreditedPlayer } from '../domain/match/playerCredit';
+import { applyExpiries, NOT_IN_PROGRESS, recordAction } from '../domain/match/recordAction';
+import type { ActionEnvironment, ActionResult, MatchSession } from '../domain/match/session';
+import { createMatchSummary, type MatchSummary } from '../domain/match/summary';
+import { redoLastUndo, undoLastEvent } from '../domain/match/undoRedo';
+import { createMatchRepository } from '../storage/matchRepository';
+import type { Services } from './services';
+
+/** How many summaries launch reads. */
+export const RECENT_SUMMARY_COUNT = 20;
+
+export interface MatchesState {
+  /** Every match in progress, and each other match that `openMatch` loaded, by id. */
+  sessions: Readonly<Record<string, MatchSession>>;
+  /**
+   * Newest first; only the most recent until `loadAllSummaries`. The entry of a match in progress is not
+   * updated on each event, so read its score from `sessions`.
+   */
+  summaries: readonly MatchSummary[];
+  hasAllSummaries: boolean;
+
+  load(): Promise<void>;
+  loadAllSummaries(): Promise<void>;
+  /** Reads a match without keeping it in `sessions`. Null when it is missing or unreadable. */
+  readMatch(matchId: string): Promise<MatchSession | null>;
+  /** Loads a match into `sessions`. Null when it is missing or unreadable. */
+  openMatch(matchId: string): Promise<MatchSession | null>;
+  /** Returns the id of the new match. */
+  startMatch(setup: MatchSetup): string;
+  /** Stores an imported or restored match. Its id must be unused. */
+  addMatch(session: MatchSession): void;
+  deleteMatch(matchId: string): void;
+  abandonMatch(matchId: string): void;
+  reopenMatch(matchId: string): Promise<void>;
+
+  /** These four return why the action changed nothing, or null. */
+  recordAction(matchId: string, action: MatchAction): Label | null;
+  recordCorrection(matchId: string, correction: Correction): Label | null;
+  undoEvent(matchId: string): Label | null;
+  redoEvent(matchId: string): Label | null;
+
+  applyExpiries(matchId: string): void;
+  creditPlayer(matchId: string, seq: number, player: CreditedPlayer): void;
+  setVideoStart(matchId: string, videoStartEpochMs: number | undefined): void;
+}
+
+export type MatchesStore = StoreApi<MatchesState>;
+
+/** `preferred` wins where both lists have the same match. */
+function mergeSummaries(preferred: readonly MatchSummary[], others: readonly MatchSummary[]): MatchSummary[] {
+  const preferredIds = new Set(preferred.map((summary) => summary.id));
+  return [...preferred, ...others.filter((summary) => !preferredIds.has(summary.id))].sort(
+    (first, second) => second.createdAt - first.createdAt,
+  );
+}
+
+export function createMatchesStore({ adapters, records, saveQueue }: Services): MatchesStore {
+  const repository = createMatchRepository(records);
+  const getEnvironment = (): ActionEnvironment => ({ nowMs: adapters.time.getNowMs(), createId: adapters.createId });
+  /** Added matches that are not in `sessions` and whose save has not succeeded yet. */
+  const unsavedSessions = new Map<string, MatchSession>();
+  let unreadSummaryKeys: string[] = [];
+
+  return createStore<MatchesState>((set, get) => {
+    function saveSession(session: MatchSession): void {
+      saveQueue.scheduleSave(`match:${session.match.id}`, async () => {
+        await repository.writeMatch(session);
+        unsavedSessions.delete(session.match.id);
+      });
+    }
+
+    function commitSession(session: MatchSession): void {
+      const { sessions, summaries } = get();
+      const previous = sessions[session.match.id];
+      if (session === previous) return;
+      const staysInProgress = previous !== undefined && isInProgress(previous.match) && isInProgress(session.match);
+      set({
+        sessions: { ...sessions, [session.match.id]: session },
+        summaries: staysInProgress ? summaries : mergeSummaries([createMatchSummary(session)], summaries),
+      });
+      saveSession(session);
+    }
+
+    function updateSession(matchId: string, update: (session: MatchSession, environment: ActionEnvironment) => MatchSession): void {
+      const session = get().sessions[matchId];
+      if (session) commitSession(update(session, getEnvironment()));
+    }
+
+    function runAction(matchId: string, run: (session: MatchSession, environment: ActionEnvironment) => ActionResult): Label | null {
+      const session = get().sessions[matchId];
+      if (!session) return NOT_IN_PROGRESS;
+      const result = run(session, getEnvironment());
+      commitSession(result.session);
+      return result.rejection;
+    }
+
+    return {
+      sessions: {},
+      summaries: [],
+      hasAllSummaries: false,
+
+      async load() {
+        const { staleMatchIds, summaryKeys } = await repository.readIndex();
+        const [summaries, staleSessions] = await Promise.all([
+          repository.readSummaries(summaryKeys.slice(0, RECENT_SUMMARY_COUNT)),
+          Promise.all(staleMatchIds.map(repository.readMatch)),
+        ]);
+        unreadSummaryKeys = summaryKeys.slice(RECENT_SUMMARY_COUNT);
+        const sessions = staleSessions.filter((session) => session !== null);
+        set({
+          sessions: Object.fromEntries(sessions.map((session) => [session.match.id, session])),
+          summaries: mergeSummaries(sessions.map(createMatchSummary), summaries),
+          hasAllSummaries: unreadSummaryKeys.length === 0,
+        });
+        for (const session of sessions) {
+          if (isInProgress(session.match)) get().applyExpiries(session.match.id);
+          else saveSession(session);
+        }
+      },
+
+      async loadAllSummaries() {
+        if (get().hasAllSummaries) return;
+        const olderSummaries = await repository.readSummaries(unreadSummaryKeys);
+        if (get().hasAllSummaries) return;
+        set({ summaries: mergeSummaries(get().summaries, olderSummaries), hasAllSummaries: true });
+      },
+
+      readMatch: async (matchId) => get().sessions[matchId] ?? unsavedSessions.get(matchId) ?? repository.readMatch(matchId),
+
+      async openMatch(matchId) {
+        const session = await get().readMatch(matchId);
+        if (session && !get().sessions[matchId]) {
+          const summaries = mergeSummaries(get().summaries, [createMatchSummary(session)]);
+          set({ sessions: { ...get().sessions, [matchId]: session }, summaries });
+        }
+        return get().sessions[matchId] ?? null;
+      },
+
+      startMatch(setup) {
+        const session = createMatch(setup, getEnvironment());
+        commitSession(session);
+        return session.match.id;
+      },
+
+      addMatch(session) {
+        if (isInProgress(session.match)) return commitSession(session);
+        unsavedSessions.set(session.match.id, session);
+        set({ summaries: mergeSummaries([createMatchSummary(session)], get().summaries) });
+        saveSession(session);
+      },
+
+      deleteMatch(matchId) {
+        const deletedSummary = get().summaries.find((summary) => summary.id === matchId);
+        if (!deletedSummary) return;
+        const { [matchId]: _deletedSession, ...sessions } = get().sessions;
+        unsavedSessions.delete(matchId);
+        unreadSummaryKeys = unreadSummaryKeys.filter((key) => !key.endsWith(`:${matchId}`));
+        set({ sessions, summaries: get().summaries.filter((summary) => summary !== deletedSummary) });
+        saveQueue.scheduleSave(`match:${matchId}`, () => repository.deleteMatch(deletedSummary));
+      },
+
+      abandonMatch: (matchId) => updateSession(matchId, abandonMatch),
+
+      async reopenMatch(matchId) {
+        await get().openMatch(matchId);
+        updateSession(matchId, reopenMatch);
+      },
+
+      recordAction: (matchId, action) => runAction(matchId, (session, environment) => recordAction(session, action, environment)),
+      recordCorrection: (matchId, correction) => runAction(matchId, (session, environment) => recordCorrection(session, correction, environment)),
+      undoEvent: (matchId) => runAction(matchId, undoLastEvent),
+      redoEvent: (matchId) => runAction(matchId, redoLastUndo),
+      applyExpiries: (matchId) => updateSession(matchId, applyExpiries),
+      creditPlayer: (matchId, seq, player) => updateSession(matchId, (session) => creditPlayer(session, seq, player)),
+      setVideoStart: (matchId, videoStartEpochMs) =>
+        updateSession(matchId, (session) => ({ ...session, match: { ...session.match, videoStartEpochMs } })),
+    };
+  });
+}
