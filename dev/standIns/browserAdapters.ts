@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Asset } from 'expo-asset';
 import { loadAsync } from 'expo-font';
 import { v4 as createUuid } from 'uuid';
 import { version } from '../../package.json';
@@ -55,7 +56,10 @@ export function createBrowserAdapters(systemLanguageCode: string): Adapters {
     externalDisplay: previewDisplay,
     orientation: { lockOrientation: async () => {} },
     keepAwake: { setKeepAwake: () => {} },
-    audio: { playHorn: () => {} },
+    audio: {
+      playHorn: () =>
+        void new Audio(Asset.fromModule(require('../../assets/horn.wav')).uri).play().catch(console.warn),
+    },
     haptics: { playFeedback: () => {} },
     sharing: browserSharing,
     printing: browserPrinting,

@@ -12,14 +12,30 @@ function chooseFile(accept: string): Promise<File | null> {
 }
 
 function toExternalFile(file: File): ExternalFile {
-  return { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()), readText: () => file.text() };
+  return {
+    byteCount: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readText: () => file.text(),
+  };
 }
 
 async function cropToSquare(file: File): Promise<Uint8Array> {
   const image = await createImageBitmap(file);
   const side = Math.min(image.width, image.height);
   const canvas = new OffscreenCanvas(CREST_SIZE, CREST_SIZE);
-  canvas.getContext('2d')?.drawImage(image, (image.width - side) / 2, (image.height - side) / 2, side, side, 0, 0, CREST_SIZE, CREST_SIZE);
+  canvas
+    .getContext('2d')
+    ?.drawImage(
+      image,
+      (image.width - side) / 2,
+      (image.height - side) / 2,
+      side,
+      side,
+      0,
+      0,
+      CREST_SIZE,
+      CREST_SIZE,
+    );
   return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
 }
 

@@ -4,7 +4,9 @@ export const RECORD_PREFIX = 'scorebeam/';
 const CREST_PREFIX = 'scorebeam-crests/';
 
 function listKeys(prefix: string): string[] {
-  return Object.keys(localStorage).flatMap((key) => (key.startsWith(prefix) ? [key.slice(prefix.length)] : []));
+  return Object.keys(localStorage).flatMap((key) =>
+    key.startsWith(prefix) ? [key.slice(prefix.length)] : [],
+  );
 }
 
 export const browserStorage: KeyValueStorage = {
@@ -22,7 +24,10 @@ function encodeBase64(bytes: Uint8Array): string {
 
 function readBytes(directory: DirectoryName, fileName: string): Uint8Array {
   const base64 = directory === 'crests' ? localStorage.getItem(CREST_PREFIX + fileName) : null;
-  const bytes = base64 === null ? exportedFiles.get(fileName) : Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  const bytes =
+    base64 === null
+      ? exportedFiles.get(fileName)
+      : Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
   if (!bytes) throw new Error(`no file "${fileName}" in directory "${directory}"`);
   return bytes;
 }
@@ -44,7 +49,8 @@ export const browserFiles: FileStorage = {
     return fileNames.map((fileName) => ({ fileName, byteCount: readBytes(directory, fileName).length }));
   },
   getFileUri(directory, fileName) {
-    if (directory === 'crests') return `data:image/png;base64,${localStorage.getItem(CREST_PREFIX + fileName)}`;
+    if (directory === 'crests')
+      return `data:image/png;base64,${localStorage.getItem(CREST_PREFIX + fileName)}`;
     return URL.createObjectURL(new Blob([readBytes(directory, fileName).slice()]));
   },
 };

@@ -14,7 +14,10 @@ function TimeOfDay({ rect }: { rect: Rect }): ReactElement {
 /** The TV with nothing open: the app's name and the time of day. */
 export function IdleBoard(canvasProps: BoardCanvasProps): ReactElement {
   const { translate } = useTranslator();
-  const [, timeRect, , nameRect] = splitRows(getSafeArea(canvasProps.width, canvasProps.height), [16, 44, 10, 14, 16]);
+  const [, timeRect, , nameRect] = splitRows(
+    getSafeArea(canvasProps.width, canvasProps.height),
+    [16, 44, 10, 14, 16],
+  );
   return (
     <BoardCanvas {...canvasProps}>
       <TimeOfDay rect={timeRect} />

@@ -19,18 +19,18 @@ import { BoardCanvas, type BoardCanvasProps } from './parts/BoardCanvas';
 import { getSafeArea } from './parts/rect';
 
 const BOARD_COMPONENTS: Record<BoardLayout, ComponentType<BoardProps<never, never>>> = {
-timedPeriods: TimedPeriodsBoard,
-americanFootball: AmericanFootballBoard,
-rallySets: RallySetsBoard,
-tennis: TennisBoard,
-darts: DartsBoard,
-frames: FramesBoard,
-cricket: CricketBoard,
-baseball: BaseballBoard,
-judo: JudoBoard,
-chessClock: ChessClockBoard,
-race: RaceBoard,
-intervalTimer: IntervalTimerBoard,
+  timedPeriods: TimedPeriodsBoard,
+  americanFootball: AmericanFootballBoard,
+  rallySets: RallySetsBoard,
+  tennis: TennisBoard,
+  darts: DartsBoard,
+  frames: FramesBoard,
+  cricket: CricketBoard,
+  baseball: BaseballBoard,
+  judo: JudoBoard,
+  chessClock: ChessClockBoard,
+  race: RaceBoard,
+  intervalTimer: IntervalTimerBoard,
 };
 
 export interface MatchBoardProps extends Omit<BoardCanvasProps, 'theme'> {
@@ -38,7 +38,10 @@ export interface MatchBoardProps extends Omit<BoardCanvasProps, 'theme'> {
 }
 
 /** The board of any match, fitted to `width` and `height`: the preview, the fullscreen board and the TV. */
-export const MatchBoard = memo(function MatchBoard({ session, ...canvasProps }: MatchBoardProps): ReactElement {
+export const MatchBoard = memo(function MatchBoard({
+  session,
+  ...canvasProps
+}: MatchBoardProps): ReactElement {
   // A sport's `boardLayout` names the board that reads its engine's rules and state.
   const Board = BOARD_COMPONENTS[session.sport.boardLayout] as ComponentType<BoardProps>;
   return (

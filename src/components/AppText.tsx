@@ -28,8 +28,26 @@ export interface AppTextProps extends TextProps {
   isLeftToRight?: boolean;
 }
 
-export function AppText({ variant = 'body', color, isCentered, isLeftToRight, style, ...textProps }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  color,
+  isCentered,
+  isLeftToRight,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
   const { isRightToLeft } = useTranslator();
   const direction = isRightToLeft && !isLeftToRight ? styles.rightToLeft : styles.leftToRight;
-  return <Text {...textProps} style={[variants[variant], direction, isCentered && styles.centered, color !== undefined && { color }, style]} />;
+  return (
+    <Text
+      {...textProps}
+      style={[
+        variants[variant],
+        direction,
+        isCentered && styles.centered,
+        color !== undefined && { color },
+        style,
+      ]}
+    />
+  );
 }

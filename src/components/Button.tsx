@@ -27,7 +27,17 @@ export interface ButtonProps {
   testID?: string;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isDisabled, isBusy, accessibilityLabel = label, style, testID }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isBusy,
+  accessibilityLabel = label,
+  style,
+  testID,
+}: ButtonProps): ReactElement {
   const { textColor, ...surface } = VARIANTS[variant];
   return (
     <Pressable
@@ -36,10 +46,26 @@ export function Button({ label, onPress, variant = 'primary', icon, isDisabled, 
       disabled={isDisabled || isBusy}
       onPress={onPress}
       testID={testID}
-      style={({ pressed }) => [styles.button, variant === 'text' && styles.textButton, surface, pressed && sharedStyles.pressed, isDisabled && sharedStyles.disabled, style]}
+      style={({ pressed }) => [
+        styles.button,
+        variant === 'text' && styles.textButton,
+        surface,
+        pressed && sharedStyles.pressed,
+        isDisabled && sharedStyles.disabled,
+        style,
+      ]}
     >
-      {isBusy ? <ActivityIndicator color={textColor} aria-hidden /> : icon && <Icon name={icon} color={textColor} />}
-      <AppText variant={variant === 'text' ? 'label' : 'title'} color={textColor} isCentered style={sharedStyles.shrink}>
+      {isBusy ? (
+        <ActivityIndicator color={textColor} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={textColor} />
+      )}
+      <AppText
+        variant={variant === 'text' ? 'label' : 'title'}
+        color={textColor}
+        isCentered
+        style={sharedStyles.shrink}
+      >
         {label}
       </AppText>
     </Pressable>

@@ -21,12 +21,25 @@ export function Card({ children, onPress, accessibilityLabel, style, testID }: C
     );
   }
   return (
-    <Pressable role="button" accessibilityLabel={accessibilityLabel} onPress={onPress} testID={testID} style={({ pressed }) => [styles.card, pressed && sharedStyles.pressed, style]}>
+    <Pressable
+      role="button"
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      testID={testID}
+      style={({ pressed }) => [styles.card, pressed && sharedStyles.pressed, style]}
+    >
       {children}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.md, borderWidth: 1, borderRadius: radii.card, borderColor: colors.border, backgroundColor: colors.card },
+  card: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 });

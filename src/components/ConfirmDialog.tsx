@@ -10,7 +10,12 @@ interface ConfirmDialogProps extends DialogActionsProps {
 
 export function ConfirmDialog({ title, message, ...actionProps }: ConfirmDialogProps): ReactElement {
   return (
-    <Dialog title={title} onClose={actionProps.onCancel} actions={<DialogActions {...actionProps} />} testID="confirm-dialog">
+    <Dialog
+      title={title}
+      onClose={actionProps.onCancel}
+      actions={<DialogActions {...actionProps} />}
+      testID="confirm-dialog"
+    >
       <AppText>{message}</AppText>
     </Dialog>
   );

@@ -19,7 +19,14 @@ interface DialogProps {
 }
 
 /** Open while mounted. It sits at the bottom, within reach of the thumb and clear of the board. */
-export function Dialog({ title, onClose, children, actions, closesOnBackdrop = true, testID }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  children,
+  actions,
+  closesOnBackdrop = true,
+  testID,
+}: DialogProps): ReactElement {
   const { translate } = useTranslator();
   return (
     <Portal>
@@ -39,7 +46,13 @@ export function Dialog({ title, onClose, children, actions, closesOnBackdrop = t
                 <AppText role="heading" variant="heading" style={sharedStyles.fill}>
                   {title}
                 </AppText>
-                <IconButton icon="close" color={colors.body} accessibilityLabel={translate('common.close')} onPress={onClose} testID="dialog-close-button" />
+                <IconButton
+                  icon="close"
+                  color={colors.body}
+                  accessibilityLabel={translate('common.close')}
+                  onPress={onClose}
+                  testID="dialog-close-button"
+                />
               </View>
               <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                 {children}
@@ -57,7 +70,20 @@ const styles = StyleSheet.create({
   placement: { justifyContent: 'flex-end', padding: spacing.sm },
   surface: { width: '100%', maxWidth: 480, maxHeight: '100%', alignSelf: 'center' },
   card: { flexShrink: 1, borderRadius: radii.scoring, backgroundColor: colors.card },
-  titleRow: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.lg, paddingEnd: spacing.xs, paddingVertical: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 });

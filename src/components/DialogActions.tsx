@@ -12,12 +12,31 @@ export interface DialogActionsProps {
 }
 
 /** Cancel and a confirming button, for `Dialog`'s `actions`. */
-export function DialogActions({ confirmLabel, onConfirm, onCancel, isDestructive, isConfirmDisabled }: DialogActionsProps): ReactElement {
+export function DialogActions({
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  isDestructive,
+  isConfirmDisabled,
+}: DialogActionsProps): ReactElement {
   const { translate } = useTranslator();
   return (
     <>
-      <Button variant="secondary" label={translate('common.cancel')} onPress={onCancel} style={sharedStyles.fill} testID="cancel-button" />
-      <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} isDisabled={isConfirmDisabled} style={sharedStyles.fill} testID="confirm-button" />
+      <Button
+        variant="secondary"
+        label={translate('common.cancel')}
+        onPress={onCancel}
+        style={sharedStyles.fill}
+        testID="cancel-button"
+      />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={onConfirm}
+        isDisabled={isConfirmDisabled}
+        style={sharedStyles.fill}
+        testID="confirm-button"
+      />
     </>
   );
 }

@@ -38,9 +38,21 @@ export function Header({ title, icon, actions }: HeaderProps): ReactElement {
             <Icon name={icon} size={28} color={colors.white} />
           </View>
         ) : (
-          <HeaderButton icon="arrow-left" accessibilityLabel={translate('common.back')} onPress={navigation.goBack} testID="back-button" />
+          <HeaderButton
+            icon="arrow-left"
+            accessibilityLabel={translate('common.back')}
+            onPress={navigation.goBack}
+            testID="back-button"
+          />
         )}
-        <AppText role="heading" variant="heading" color={colors.white} numberOfLines={1} maxFontSizeMultiplier={1.3} style={sharedStyles.fill}>
+        <AppText
+          role="heading"
+          variant="heading"
+          color={colors.white}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={sharedStyles.fill}
+        >
           {title}
         </AppText>
         {actions}
@@ -50,6 +62,12 @@ export function Header({ title, icon, actions }: HeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
+  bar: {
+    height: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
   icon: { paddingHorizontal: spacing.xs },
 });

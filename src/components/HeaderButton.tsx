@@ -14,9 +14,22 @@ interface HeaderButtonProps {
   testID?: string;
 }
 
-export function HeaderButton({ icon, accessibilityLabel, onPress, label, iconColor = colors.white, testID }: HeaderButtonProps): ReactElement {
+export function HeaderButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  label,
+  iconColor = colors.white,
+  testID,
+}: HeaderButtonProps): ReactElement {
   return (
-    <Pressable role="button" accessibilityLabel={accessibilityLabel} onPress={onPress} testID={testID} style={({ pressed }) => [styles.button, pressed && sharedStyles.pressed]}>
+    <Pressable
+      role="button"
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      testID={testID}
+      style={({ pressed }) => [styles.button, pressed && sharedStyles.pressed]}
+    >
       <Icon name={icon} size={22} color={iconColor} />
       {label !== undefined && (
         <AppText variant="captionBold" color={colors.white} maxFontSizeMultiplier={1.2}>

@@ -7,7 +7,15 @@ import { sharedStyles } from './sharedStyles';
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** Icons that point along the reading direction. */
-const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set(['arrow-left', 'arrow-right', 'chevron-left', 'chevron-right', 'undo', 'redo', 'format-list-bulleted']);
+const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set([
+  'arrow-left',
+  'arrow-right',
+  'chevron-left',
+  'chevron-right',
+  'undo',
+  'redo',
+  'format-list-bulleted',
+]);
 
 interface IconProps {
   name: IconName;

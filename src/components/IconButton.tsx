@@ -14,7 +14,15 @@ interface IconButtonProps {
   testID?: string;
 }
 
-export function IconButton({ icon, accessibilityLabel, onPress, color = colors.title, isOutlined, isDisabled, testID }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  color = colors.title,
+  isOutlined,
+  isDisabled,
+  testID,
+}: IconButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -22,7 +30,12 @@ export function IconButton({ icon, accessibilityLabel, onPress, color = colors.t
       disabled={isDisabled}
       onPress={onPress}
       testID={testID}
-      style={({ pressed }) => [styles.button, isOutlined && styles.outlined, pressed && sharedStyles.pressed, isDisabled && sharedStyles.disabled]}
+      style={({ pressed }) => [
+        styles.button,
+        isOutlined && styles.outlined,
+        pressed && sharedStyles.pressed,
+        isDisabled && sharedStyles.disabled,
+      ]}
     >
       <Icon name={icon} size={22} color={color} />
     </Pressable>
@@ -30,6 +43,16 @@ export function IconButton({ icon, accessibilityLabel, onPress, color = colors.t
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  outlined: { borderWidth: 1, borderColor: colors.primaryBorder, borderRadius: radii.card, backgroundColor: colors.card },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  outlined: {
+    borderWidth: 1,
+    borderColor: colors.primaryBorder,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
 });

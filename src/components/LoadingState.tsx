@@ -5,7 +5,15 @@ import { useTranslator } from '../translations/TranslatorContext';
 
 export function LoadingState(): ReactElement {
   const { translate } = useTranslator();
-  return <ActivityIndicator size="large" color={colors.primary} accessibilityLabel={translate('common.loading')} style={styles.indicator} testID="loading-state" />;
+  return (
+    <ActivityIndicator
+      size="large"
+      color={colors.primary}
+      accessibilityLabel={translate('common.loading')}
+      style={styles.indicator}
+      testID="loading-state"
+    />
+  );
 }
 
 const styles = StyleSheet.create({ indicator: { padding: spacing.xxl } });

@@ -21,10 +21,30 @@ interface MenuRowProps {
 }
 
 /** A row of a card or dialog that leads somewhere: icon tile, title, caption and chevron. */
-export function MenuRow({ title, caption, icon, leading, trailing, isDestructive, isDisabled, onPress, testID }: MenuRowProps): ReactElement {
+export function MenuRow({
+  title,
+  caption,
+  icon,
+  leading,
+  trailing,
+  isDestructive,
+  isDisabled,
+  onPress,
+  testID,
+}: MenuRowProps): ReactElement {
   const color = isDestructive ? colors.danger : colors.title;
   return (
-    <Pressable role="button" disabled={isDisabled} onPress={onPress} testID={testID} style={({ pressed }) => [styles.row, pressed && sharedStyles.pressed, isDisabled && sharedStyles.disabled]}>
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={onPress}
+      testID={testID}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && sharedStyles.pressed,
+        isDisabled && sharedStyles.disabled,
+      ]}
+    >
       {leading ?? (icon && <IconTile icon={icon} color={color} />)}
       <View style={sharedStyles.fill}>
         <AppText variant="title" color={color}>

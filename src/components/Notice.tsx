@@ -14,13 +14,22 @@ interface NoticeProps {
   testID?: string;
 }
 
-const ICONS = { accent: 'information-outline', success: 'check-circle-outline', warning: 'alert-outline', danger: 'alert-circle-outline' } as const;
+const ICONS = {
+  accent: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+} as const;
 
 /** A message that stays in the layout: a note, a warning or an error. */
 export function Notice({ message, tone = 'accent', action, testID }: NoticeProps): ReactElement {
   const { color, backgroundColor } = TONES[tone];
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]} testID={testID}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor }]}
+      testID={testID}
+    >
       <Icon name={ICONS[tone]} color={color} />
       <AppText color={color} style={[sharedStyles.fill, styles.message]}>
         {message}
@@ -31,6 +40,12 @@ export function Notice({ message, tone = 'accent', action, testID }: NoticeProps
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.card },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+  },
   message: { paddingVertical: spacing.sm },
 });

@@ -16,7 +16,13 @@ interface ScreenProps extends HeaderProps {
 }
 
 /** A management screen: the header, content clear of the keyboard and safe areas, and a host for dialogs. */
-export function Screen({ children, isScrollable = true, footer, testID, ...headerProps }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  isScrollable = true,
+  footer,
+  testID,
+  ...headerProps
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
   return (

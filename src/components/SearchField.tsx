@@ -13,7 +13,14 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText, testID }: SearchFieldProps): ReactElement {
   const { translate } = useTranslator();
-  const clearButton = <IconButton icon="close" color={colors.caption} accessibilityLabel={translate('common.clearSearch')} onPress={() => onChangeText('')} />;
+  const clearButton = (
+    <IconButton
+      icon="close"
+      color={colors.caption}
+      accessibilityLabel={translate('common.clearSearch')}
+      onPress={() => onChangeText('')}
+    />
+  );
   return (
     <TextField
       label={placeholder}

@@ -12,7 +12,12 @@ interface SegmentedTabsProps<Value> {
   testID?: string;
 }
 
-export function SegmentedTabs<Value extends string | number>({ options, value, onChange, testID = 'tab' }: SegmentedTabsProps<Value>): ReactElement {
+export function SegmentedTabs<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  testID = 'tab',
+}: SegmentedTabsProps<Value>): ReactElement {
   return (
     <View role="tablist" style={styles.container}>
       {options.map((option) => (
@@ -22,9 +27,19 @@ export function SegmentedTabs<Value extends string | number>({ options, value, o
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
           testID={`${testID}-${option.value}`}
-          style={({ pressed }) => [styles.tab, option.value === value && styles.selected, pressed && sharedStyles.pressed]}
+          style={({ pressed }) => [
+            styles.tab,
+            option.value === value && styles.selected,
+            pressed && sharedStyles.pressed,
+          ]}
         >
-          <AppText variant="label" color={option.value === value ? colors.title : colors.body} isCentered numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="label"
+            color={option.value === value ? colors.title : colors.body}
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {option.label}
           </AppText>
         </Pressable>
@@ -35,6 +50,14 @@ export function SegmentedTabs<Value extends string | number>({ options, value, o
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', padding: 3, borderRadius: radii.scoring, backgroundColor: colors.inset },
-  tab: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs, borderWidth: 1, borderRadius: radii.card, borderColor: colors.transparent },
+  tab: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.transparent,
+  },
   selected: { borderColor: colors.border, backgroundColor: colors.card },
 });

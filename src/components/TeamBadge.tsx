@@ -23,7 +23,10 @@ export function TeamBadge({ team, size = 40 }: TeamBadgeProps): ReactElement {
           {initial.toUpperCase()}
         </Text>
       ) : (
-        <Image source={{ uri: files.getFileUri('crests', team.crestFileName) }} style={{ width: size, height: size }} />
+        <Image
+          source={{ uri: files.getFileUri('crests', team.crestFileName) }}
+          style={{ width: size, height: size }}
+        />
       )}
     </View>
   );

@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { colors, fonts, fontSizes, radii, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 import { AppText } from './AppText';
@@ -18,7 +25,19 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, isLabelHidden, error, hint, icon, trailing, isCentered, style, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  icon,
+  trailing,
+  isCentered,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { isRightToLeft } = useTranslator();
   const [isFocused, setIsFocused] = useState(false);
   // Unlike Text, TextInput does not flip `textAlign` in a right-to-left layout.
@@ -40,7 +59,11 @@ export function TextField({ label, isLabelHidden, error, hint, icon, trailing, i
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { textAlign: isCentered ? 'center' : startAlignment }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { textAlign: isCentered ? 'center' : startAlignment },
+          ]}
         />
         {trailing}
       </View>
@@ -69,6 +92,16 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
-  input: { flex: 1, minWidth: 0, minHeight: 46, paddingVertical: 0, fontFamily: fonts.regular, fontSize: fontSizes.label, color: colors.title, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingVertical: 0,
+    fontFamily: fonts.regular,
+    fontSize: fontSizes.label,
+    color: colors.title,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   multiline: { minHeight: 132, paddingVertical: spacing.sm, textAlignVertical: 'top' },
 });

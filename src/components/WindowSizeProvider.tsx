@@ -9,7 +9,8 @@ export function WindowSizeProvider({ children }: { children: ReactNode }): React
   const [size, setSize] = useState<DisplaySize>(() => Dimensions.get('window'));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width !== size.width || layout.height !== size.height) setSize({ width: layout.width, height: layout.height });
+    if (layout.width !== size.width || layout.height !== size.height)
+      setSize({ width: layout.width, height: layout.height });
   }
 
   return (

@@ -14,5 +14,11 @@ export const sharedStyles = StyleSheet.create({
   disabled: { opacity: DISABLED_OPACITY },
   mirrored: { transform: [{ scaleX: -1 }] },
   /** The `contentContainerStyle` of a management screen's scroll view or list. */
-  content: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: spacing.lg, gap: spacing.md },
+  content: {
+    width: '100%',
+    maxWidth: sizes.content,
+    alignSelf: 'center',
+    padding: spacing.lg,
+    gap: spacing.md,
+  },
 });

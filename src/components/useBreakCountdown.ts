@@ -7,6 +7,9 @@ import { useTimedValue } from './useClockReading';
 /** The timeout or interval that is counting down now. Renders the caller again only when it expires. */
 export function useBreakCountdown({ match, sport, state, rules }: MatchSession): BreakCountdown | null {
   const countdown = (isInProgress(match) && sport.engine.getBreakCountdown?.(state, rules)) || null;
-  const isCounting = useTimedValue((nowMs) => countdown !== null && getRemainingMs(countdown.timer, nowMs) > 0, countdown !== null);
+  const isCounting = useTimedValue(
+    (nowMs) => countdown !== null && getRemainingMs(countdown.timer, nowMs) > 0,
+    countdown !== null,
+  );
   return isCounting ? countdown : null;
 }

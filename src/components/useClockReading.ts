@@ -7,7 +7,10 @@ import { useStableCallback } from './useStableCallback';
 const REDRAW_INTERVAL_MS = 100;
 
 /** Evaluates `getValue` every 100 ms while `isActive`, and renders the caller only when the value changes. */
-export function useTimedValue<Value extends string | number | boolean | null>(getValue: (nowMs: number) => Value, isActive = true): Value {
+export function useTimedValue<Value extends string | number | boolean | null>(
+  getValue: (nowMs: number) => Value,
+  isActive = true,
+): Value {
   const { time } = useAdapters();
   const [, redraw] = useReducer((redrawCount: number) => redrawCount + 1, 0);
   const value = getValue(time.getNowMs());
@@ -24,5 +27,8 @@ export function useTimedValue<Value extends string | number | boolean | null>(ge
 
 /** The current text of `timer`. Call it in the component that draws the digits, so that nothing else redraws. */
 export function useClockReading(timer: Timer, format?: ClockFormat): string {
-  return useTimedValue((nowMs) => formatClock(getReadingMs(timer, nowMs), timer.direction, format), timer.running);
+  return useTimedValue(
+    (nowMs) => formatClock(getReadingMs(timer, nowMs), timer.direction, format),
+    timer.running,
+  );
 }

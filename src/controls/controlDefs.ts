@@ -14,16 +14,16 @@ import { raceControls } from './race/raceControls';
 import { intervalTimerControls } from './intervalTimer/intervalTimerControls';
 
 export const CONTROL_DEFS: Record<BoardLayout, ControlDef> = {
-timedPeriods: timedPeriodsControls,
-americanFootball: americanFootballControls,
-rallySets: rallySetsControls,
-tennis: tennisControls,
-darts: dartsControls,
-frames: framesControls,
-cricket: cricketControls,
-baseball: baseballControls,
-judo: judoControls,
-chessClock: chessClockControls,
-race: raceControls,
-intervalTimer: intervalTimerControls,
+  timedPeriods: timedPeriodsControls,
+  americanFootball: americanFootballControls,
+  rallySets: rallySetsControls,
+  tennis: tennisControls,
+  darts: dartsControls,
+  frames: framesControls,
+  cricket: cricketControls,
+  baseball: baseballControls,
+  judo: judoControls,
+  chessClock: chessClockControls,
+  race: raceControls,
+  intervalTimer: intervalTimerControls,
 };

@@ -29,7 +29,12 @@ export function ThemePicker({ themeId, isSevenSegment, onChange }: ThemePickerPr
           accessibilityLabel={translateLabel({ key: `common.theme.${theme.id}` })}
           onPress={() => onChange(theme.id)}
           testID={`theme-${theme.id}`}
-          style={({ pressed }) => [styles.swatch, { backgroundColor: theme.bg }, theme.id === themeId && styles.selected, pressed && sharedStyles.pressed]}
+          style={({ pressed }) => [
+            styles.swatch,
+            { backgroundColor: theme.bg },
+            theme.id === themeId && styles.selected,
+            pressed && sharedStyles.pressed,
+          ]}
         >
           <BoardCanvas {...SWATCH} theme={theme} isSevenSegment={isSevenSegment} isAnimated={false}>
             <Digits text="24" rect={DIGITS_RECT} />

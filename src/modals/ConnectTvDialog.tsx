@@ -21,21 +21,47 @@ function TvTip({ icon, title, message }: { icon: IconName; title: string; messag
 }
 
 /** Explains how to connect a TV on this phone. Neither platform lets an app start the connection. */
-export function ConnectTvDialog({ isConnected, onClose }: { isConnected: boolean; onClose: () => void }): ReactElement {
+export function ConnectTvDialog({
+  isConnected,
+  onClose,
+}: {
+  isConnected: boolean;
+  onClose: () => void;
+}): ReactElement {
   const { translate } = useTranslator();
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   return (
-    <Dialog title={translate(isConnected ? 'control.tv.connectedTitle' : 'control.tv.title')} onClose={onClose} testID="connect-tv-dialog">
+    <Dialog
+      title={translate(isConnected ? 'control.tv.connectedTitle' : 'control.tv.title')}
+      onClose={onClose}
+      testID="connect-tv-dialog"
+    >
       {isConnected ? (
         <Notice tone="success" message={translate('control.tv.connectedMessage')} />
       ) : (
         <>
-          <TvTip icon="cast" title={translate('control.tv.wireless')} message={translate(`control.tv.${platform}.wireless`)} />
-          <TvTip icon="video-input-hdmi" title={translate('control.tv.cable')} message={translate(`control.tv.${platform}.cable`)} />
-          <TvTip icon="fullscreen" title={translate('control.tv.mirrorTitle')} message={translate('control.tv.mirrorMessage')} />
+          <TvTip
+            icon="cast"
+            title={translate('control.tv.wireless')}
+            message={translate(`control.tv.${platform}.wireless`)}
+          />
+          <TvTip
+            icon="video-input-hdmi"
+            title={translate('control.tv.cable')}
+            message={translate(`control.tv.${platform}.cable`)}
+          />
+          <TvTip
+            icon="fullscreen"
+            title={translate('control.tv.mirrorTitle')}
+            message={translate('control.tv.mirrorMessage')}
+          />
         </>
       )}
-      <TvTip icon="bell-off-outline" title={translate('control.tv.quietTitle')} message={translate('control.tv.quietMessage')} />
+      <TvTip
+        icon="bell-off-outline"
+        title={translate('control.tv.quietTitle')}
+        message={translate('control.tv.quietMessage')}
+      />
     </Dialog>
   );
 }

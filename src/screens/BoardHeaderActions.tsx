@@ -21,7 +21,12 @@ export function BoardHeaderActions({ onEnterFullscreen }: { onEnterFullscreen: (
         onPress={() => setIsDialogOpen(true)}
         testID="tv-button"
       />
-      <HeaderButton icon="fullscreen" accessibilityLabel={translate('control.fullscreen.enter')} onPress={onEnterFullscreen} testID="fullscreen-button" />
+      <HeaderButton
+        icon="fullscreen"
+        accessibilityLabel={translate('control.fullscreen.enter')}
+        onPress={onEnterFullscreen}
+        testID="fullscreen-button"
+      />
       {isDialogOpen && <ConnectTvDialog isConnected={isConnected} onClose={() => setIsDialogOpen(false)} />}
     </>
   );

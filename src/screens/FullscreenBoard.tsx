@@ -26,7 +26,13 @@ interface FullscreenBoardProps {
 }
 
 /** Fills the phone with a board. A long press, or Android's back button, returns. */
-export function FullscreenBoard({ backgroundColor, renderBoard, onExit, onTapHalf, children }: FullscreenBoardProps): ReactElement {
+export function FullscreenBoard({
+  backgroundColor,
+  renderBoard,
+  onExit,
+  onTapHalf,
+  children,
+}: FullscreenBoardProps): ReactElement {
   const { translate } = useTranslator();
   const { width, height } = useWindowSize();
   const insets = useSafeAreaInsets();
@@ -57,8 +63,12 @@ export function FullscreenBoard({ backgroundColor, renderBoard, onExit, onTapHal
     });
 
   // The board's own 5% margin covers that much of a notch.
-  const getBoardLength = (length: number, inset: number): number => Math.min(length, (length - 2 * inset) / 0.9);
-  const boardSize = { width: getBoardLength(width, Math.max(insets.left, insets.right)), height: getBoardLength(height, Math.max(insets.top, insets.bottom)) };
+  const getBoardLength = (length: number, inset: number): number =>
+    Math.min(length, (length - 2 * inset) / 0.9);
+  const boardSize = {
+    width: getBoardLength(width, Math.max(insets.left, insets.right)),
+    height: getBoardLength(height, Math.max(insets.top, insets.bottom)),
+  };
 
   return (
     <Animated.View entering={FADE_IN} style={[sharedStyles.fill, { backgroundColor }]}>

@@ -9,7 +9,15 @@ export function MatchUnavailable({ title, isMissing }: { title: string; isMissin
   const { translate } = useTranslator();
   return (
     <Screen title={title}>
-      {isMissing ? <EmptyState icon="file-alert-outline" title={translate('match.missing.title')} message={translate('match.missing.message')} /> : <LoadingState />}
+      {isMissing ? (
+        <EmptyState
+          icon="file-alert-outline"
+          title={translate('match.missing.title')}
+          message={translate('match.missing.message')}
+        />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }

@@ -11,7 +11,12 @@ type MatchParams = {
 };
 
 /** Every route of the one native stack, with its parameters. */
-export type RootStackParams = SetupParams & MatchParams & ReportParams & TeamsParams & CompetitionParams & SettingsParams;
+export type RootStackParams = SetupParams &
+  MatchParams &
+  ReportParams &
+  TeamsParams &
+  CompetitionParams &
+  SettingsParams;
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
 export type AppNavigation = NativeStackNavigationProp<RootStackParams>;

@@ -31,7 +31,9 @@ export function useFullscreen(): Fullscreen {
   }, [mode, orientation]);
 
   return {
-    isFullscreen: isFocused && (mode === 'requested' || (mode === 'followRotation' && isLandscapePhone && !isTvConnected)),
+    isFullscreen:
+      isFocused &&
+      (mode === 'requested' || (mode === 'followRotation' && isLandscapePhone && !isTvConnected)),
     enterFullscreen: () => setMode('requested'),
     exitFullscreen: () => setMode('dismissed'),
   };

@@ -24,12 +24,14 @@ export function useMatchCommands(matchId: string): MatchCommands {
     function reportResult(rejection: Label | null): boolean {
       haptics.playFeedback(rejection ? 'warning' : 'tap');
       const session = matches.getState().sessions[matchId];
-      if (rejection) toast.getState().showToast(translateLabel(rejection, session && getSideNames(session.match)));
+      if (rejection)
+        toast.getState().showToast(translateLabel(rejection, session && getSideNames(session.match)));
       return rejection === null;
     }
     return {
       dispatchAction: (action) => reportResult(matches.getState().recordAction(matchId, action)),
-      dispatchCorrection: (correction) => reportResult(matches.getState().recordCorrection(matchId, correction)),
+      dispatchCorrection: (correction) =>
+        reportResult(matches.getState().recordCorrection(matchId, correction)),
       undoEvent: () => reportResult(matches.getState().undoEvent(matchId)),
       redoEvent: () => reportResult(matches.getState().redoEvent(matchId)),
     };

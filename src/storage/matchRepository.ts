@@ -23,7 +23,8 @@ const SUMMARY_PREFIX = 'summary:';
 const getMatchKey = (matchId: string): string => `match:${matchId}`;
 const getPagePrefix = (matchId: string): string => `events:${matchId}:`;
 /** The padded creation time makes the keys sort by age, so launch can read the newest alone. */
-const getSummaryKey = (match: MatchHeader): string => `${SUMMARY_PREFIX}${String(match.createdAt).padStart(14, '0')}:${match.id}`;
+const getSummaryKey = (match: MatchHeader): string =>
+  `${SUMMARY_PREFIX}${String(match.createdAt).padStart(14, '0')}:${match.id}`;
 const getLastKeyPart = (key: string): string => key.slice(key.lastIndexOf(':') + 1);
 
 export interface MatchIndex {
@@ -63,7 +64,10 @@ export function createMatchRepository(records: RecordStorage): MatchRepository {
     const pageCount = Math.max(0, Math.floor(events.length / EVENTS_PER_PAGE) - 1);
     for (let pageIndex = writtenPageCounts.get(matchId) ?? 0; pageIndex < pageCount; pageIndex++) {
       const start = pageIndex * EVENTS_PER_PAGE;
-      await records.writeRecord(getPagePrefix(matchId) + pageIndex, events.slice(start, start + EVENTS_PER_PAGE));
+      await records.writeRecord(
+        getPagePrefix(matchId) + pageIndex,
+        events.slice(start, start + EVENTS_PER_PAGE),
+      );
       writtenPageCounts.set(matchId, pageIndex + 1);
     }
     return pageCount;
@@ -89,7 +93,9 @@ export function createMatchRepository(records: RecordStorage): MatchRepository {
     async readIndex() {
       const keys = await records.listKeys('');
       const staleMatchIds = keys.filter((key) => key.startsWith(STALE_PREFIX)).map(getLastKeyPart);
-      const summaryKeys = keys.filter((key) => key.startsWith(SUMMARY_PREFIX) && !staleMatchIds.includes(getLastKeyPart(key)));
+      const summaryKeys = keys.filter(
+        (key) => key.startsWith(SUMMARY_PREFIX) && !staleMatchIds.includes(getLastKeyPart(key)),
+      );
       return { staleMatchIds, summaryKeys: summaryKeys.sort().reverse() };
     },
 
@@ -107,7 +113,11 @@ export function createMatchRepository(records: RecordStorage): MatchRepository {
       const { match, events } = session;
       await markSummaryStale(match.id);
       const pageCount = await writePages(match.id, events);
-      await records.writeRecord(getMatchKey(match.id), { match, pageCount, newestEvents: events.slice(pageCount * EVENTS_PER_PAGE) });
+      await records.writeRecord(getMatchKey(match.id), {
+        match,
+        pageCount,
+        newestEvents: events.slice(pageCount * EVENTS_PER_PAGE),
+      });
       if (isInProgress(match)) return;
       await records.writeRecord(getSummaryKey(match), createMatchSummary(session));
       await removeStaleMarker(match.id);
@@ -117,7 +127,10 @@ export function createMatchRepository(records: RecordStorage): MatchRepository {
       await markSummaryStale(match.id);
       await records.removeRecords([getMatchKey(match.id)]);
       writtenPageCounts.delete(match.id);
-      await records.removeRecords([getSummaryKey(match), ...(await records.listKeys(getPagePrefix(match.id)))]);
+      await records.removeRecords([
+        getSummaryKey(match),
+        ...(await records.listKeys(getPagePrefix(match.id))),
+      ]);
       await removeStaleMarker(match.id);
     },
   };

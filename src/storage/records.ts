@@ -16,7 +16,10 @@ export interface RecordStorage {
 }
 
 /** `onUnreadable` receives the key of each record that fails validation. Reading never changes a record. */
-export function createRecordStorage(storage: KeyValueStorage, onUnreadable: (key: string) => void): RecordStorage {
+export function createRecordStorage(
+  storage: KeyValueStorage,
+  onUnreadable: (key: string) => void,
+): RecordStorage {
   function parseRecord<Data>(key: string, text: string, schema: z.ZodType<Data>): Data | null {
     try {
       return schema.parse(envelopeSchema.parse(JSON.parse(text)).data);

@@ -14,6 +14,9 @@ export function useStores(): AppStores {
 }
 
 /** Subscribes to one store. `selector` must return a primitive or a value that the store holds. */
-export function useAppStore<Name extends StoreName, Selected>(storeName: Name, selector: (state: ExtractState<AppStores[Name]>) => Selected): Selected {
+export function useAppStore<Name extends StoreName, Selected>(
+  storeName: Name,
+  selector: (state: ExtractState<AppStores[Name]>) => Selected,
+): Selected {
   return useStore(useStores()[storeName], selector);
 }

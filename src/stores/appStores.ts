@@ -35,6 +35,8 @@ export function createAppStores(adapters: Adapters): AppStores {
 /** Reads what the screens need, then starts the work that no screen waits for. */
 export async function loadAppStores(stores: AppStores): Promise<void> {
   const { settings, matches, presets, competitions, teams } = stores;
-  await Promise.all([settings, matches, presets, competitions, teams].map((store) => store.getState().load()));
+  await Promise.all(
+    [settings, matches, presets, competitions, teams].map((store) => store.getState().load()),
+  );
   void Promise.allSettled([stores.usageStats.getState().load(), stores.transfer.getState().load()]);
 }

@@ -31,10 +31,16 @@ export interface ClockMonitorState {
 
 export type ClockMonitorStore = StoreApi<ClockMonitorState>;
 
-export function createClockMonitorStore({ adapters }: Services, matches: MatchesStore, settings: SettingsStore): ClockMonitorStore {
+export function createClockMonitorStore(
+  { adapters }: Services,
+  matches: MatchesStore,
+  settings: SettingsStore,
+): ClockMonitorStore {
   const { time, audio, haptics, lifecycle } = adapters;
-  const listLiveSessions = (): MatchSession[] => Object.values(matches.getState().sessions).filter((session) => isInProgress(session.match));
-  const listRunningSessions = (): MatchSession[] => listLiveSessions().filter((session) => session.clock.running);
+  const listLiveSessions = (): MatchSession[] =>
+    Object.values(matches.getState().sessions).filter((session) => isInProgress(session.match));
+  const listRunningSessions = (): MatchSession[] =>
+    listLiveSessions().filter((session) => session.clock.running);
 
   let isForeground = true;
   let lastNowMs = 0;
@@ -48,7 +54,9 @@ export function createClockMonitorStore({ adapters }: Services, matches: Matches
 
   function isHornDue(nowMs: number): boolean {
     const earliestMs = Math.max(lastNowMs, nowMs - MAX_HORN_DELAY_MS);
-    return listLiveSessions().flatMap(getHornTimes).some((epochMs) => epochMs > earliestMs && epochMs <= nowMs);
+    return listLiveSessions()
+      .flatMap(getHornTimes)
+      .some((epochMs) => epochMs > earliestMs && epochMs <= nowMs);
   }
 
   return createStore<ClockMonitorState>((set) => {
@@ -56,7 +64,8 @@ export function createClockMonitorStore({ adapters }: Services, matches: Matches
       const nowMs = time.getNowMs();
       const monotonicMs = time.getMonotonicMs();
       const runningSessions = listRunningSessions();
-      if (runningSessions.length > 0 && hasDeviceClockDrifted(nowMs, monotonicMs)) set({ hasDeviceClockChanged: true });
+      if (runningSessions.length > 0 && hasDeviceClockDrifted(nowMs, monotonicMs))
+        set({ hasDeviceClockChanged: true });
       for (const session of runningSessions) matches.getState().applyExpiries(session.match.id);
       if (isForeground && isHornDue(nowMs)) {
         haptics.playFeedback('warning');
@@ -86,7 +95,9 @@ export function createClockMonitorStore({ adapters }: Services, matches: Matches
       startMonitoring() {
         lastNowMs = time.getNowMs();
         lastMonotonicMs = time.getMonotonicMs();
-        if (listRunningSessions().some(({ clock }) => (clock.anchorEpochMs ?? 0) > lastNowMs + MAX_DRIFT_MS)) {
+        if (
+          listRunningSessions().some(({ clock }) => (clock.anchorEpochMs ?? 0) > lastNowMs + MAX_DRIFT_MS)
+        ) {
           set({ hasDeviceClockChanged: true });
         }
         const intervalId = setInterval(checkClocks, CHECK_INTERVAL_MS);

@@ -63,7 +63,10 @@ function mergeSummaries(preferred: readonly MatchSummary[], others: readonly Mat
 
 export function createMatchesStore({ adapters, records, saveQueue }: Services): MatchesStore {
   const repository = createMatchRepository(records);
-  const getEnvironment = (): ActionEnvironment => ({ nowMs: adapters.time.getNowMs(), createId: adapters.createId });
+  const getEnvironment = (): ActionEnvironment => ({
+    nowMs: adapters.time.getNowMs(),
+    createId: adapters.createId,
+  });
   /** Added matches that are not in `sessions` and whose save has not succeeded yet. */
   const unsavedSessions = new Map<string, MatchSession>();
   let unreadSummaryKeys: string[] = [];
@@ -80,7 +83,8 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
       const { sessions, summaries } = get();
       const previous = sessions[session.match.id];
       if (session === previous) return;
-      const staysInProgress = previous !== undefined && isInProgress(previous.match) && isInProgress(session.match);
+      const staysInProgress =
+        previous !== undefined && isInProgress(previous.match) && isInProgress(session.match);
       set({
         sessions: { ...sessions, [session.match.id]: session },
         summaries: staysInProgress ? summaries : mergeSummaries([createMatchSummary(session)], summaries),
@@ -88,12 +92,18 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
       saveSession(session);
     }
 
-    function updateSession(matchId: string, update: (session: MatchSession, environment: ActionEnvironment) => MatchSession): void {
+    function updateSession(
+      matchId: string,
+      update: (session: MatchSession, environment: ActionEnvironment) => MatchSession,
+    ): void {
       const session = get().sessions[matchId];
       if (session) commitSession(update(session, getEnvironment()));
     }
 
-    function runAction(matchId: string, run: (session: MatchSession, environment: ActionEnvironment) => ActionResult): Label | null {
+    function runAction(
+      matchId: string,
+      run: (session: MatchSession, environment: ActionEnvironment) => ActionResult,
+    ): Label | null {
       const session = get().sessions[matchId];
       if (!session) return NOT_IN_PROGRESS;
       const result = run(session, getEnvironment());
@@ -132,7 +142,8 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
         set({ summaries: mergeSummaries(get().summaries, olderSummaries), hasAllSummaries: true });
       },
 
-      readMatch: async (matchId) => get().sessions[matchId] ?? unsavedSessions.get(matchId) ?? repository.readMatch(matchId),
+      readMatch: async (matchId) =>
+        get().sessions[matchId] ?? unsavedSessions.get(matchId) ?? repository.readMatch(matchId),
 
       async openMatch(matchId) {
         const session = await get().readMatch(matchId);
@@ -173,12 +184,15 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
         updateSession(matchId, reopenMatch);
       },
 
-      recordAction: (matchId, action) => runAction(matchId, (session, environment) => recordAction(session, action, environment)),
-      recordCorrection: (matchId, correction) => runAction(matchId, (session, environment) => recordCorrection(session, correction, environment)),
+      recordAction: (matchId, action) =>
+        runAction(matchId, (session, environment) => recordAction(session, action, environment)),
+      recordCorrection: (matchId, correction) =>
+        runAction(matchId, (session, environment) => recordCorrection(session, correction, environment)),
       undoEvent: (matchId) => runAction(matchId, undoLastEvent),
       redoEvent: (matchId) => runAction(matchId, redoLastUndo),
       applyExpiries: (matchId) => updateSession(matchId, applyExpiries),
-      creditPlayer: (matchId, seq, player) => updateSession(matchId, (session) => creditPlayer(session, seq, player)),
+      creditPlayer: (matchId, seq, player) =>
+        updateSession(matchId, (session) => creditPlayer(session, seq, player)),
       setVideoStart: (matchId, videoStartEpochMs) =>
         updateSession(matchId, (session) => ({ ...session, match: { ...session.match, videoStartEpochMs } })),
     };

@@ -10,7 +10,12 @@ export interface SettingsState {
 
 export type SettingsStore = StoreApi<SettingsState>;
 
-export function createSettingsStore({ adapters, records, saveQueue, storageStatus }: Services): SettingsStore {
+export function createSettingsStore({
+  adapters,
+  records,
+  saveQueue,
+  storageStatus,
+}: Services): SettingsStore {
   return createStore<SettingsState>((set, get) => ({
     settings: createDefaultSettings(adapters.createId()),
 

@@ -9,6 +9,9 @@ export interface TeamsState {
 
 export type TeamsStore = StoreApi<TeamsState>;
 
-export function createTeamsStore(_services: Services, _stores: { matches: MatchesStore; competitions: CompetitionsStore }): TeamsStore {
+export function createTeamsStore(
+  _services: Services,
+  _stores: { matches: MatchesStore; competitions: CompetitionsStore },
+): TeamsStore {
   return createStore<TeamsState>(() => ({ load: async () => {} }));
 }

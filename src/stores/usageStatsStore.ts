@@ -9,6 +9,9 @@ export interface UsageStatsState {
 
 export type UsageStatsStore = StoreApi<UsageStatsState>;
 
-export function createUsageStatsStore(_services: Services, _stores: { settings: SettingsStore; display: DisplayStore }): UsageStatsStore {
+export function createUsageStatsStore(
+  _services: Services,
+  _stores: { settings: SettingsStore; display: DisplayStore },
+): UsageStatsStore {
   return createStore<UsageStatsState>(() => ({ load: async () => {} }));
 }

@@ -24,7 +24,14 @@ function defineTheme(id: string, [bg, digit, unlitDigit, accent, label, alert]: 
   return { id, bg, digit, unlitDigit, accent, label, alert, contrastRatio: getContrastRatio(digit, bg) };
 }
 
-export const DEFAULT_THEME = defineTheme('arena', ['#050816', '#FFC53D', '#121624', '#FFFFFF', '#93C5FD', '#FF7A6E']);
+export const DEFAULT_THEME = defineTheme('arena', [
+  '#050816',
+  '#FFC53D',
+  '#121624',
+  '#FFFFFF',
+  '#93C5FD',
+  '#FF7A6E',
+]);
 
 export const BOARD_THEMES: readonly BoardTheme[] = [
   DEFAULT_THEME,

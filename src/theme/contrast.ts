@@ -11,6 +11,7 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
 
 /** Black or white, whichever contrasts more with `backgroundColor`. */
 export function getTextColorOn(backgroundColor: string): string {
-  const isWhiteClearer = getContrastRatio(backgroundColor, colors.white) >= getContrastRatio(backgroundColor, colors.black);
+  const isWhiteClearer =
+    getContrastRatio(backgroundColor, colors.white) >= getContrastRatio(backgroundColor, colors.black);
   return isWhiteClearer ? colors.white : colors.black;
 }

@@ -60,8 +60,22 @@ export const gradients = {
 
 /** The swatches of the colour picker. Sides take them in this order by default. */
 export const TEAM_COLORS = [
-  '#DC2626', '#0F766E', '#2563EB', '#B45309', '#7C3AED', '#15803D', '#DB2777', '#FACC15',
-  '#F97316', '#38BDF8', '#84CC16', '#1E3A8A', '#7F1D1D', '#64748B', '#18181B', '#FFFFFF',
+  '#DC2626',
+  '#0F766E',
+  '#2563EB',
+  '#B45309',
+  '#7C3AED',
+  '#15803D',
+  '#DB2777',
+  '#FACC15',
+  '#F97316',
+  '#38BDF8',
+  '#84CC16',
+  '#1E3A8A',
+  '#7F1D1D',
+  '#64748B',
+  '#18181B',
+  '#FFFFFF',
 ] as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

@@ -18,5 +18,8 @@ export function isolateForeignScript(text: string, isRightToLeft: boolean): stri
 
 /** Without this, `+2` reads `2+` in right-to-left text. */
 export function isolateSignedNumbers(text: string): string {
-  return text.replace(SIGNED_NUMBER, (_, prefix: string, signedNumber: string) => prefix + isolateLeftToRight(signedNumber));
+  return text.replace(
+    SIGNED_NUMBER,
+    (_, prefix: string, signedNumber: string) => prefix + isolateLeftToRight(signedNumber),
+  );
 }

@@ -22,11 +22,17 @@ export function padTwoDigits(value: number): string {
 function formatSeconds(totalSeconds: number, showHours: boolean): string {
   const minutes = Math.floor(totalSeconds / 60);
   const seconds = padTwoDigits(totalSeconds % 60);
-  return showHours ? `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}:${seconds}` : `${minutes}:${seconds}`;
+  return showHours
+    ? `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}:${seconds}`
+    : `${minutes}:${seconds}`;
 }
 
 /** A countdown rounds up, so that it shows zero only at expiry. A count-up clock rounds down. */
-export function formatClock(readingMs: number, direction: Timer['direction'], format: ClockFormat = {}): string {
+export function formatClock(
+  readingMs: number,
+  direction: Timer['direction'],
+  format: ClockFormat = {},
+): string {
   const round = direction === 'down' ? Math.ceil : Math.floor;
   const showHours = format.showHours === true && readingMs >= HOURS_THRESHOLD_MS;
   if (format.showHundredths) {
@@ -50,7 +56,9 @@ export function formatDuration(durationMs: number): string {
 /** A position in a recording: `12:05`, `1:02:05`, or `-0:30` before its start. */
 export function formatVideoPosition(positionMs: number): string {
   const distanceMs = Math.abs(positionMs);
-  return (positionMs < 0 ? '-' : '') + formatSeconds(Math.floor(distanceMs / SECOND_MS), distanceMs >= HOUR_MS);
+  return (
+    (positionMs < 0 ? '-' : '') + formatSeconds(Math.floor(distanceMs / SECOND_MS), distanceMs >= HOUR_MS)
+  );
 }
 
 /** Local 24-hour time: `19:41`, or `19:41:07` with `showSeconds`. */

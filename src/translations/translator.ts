@@ -9,7 +9,9 @@ import { he } from './he';
 export type Language = 'en' | 'he';
 
 type KeysOf<Node> = {
-  [Key in keyof Node & string]: Node[Key] extends string | { other: string; one: string } ? Key : `${Key}.${KeysOf<Node[Key]>}`;
+  [Key in keyof Node & string]: Node[Key] extends string | { other: string; one: string }
+    ? Key
+    : `${Key}.${KeysOf<Node[Key]>}`;
 }[keyof Node & string];
 
 export type TranslationKey = KeysOf<typeof en>;
@@ -59,7 +61,8 @@ function createTranslator(language: Language): Translator {
   function translateLabel({ key, params = {}, sideIndex }: Label, sideNames: readonly string[] = []): string {
     const values: Record<string, string | number> = {};
     if (sideIndex !== undefined) values.side = formatParameter(sideNames[sideIndex] ?? '', sideNames);
-    for (const [name, parameter] of Object.entries(params)) values[name] = formatParameter(parameter, sideNames);
+    for (const [name, parameter] of Object.entries(params))
+      values[name] = formatParameter(parameter, sideNames);
     const text = i18n.t(key, values);
     return isRightToLeft ? isolateSignedNumbers(text) : text;
   }
@@ -74,8 +77,12 @@ function createTranslator(language: Language): Translator {
     const today = new Date(nowMs);
     const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
     if (date.toDateString() === today.toDateString()) return translateLabel({ key: 'common.date.today' });
-    if (date.toDateString() === yesterday.toDateString()) return translateLabel({ key: 'common.date.yesterday' });
-    return formatCalendarDate(date, date.getFullYear() === today.getFullYear() ? 'common.date.dayAndMonth' : 'common.date.full');
+    if (date.toDateString() === yesterday.toDateString())
+      return translateLabel({ key: 'common.date.yesterday' });
+    return formatCalendarDate(
+      date,
+      date.getFullYear() === today.getFullYear() ? 'common.date.dayAndMonth' : 'common.date.full',
+    );
   }
 
   return {
@@ -90,7 +97,10 @@ function createTranslator(language: Language): Translator {
   };
 }
 
-export const TRANSLATORS: Record<Language, Translator> = { en: createTranslator('en'), he: createTranslator('he') };
+export const TRANSLATORS: Record<Language, Translator> = {
+  en: createTranslator('en'),
+  he: createTranslator('he'),
+};
 
 /** Android reports Hebrew as `iw`. */
 export function resolveLanguage(setting: Language | 'system', systemLanguageCode: string): Language {

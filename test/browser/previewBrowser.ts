@@ -32,10 +32,17 @@ export async function startPreviewBrowser() {
   const server = express().use(express.static('dev/dist')).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
   const browser = await chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
 
-  async function openPage({ language = 'en', showsTv, seed = {}, nowMs = START_EPOCH_MS, ...contextOptions }: PageOptions = {}): Promise<PreviewPage> {
+  async function openPage({
+    language = 'en',
+    showsTv,
+    seed = {},
+    nowMs = START_EPOCH_MS,
+    ...contextOptions
+  }: PageOptions = {}): Promise<PreviewPage> {
     const storage = new FakeStorage();
     await seedStorage(storage, seed);
     const localStorage = [...storage.items].map(([key, value]) => ({ name: RECORD_PREFIX + key, value }));
@@ -45,11 +52,19 @@ export async function startPreviewBrowser() {
       storageState: { cookies: [], origins: [{ origin, localStorage }] },
       ...contextOptions,
     });
-    await context.addInitScript(`{ const getNow = Date.now; Date.now = () => getNow() + ${nowMs - Date.now()}; }`);
+    await context.addInitScript(
+      `{ const getNow = Date.now; Date.now = () => getNow() + ${nowMs - Date.now()}; }`,
+    );
     const page = await context.newPage();
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && !message.location().url.endsWith('favicon.ico') && errors.push(message.text()));
+    page.on(
+      'console',
+      (message) =>
+        message.type() === 'error' &&
+        !message.location().url.endsWith('favicon.ico') &&
+        errors.push(message.text()),
+    );
     await page.goto(`${origin}/?language=${language}${showsTv ? '&tv=1' : ''}`);
     await page.getByTestId('app-root').waitFor();
     return { page, errors };

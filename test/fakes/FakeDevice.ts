@@ -1,14 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
-import type { Adapters, CrestPickResult, DisplaySize, ExternalFile, SharedFile, StatsClient } from '../../src/adapters/adapters';
+import type {
+  Adapters,
+  CrestPickResult,
+  DisplaySize,
+  ExternalFile,
+  SharedFile,
+  StatsClient,
+} from '../../src/adapters/adapters';
 import { START_EPOCH_MS } from '../support/MatchDriver';
 import { FakeFiles } from './FakeFiles';
 import { FakeStorage } from './FakeStorage';
 
 /** A 1 × 1 PNG. */
 export const PNG_BYTES = Uint8Array.from(
-  Buffer.from('iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==', 'base64'),
+  Buffer.from(
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+    'base64',
+  ),
 );
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
@@ -85,7 +95,8 @@ export class FakeDevice {
       audio: { playHorn: () => void this.hornCount++ },
       haptics: { playFeedback: (kind) => void this.hapticKinds.push(kind) },
       sharing: {
-        shareFile: async (file) => void this.sharedFiles.push({ ...file, bytes: await this.files.readFile('exports', file.fileName) }),
+        shareFile: async (file) =>
+          void this.sharedFiles.push({ ...file, bytes: await this.files.readFile('exports', file.fileName) }),
         shareText: async (text) => void this.sharedTexts.push(text),
       },
       printing: {

@@ -6,7 +6,11 @@ function encodeContent(content: Uint8Array | string): Uint8Array {
 
 export function createExternalFile(content: Uint8Array | string): ExternalFile {
   const bytes = encodeContent(content);
-  return { byteCount: bytes.length, readBytes: async () => bytes, readText: async () => Buffer.from(bytes).toString() };
+  return {
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
+    readText: async () => Buffer.from(bytes).toString(),
+  };
 }
 
 export class FakeFiles implements FileStorage {

@@ -7,7 +7,11 @@ import { listScenes, SCENE_SIZES, visitScene } from './visitScene';
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
-  options: { language: { type: 'string', default: 'en,he' }, size: { type: 'string' }, jobs: { type: 'string', default: '2' } },
+  options: {
+    language: { type: 'string', default: 'en,he' },
+    size: { type: 'string' },
+    jobs: { type: 'string', default: '2' },
+  },
 });
 
 /** Usage: `npm run screenshots -- [NAME_PATTERN] [--language he] [--size 360x640,1920x1080] [--jobs 2]`. */
@@ -23,7 +27,9 @@ async function captureScreenshots() {
   async function runVisits() {
     for (let visit = visits.shift(); visit; visit = visits.shift()) {
       const { scene, language } = visit;
-      const sizes = SCENE_SIZES[scene.kind ?? 'screen'].filter((size) => options.size?.split(',').includes(size) ?? true);
+      const sizes = SCENE_SIZES[scene.kind ?? 'screen'].filter(
+        (size) => options.size?.split(',').includes(size) ?? true,
+      );
       if (sizes.length === 0) continue;
       const problems = await visitScene(browser, scene, language, sizes, async (page, size) => {
         await page.screenshot({ path: `screenshots/${scene.name}-${language}-${size}.png` });

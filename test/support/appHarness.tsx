@@ -44,7 +44,9 @@ export async function relaunchApp(device: FakeDevice, downtimeMs = 0) {
 export async function advanceTime(device: FakeDevice, durationMs: number) {
   device.nowMs += durationMs;
   device.monotonicMs += durationMs;
-  await act(async () => jest.advanceTimersByTime(Math.min(Math.max(durationMs, TICK_MS), MAX_TIMER_ADVANCE_MS)));
+  await act(async () =>
+    jest.advanceTimersByTime(Math.min(Math.max(durationMs, TICK_MS), MAX_TIMER_ADVANCE_MS)),
+  );
 }
 
 /** Presses the element with each `testID`, in order. */
@@ -61,14 +63,21 @@ export function typeText(testId: string, text: string) {
 
 /** Lays the app out in a window of this size, as a rotation does. */
 export async function resizeWindow(width: number, height: number) {
-  fireEvent(screen.getByTestId('app-root'), 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+  fireEvent(screen.getByTestId('app-root'), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width, height } },
+  });
   await flushPromises();
 }
 
 /** Launches a fresh install and goes through New Match to Control. */
 export async function startNewMatch(sportId: SportId, presetId?: string, device = new FakeDevice()) {
   await launchApp(device);
-  await pressButtons('new-match-button', `sport-${sportId}`, ...(presetId ? [`preset-${presetId}`] : []), 'start-match-button');
+  await pressButtons(
+    'new-match-button',
+    `sport-${sportId}`,
+    ...(presetId ? [`preset-${presetId}`] : []),
+    'start-match-button',
+  );
   return device;
 }
 

@@ -18,6 +18,7 @@ export async function seedStorage(storage: FakeStorage, seed: StorageSeed) {
   const records = createRecordStorage(storage, () => {});
   const repository = createMatchRepository(records);
   for (const session of seed.matches ?? []) await repository.writeMatch(session);
-  if (seed.settings) await records.writeRecord(SETTINGS_KEY, { ...createDefaultSettings(INSTALL_ID), ...seed.settings });
+  if (seed.settings)
+    await records.writeRecord(SETTINGS_KEY, { ...createDefaultSettings(INSTALL_ID), ...seed.settings });
   for (const [key, data] of Object.entries(seed.records ?? {})) await records.writeRecord(key, data);
 }

@@ -21,7 +21,13 @@ interface BoardBannerProps {
 }
 
 /** A filled tag as wide as its text: "Match point", "Bonus", "Lions win". */
-export const BoardBanner = memoizeByValue(function BoardBanner({ text, rect, color = darkColors.highlight, alignment, testID }: BoardBannerProps): ReactElement {
+export const BoardBanner = memoizeByValue(function BoardBanner({
+  text,
+  rect,
+  color = darkColors.highlight,
+  alignment,
+  testID,
+}: BoardBannerProps): ReactElement {
   const { isAnimated } = useBoardAppearance();
   const [horizontalPadding, verticalPadding] = [rect.height * 0.22, rect.height * 0.08];
   const { width } = fitText(text, insetRect(rect, horizontalPadding, verticalPadding));
@@ -29,7 +35,12 @@ export const BoardBanner = memoizeByValue(function BoardBanner({ text, rect, col
   const banner = (
     <>
       <BoardBox rect={box} color={color} />
-      <BoardText text={text} rect={insetRect(box, horizontalPadding, verticalPadding)} color={getTextColorOn(color)} testID={testID} />
+      <BoardText
+        text={text}
+        rect={insetRect(box, horizontalPadding, verticalPadding)}
+        color={getTextColorOn(color)}
+        testID={testID}
+      />
     </>
   );
   if (!isAnimated) return banner;

@@ -13,8 +13,22 @@ interface BoardBoxProps {
 }
 
 /** A filled or outlined shape: a panel, a divider, a card or a dot. */
-export const BoardBox = memoizeByValue(function BoardBox({ rect, color, borderColor, radius, testID }: BoardBoxProps): ReactElement {
+export const BoardBox = memoizeByValue(function BoardBox({
+  rect,
+  color,
+  borderColor,
+  radius,
+  testID,
+}: BoardBoxProps): ReactElement {
   const shortSide = Math.min(rect.width, rect.height);
-  const border = borderColor !== undefined && { borderColor, borderWidth: Math.max(1, Math.min(shortSide * 0.14, 6)) };
-  return <View testID={testID} style={[getRectStyle(rect), { backgroundColor: color, borderRadius: radius ?? shortSide / 6 }, border]} />;
+  const border = borderColor !== undefined && {
+    borderColor,
+    borderWidth: Math.max(1, Math.min(shortSide * 0.14, 6)),
+  };
+  return (
+    <View
+      testID={testID}
+      style={[getRectStyle(rect), { backgroundColor: color, borderRadius: radius ?? shortSide / 6 }, border]}
+    />
+  );
 });

@@ -16,17 +16,35 @@ export interface BoardCanvasProps extends BoardAppearance {
   testID?: string;
 }
 
-const BoardAppearanceContext = createContext<BoardAppearance>({ theme: DEFAULT_THEME, isSevenSegment: true, isAnimated: false });
+const BoardAppearanceContext = createContext<BoardAppearance>({
+  theme: DEFAULT_THEME,
+  isSevenSegment: true,
+  isAnimated: false,
+});
 
 export function useBoardAppearance(): BoardAppearance {
   return useContext(BoardAppearanceContext);
 }
 
 /** The read-only, left-to-right surface on which board parts are positioned by `Rect`. */
-export function BoardCanvas({ width, height, theme, isSevenSegment, isAnimated, testID, children }: BoardCanvasProps & { children: ReactNode }): ReactElement {
-  const appearance = useMemo(() => ({ theme, isSevenSegment, isAnimated }), [theme, isSevenSegment, isAnimated]);
+export function BoardCanvas({
+  width,
+  height,
+  theme,
+  isSevenSegment,
+  isAnimated,
+  testID,
+  children,
+}: BoardCanvasProps & { children: ReactNode }): ReactElement {
+  const appearance = useMemo(
+    () => ({ theme, isSevenSegment, isAnimated }),
+    [theme, isSevenSegment, isAnimated],
+  );
   return (
-    <View testID={testID} style={[styles.canvas, LEFT_TO_RIGHT, { width, height, backgroundColor: theme.bg }]}>
+    <View
+      testID={testID}
+      style={[styles.canvas, LEFT_TO_RIGHT, { width, height, backgroundColor: theme.bg }]}
+    >
       <BoardAppearanceContext value={appearance}>{children}</BoardAppearanceContext>
     </View>
   );

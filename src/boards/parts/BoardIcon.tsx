@@ -14,7 +14,12 @@ interface BoardIconProps {
   testID?: string;
 }
 
-export const BoardIcon = memoizeByValue(function BoardIcon({ icon, rect, color, testID }: BoardIconProps): ReactElement {
+export const BoardIcon = memoizeByValue(function BoardIcon({
+  icon,
+  rect,
+  color,
+  testID,
+}: BoardIconProps): ReactElement {
   const { theme } = useBoardAppearance();
   return (
     <View testID={testID} style={[getRectStyle(rect), sharedStyles.centered]}>

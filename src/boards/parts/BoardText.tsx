@@ -28,7 +28,11 @@ export interface BoardTextProps {
 }
 
 /** The lines and font size at which `text` fills the height of `rect`, shrunk or wrapped to fit its width. */
-export function fitText(text: string, rect: Rect, keepsCase = false): { lineCount: number; fontSize: number; width: number } {
+export function fitText(
+  text: string,
+  rect: Rect,
+  keepsCase = false,
+): { lineCount: number; fontSize: number; width: number } {
   const shownText = keepsCase ? text : text.toUpperCase();
   const fitLines = (lines: string[], scale: number): ReturnType<typeof fitText> => {
     const unitWidth = estimateBlockWidth(lines);
@@ -42,14 +46,29 @@ export function fitText(text: string, rect: Rect, keepsCase = false): { lineCoun
 }
 
 /** Plain-face text that always fits `rect`. */
-export const BoardText = memoizeByValue(function BoardText({ text, rect, color, alignment = 'center', keepsCase, isRegular, isLeftToRight, testID }: BoardTextProps): ReactElement {
+export const BoardText = memoizeByValue(function BoardText({
+  text,
+  rect,
+  color,
+  alignment = 'center',
+  keepsCase,
+  isRegular,
+  isLeftToRight,
+  testID,
+}: BoardTextProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { isRightToLeft } = useTranslator();
   const { lineCount, fontSize } = fitText(text, rect, keepsCase);
   const lineHeight = fontSize * LINE_HEIGHT;
   const frame = alignRect(rect, rect.width, Math.max(rect.height, lineHeight * lineCount + 1));
   return (
-    <View style={[getRectStyle(insetRect(frame, -1, 0)), styles.frame, { alignItems: FLEX_ALIGNMENTS[alignment] }]}>
+    <View
+      style={[
+        getRectStyle(insetRect(frame, -1, 0)),
+        styles.frame,
+        { alignItems: FLEX_ALIGNMENTS[alignment] },
+      ]}
+    >
       <Text
         allowFontScaling={false}
         numberOfLines={lineCount}
@@ -58,7 +77,13 @@ export const BoardText = memoizeByValue(function BoardText({ text, rect, color, 
           styles.text,
           !keepsCase && styles.upperCase,
           isRegular && styles.regular,
-          { fontSize, lineHeight, color: color ?? theme.label, textAlign: alignment, writingDirection: isRightToLeft && !isLeftToRight ? 'rtl' : 'ltr' },
+          {
+            fontSize,
+            lineHeight,
+            color: color ?? theme.label,
+            textAlign: alignment,
+            writingDirection: isRightToLeft && !isLeftToRight ? 'rtl' : 'ltr',
+          },
         ]}
       >
         {text}

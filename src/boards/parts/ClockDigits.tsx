@@ -13,13 +13,23 @@ interface TimerProps {
 }
 
 /** A running clock, in the theme's accent colour by default. Only this component redraws as time passes. */
-export const ClockDigits = memoizeByValue(function ClockDigits({ timer, format, color, minDigitCount = 4, ...digitsProps }: TimerProps & Omit<DigitsProps, 'text' | 'pulses'>): ReactElement {
+export const ClockDigits = memoizeByValue(function ClockDigits({
+  timer,
+  format,
+  color,
+  minDigitCount = 4,
+  ...digitsProps
+}: TimerProps & Omit<DigitsProps, 'text' | 'pulses'>): ReactElement {
   const { theme } = useBoardAppearance();
   const text = useClockReading(timer, format);
   return <Digits {...digitsProps} text={text} color={color ?? theme.accent} minDigitCount={minDigitCount} />;
 });
 
 /** A small running clock in the plain face, such as a suspension. */
-export const ClockText = memoizeByValue(function ClockText({ timer, format, ...textProps }: TimerProps & Omit<BoardTextProps, 'text'>): ReactElement {
+export const ClockText = memoizeByValue(function ClockText({
+  timer,
+  format,
+  ...textProps
+}: TimerProps & Omit<BoardTextProps, 'text'>): ReactElement {
   return <BoardText {...textProps} text={useClockReading(timer, format)} isLeftToRight />;
 });

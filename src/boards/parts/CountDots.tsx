@@ -21,7 +21,14 @@ interface CountDotsProps {
 }
 
 /** Filled and hollow dots after an optional icon: timeouts left, outs, penalties. */
-export const CountDots = memoizeByValue(function CountDots({ filledCount, totalCount, rect, icon, color, alignment }: CountDotsProps): ReactElement {
+export const CountDots = memoizeByValue(function CountDots({
+  filledCount,
+  totalCount,
+  rect,
+  icon,
+  color,
+  alignment,
+}: CountDotsProps): ReactElement {
   const { theme } = useBoardAppearance();
   const dotColor = color ?? theme.label;
   const iconCount = icon ? 1 : 0;
@@ -34,7 +41,15 @@ export const CountDots = memoizeByValue(function CountDots({ filledCount, totalC
       {createRange(totalCount).map((index) => {
         const cell = { ...row, x: row.x + size * (iconCount + index * CELL_SCALE), width: size * CELL_SCALE };
         const dot = alignRect(cell, size * DOT_SCALE, size * DOT_SCALE);
-        return <BoardBox key={index} rect={dot} radius={size} borderColor={dotColor} color={index < filledCount ? dotColor : undefined} />;
+        return (
+          <BoardBox
+            key={index}
+            rect={dot}
+            radius={size}
+            borderColor={dotColor}
+            color={index < filledCount ? dotColor : undefined}
+          />
+        );
       })}
     </>
   );

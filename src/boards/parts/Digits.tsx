@@ -24,13 +24,30 @@ export interface DigitsProps {
 }
 
 /** A number as high as `rect`, shrunk to fit its width, in the seven-segment face where that applies. */
-export const Digits = memoizeByValue(function Digits({ text, rect, color, minDigitCount = 1, alignment, pulses, testID }: DigitsProps): ReactElement {
+export const Digits = memoizeByValue(function Digits({
+  text,
+  rect,
+  color,
+  minDigitCount = 1,
+  alignment,
+  pulses,
+  testID,
+}: DigitsProps): ReactElement {
   const { theme, isSevenSegment, isAnimated } = useBoardAppearance();
-  const { unlitText, width, ...metrics } = layOutDigits(text, rect.width, rect.height, isSevenSegment, minDigitCount);
+  const { unlitText, width, ...metrics } = layOutDigits(
+    text,
+    rect.width,
+    rect.height,
+    isSevenSegment,
+    minDigitCount,
+  );
   const margin = metrics.fontSize * SIDE_MARGIN;
-  const frameStyle = getRectStyle(insetRect(alignRect(rect, width, metrics.lineHeight, alignment), -margin, 0));
+  const frameStyle = getRectStyle(
+    insetRect(alignRect(rect, width, metrics.lineHeight, alignment), -margin, 0),
+  );
   // Both layers end at the same right edge, which puts each lit digit on its unlit one.
-  const faceStyle = unlitText === null ? styles.plain : [styles.segment, { paddingRight: margin - metrics.letterSpacing }];
+  const faceStyle =
+    unlitText === null ? styles.plain : [styles.segment, { paddingRight: margin - metrics.letterSpacing }];
   const layers = (
     <>
       {unlitText !== null && (
@@ -38,7 +55,11 @@ export const Digits = memoizeByValue(function Digits({ text, rect, color, minDig
           {unlitText}
         </Text>
       )}
-      <Text allowFontScaling={false} testID={testID} style={[faceStyle, metrics, { color: color ?? theme.digit }]}>
+      <Text
+        allowFontScaling={false}
+        testID={testID}
+        style={[faceStyle, metrics, { color: color ?? theme.digit }]}
+      >
         {text}
       </Text>
     </>
@@ -53,5 +74,12 @@ export const Digits = memoizeByValue(function Digits({ text, rect, color, minDig
 
 const styles = StyleSheet.create({
   plain: { fontFamily: fonts.bold, textAlign: 'center', writingDirection: 'ltr', includeFontPadding: false },
-  segment: { position: 'absolute', top: 0, right: 0, fontFamily: fonts.segment, writingDirection: 'ltr', includeFontPadding: false },
+  segment: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    fontFamily: fonts.segment,
+    writingDirection: 'ltr',
+    includeFontPadding: false,
+  },
 });

@@ -23,19 +23,36 @@ interface NameBandProps {
 }
 
 /** A side's name and crest on its colour. */
-export const NameBand = memoizeByValue(function NameBand({ team, rect, markerIcon, markerTestID }: NameBandProps): ReactElement {
+export const NameBand = memoizeByValue(function NameBand({
+  team,
+  rect,
+  markerIcon,
+  markerTestID,
+}: NameBandProps): ReactElement {
   const { theme } = useBoardAppearance();
   const textColor = getTextColorOn(team.colorPrimary);
   const content = insetRect(rect, rect.height * 0.15, 0);
   const iconSize = Math.min(rect.height * 0.8, rect.width * 0.15);
   const hasIcon = team.crestFileName !== undefined || markerIcon !== undefined;
   const isFaint = getContrastRatio(team.colorPrimary, theme.bg) < MIN_BAND_CONTRAST;
-  const outlineColor = getContrastRatio(team.colorSecondary, theme.bg) < MIN_BAND_CONTRAST ? theme.label : team.colorSecondary;
+  const outlineColor =
+    getContrastRatio(team.colorSecondary, theme.bg) < MIN_BAND_CONTRAST ? theme.label : team.colorSecondary;
   return (
     <>
       <BoardBox rect={rect} color={team.colorPrimary} borderColor={isFaint ? outlineColor : undefined} />
-      {markerIcon && <BoardIcon icon={markerIcon} rect={alignRect(content, iconSize, iconSize, 'left')} color={textColor} testID={markerTestID} />}
-      <BoardText text={team.name} rect={insetRect(content, hasIcon ? iconSize * 1.1 : 0, 0)} color={textColor} />
+      {markerIcon && (
+        <BoardIcon
+          icon={markerIcon}
+          rect={alignRect(content, iconSize, iconSize, 'left')}
+          color={textColor}
+          testID={markerTestID}
+        />
+      )}
+      <BoardText
+        text={team.name}
+        rect={insetRect(content, hasIcon ? iconSize * 1.1 : 0, 0)}
+        color={textColor}
+      />
       {team.crestFileName !== undefined && (
         <View style={getRectStyle(alignRect(content, iconSize, iconSize, 'right'))}>
           <TeamBadge team={team} size={iconSize} />

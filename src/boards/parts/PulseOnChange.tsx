@@ -1,6 +1,11 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 
 interface PulseOnChangeProps {
   value: string;

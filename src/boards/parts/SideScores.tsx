@@ -24,8 +24,19 @@ export function SideScores({ layout, sides, scoreTexts, marker }: SideScoresProp
       <BoardBox rect={layout.divider} color={theme.unlitDigit} />
       {layout.sides.map(({ name, score }, sideIndex) => (
         <Fragment key={sideIndex}>
-          <NameBand team={getItem(sides, sideIndex).teamSnapshot} rect={name} markerIcon={marker?.sideIndex === sideIndex ? marker.icon : undefined} markerTestID={`board-marker-${sideIndex}`} />
-          <Digits text={getItem(scoreTexts, sideIndex)} rect={score} minDigitCount={2} pulses testID={`board-score-${sideIndex}`} />
+          <NameBand
+            team={getItem(sides, sideIndex).teamSnapshot}
+            rect={name}
+            markerIcon={marker?.sideIndex === sideIndex ? marker.icon : undefined}
+            markerTestID={`board-marker-${sideIndex}`}
+          />
+          <Digits
+            text={getItem(scoreTexts, sideIndex)}
+            rect={score}
+            minDigitCount={2}
+            pulses
+            testID={`board-score-${sideIndex}`}
+          />
         </Fragment>
       ))}
     </>

@@ -31,16 +31,37 @@ function getUnlitText(text: string, minDigitCount: number): string {
 }
 
 /** The largest digits, at most `height` high, that fit `width`. */
-export function layOutDigits(text: string, width: number, height: number, isSevenSegment: boolean, minDigitCount: number): DigitLayout {
+export function layOutDigits(
+  text: string,
+  width: number,
+  height: number,
+  isSevenSegment: boolean,
+  minDigitCount: number,
+): DigitLayout {
   if (!isSevenSegment || !canUseSegments(text)) {
     const unitWidth = estimateTextWidth(text);
     const fontSize = Math.max(1, Math.min(height / PLAIN_CAP_HEIGHT, width / unitWidth));
-    return { unlitText: null, fontSize, lineHeight: fontSize * PLAIN_LINE_HEIGHT, letterSpacing: 0, width: unitWidth * fontSize };
+    return {
+      unlitText: null,
+      fontSize,
+      lineHeight: fontSize * PLAIN_LINE_HEIGHT,
+      letterSpacing: 0,
+      width: unitWidth * fontSize,
+    };
   }
   const unlitText = getUnlitText(text, minDigitCount);
   const tracking = /[:.]/.test(text) ? CLOCK_TRACKING : SCORE_TRACKING;
   const digitCount = unlitText.split('8').length - 1;
-  const unitWidth = digitCount * SEGMENT_DIGIT_WIDTH + (text.includes(':') ? SEGMENT_COLON_WIDTH : 0) + (unlitText.length - 1) * tracking;
+  const unitWidth =
+    digitCount * SEGMENT_DIGIT_WIDTH +
+    (text.includes(':') ? SEGMENT_COLON_WIDTH : 0) +
+    (unlitText.length - 1) * tracking;
   const fontSize = Math.max(1, Math.min(height, width / unitWidth));
-  return { unlitText, fontSize, lineHeight: fontSize * SEGMENT_LINE_HEIGHT, letterSpacing: tracking * fontSize, width: unitWidth * fontSize };
+  return {
+    unlitText,
+    fontSize,
+    lineHeight: fontSize * SEGMENT_LINE_HEIGHT,
+    letterSpacing: tracking * fontSize,
+    width: unitWidth * fontSize,
+  };
 }

@@ -12,7 +12,12 @@ export interface Rect {
 /** One `Rect` for each weight; a tuple of weights gives a tuple of the same length. */
 type RectsFor<Weights extends readonly number[]> = { -readonly [Index in keyof Weights]: Rect };
 
-function splitLength(start: number, length: number, weights: readonly number[], gap: number): [start: number, length: number][] {
+function splitLength(
+  start: number,
+  length: number,
+  weights: readonly number[],
+  gap: number,
+): [start: number, length: number][] {
   const unitLength = (length - gap * (weights.length - 1)) / sumItems(weights);
   let nextStart = start;
   return weights.map((weight) => {
@@ -23,17 +28,38 @@ function splitLength(start: number, length: number, weights: readonly number[], 
 }
 
 /** Divides `rect` from top to bottom in proportion to `weights`, with `gap` points between the rows. */
-export function splitRows<const Weights extends readonly number[]>(rect: Rect, weights: Weights, gap = 0): RectsFor<Weights> {
-  return splitLength(rect.y, rect.height, weights, gap).map(([y, height]) => ({ ...rect, y, height })) as RectsFor<Weights>;
+export function splitRows<const Weights extends readonly number[]>(
+  rect: Rect,
+  weights: Weights,
+  gap = 0,
+): RectsFor<Weights> {
+  return splitLength(rect.y, rect.height, weights, gap).map(([y, height]) => ({
+    ...rect,
+    y,
+    height,
+  })) as RectsFor<Weights>;
 }
 
 /** Divides `rect` from left to right in proportion to `weights`, with `gap` points between the columns. */
-export function splitColumns<const Weights extends readonly number[]>(rect: Rect, weights: Weights, gap = 0): RectsFor<Weights> {
-  return splitLength(rect.x, rect.width, weights, gap).map(([x, width]) => ({ ...rect, x, width })) as RectsFor<Weights>;
+export function splitColumns<const Weights extends readonly number[]>(
+  rect: Rect,
+  weights: Weights,
+  gap = 0,
+): RectsFor<Weights> {
+  return splitLength(rect.x, rect.width, weights, gap).map(([x, width]) => ({
+    ...rect,
+    x,
+    width,
+  })) as RectsFor<Weights>;
 }
 
 export function insetRect(rect: Rect, horizontalInset: number, verticalInset = horizontalInset): Rect {
-  return { x: rect.x + horizontalInset, y: rect.y + verticalInset, width: rect.width - 2 * horizontalInset, height: rect.height - 2 * verticalInset };
+  return {
+    x: rect.x + horizontalInset,
+    y: rect.y + verticalInset,
+    width: rect.width - 2 * horizontalInset,
+    height: rect.height - 2 * verticalInset,
+  };
 }
 
 export type Alignment = 'left' | 'center' | 'right';
@@ -42,7 +68,12 @@ const ALIGNMENT_FRACTIONS: Record<Alignment, number> = { left: 0, center: 0.5, r
 
 /** A `width` by `height` region of `rect`, centred vertically. */
 export function alignRect(rect: Rect, width: number, height: number, alignment: Alignment = 'center'): Rect {
-  return { x: rect.x + (rect.width - width) * ALIGNMENT_FRACTIONS[alignment], y: rect.y + (rect.height - height) / 2, width, height };
+  return {
+    x: rect.x + (rect.width - width) * ALIGNMENT_FRACTIONS[alignment],
+    y: rect.y + (rect.height - height) / 2,
+    width,
+    height,
+  };
 }
 
 export function getRectStyle({ x, y, width, height }: Rect): ViewStyle {

@@ -19,7 +19,8 @@ const OTHER_CHARACTER_WIDTH = 1.2;
 export function estimateTextWidth(text: string): number {
   let width = 0;
   for (const character of text) {
-    width += CHARACTER_WIDTHS.find(([characters]) => characters.test(character))?.[1] ?? OTHER_CHARACTER_WIDTH;
+    width +=
+      CHARACTER_WIDTHS.find(([characters]) => characters.test(character))?.[1] ?? OTHER_CHARACTER_WIDTH;
   }
   return width;
 }
@@ -27,8 +28,13 @@ export function estimateTextWidth(text: string): number {
 /** The two lines, split at a space, whose longer one is shortest. One line when `text` has no space. */
 export function splitIntoTwoLines(text: string): string[] {
   const words = text.split(' ');
-  const candidates = words.slice(1).map((_, index) => [words.slice(0, index + 1).join(' '), words.slice(index + 1).join(' ')]);
-  return candidates.reduce((best, lines) => (estimateBlockWidth(lines) < estimateBlockWidth(best) ? lines : best), [text]);
+  const candidates = words
+    .slice(1)
+    .map((_, index) => [words.slice(0, index + 1).join(' '), words.slice(index + 1).join(' ')]);
+  return candidates.reduce(
+    (best, lines) => (estimateBlockWidth(lines) < estimateBlockWidth(best) ? lines : best),
+    [text],
+  );
 }
 
 export function estimateBlockWidth(lines: readonly string[]): number {

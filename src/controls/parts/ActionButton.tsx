@@ -5,7 +5,10 @@ import { validateAction } from '../../domain/match/recordAction';
 import { useControlCommands, useControlSession } from '../ControlContext';
 import { ControlButton, type ControlButtonProps } from './ControlButton';
 
-export interface ActionButtonProps extends Omit<ControlButtonProps, 'onPress' | 'isUnavailable' | 'ignoresLock'> {
+export interface ActionButtonProps extends Omit<
+  ControlButtonProps,
+  'onPress' | 'isUnavailable' | 'ignoresLock'
+> {
   action: MatchAction;
   /** Called after `action` was logged, for example to close a dialog. */
   onLogged?: () => void;

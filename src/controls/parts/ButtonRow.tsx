@@ -17,8 +17,18 @@ interface ButtonRowProps {
   isLeftToRight?: boolean;
 }
 
-export function ButtonRow({ children, flex, minHeight = sizes.touchTarget, isInset, isLeftToRight }: ButtonRowProps): ReactElement {
-  return <View style={[styles.row, { flex, minHeight }, isInset && styles.inset, isLeftToRight && LEFT_TO_RIGHT]}>{children}</View>;
+export function ButtonRow({
+  children,
+  flex,
+  minHeight = sizes.touchTarget,
+  isInset,
+  isLeftToRight,
+}: ButtonRowProps): ReactElement {
+  return (
+    <View style={[styles.row, { flex, minHeight }, isInset && styles.inset, isLeftToRight && LEFT_TO_RIGHT]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,14 @@ export function ClockToggleButton({ flex }: { flex?: number }): ReactElement {
   const { running } = useControlSession().clock;
   const label = translate(running ? 'control.stopClock' : 'control.startClock');
   return (
-    <ActionButton variant="light" action={{ type: running ? 'clock_stop' : 'clock_start' }} icon={running ? 'pause' : 'play'} label={label} accessibilityLabel={label} flex={flex} testID="clock-toggle-button" />
+    <ActionButton
+      variant="light"
+      action={{ type: running ? 'clock_stop' : 'clock_start' }}
+      icon={running ? 'pause' : 'play'}
+      label={label}
+      accessibilityLabel={label}
+      flex={flex}
+      testID="clock-toggle-button"
+    />
   );
 }

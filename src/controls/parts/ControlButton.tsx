@@ -9,10 +9,23 @@ export interface ControlButtonProps extends ControlButtonFaceProps {
 }
 
 /** A Control button that respects the lock. Use `ActionButton` when a press logs one fixed action. */
-export function ControlButton({ onPress, onLongPress, ignoresLock, isUnavailable, ...faceProps }: ControlButtonProps): ReactElement {
+export function ControlButton({
+  onPress,
+  onLongPress,
+  ignoresLock,
+  isUnavailable,
+  ...faceProps
+}: ControlButtonProps): ReactElement {
   const { isLocked, showLockedMessage } = useControlCommands();
   const isBlocked = isLocked && !ignoresLock;
   const handlePress = useStableCallback(isBlocked ? showLockedMessage : onPress);
   const handleLongPress = useStableCallback(() => (isBlocked ? showLockedMessage() : onLongPress?.()));
-  return <ControlButtonFace {...faceProps} isUnavailable={isBlocked || isUnavailable} onPress={handlePress} onLongPress={onLongPress && handleLongPress} />;
+  return (
+    <ControlButtonFace
+      {...faceProps}
+      isUnavailable={isBlocked || isUnavailable}
+      onPress={handlePress}
+      onLongPress={onLongPress && handleLongPress}
+    />
+  );
 }

@@ -12,15 +12,35 @@ const GRADIENT_END = { x: 1, y: 1 };
 
 const VARIANTS = {
   /** A scoring button on a team colour. */
-  scoring: { hasGradient: true, fontSize: 28, surface: { borderColor: colors.white, minHeight: sizes.scoringTarget } },
+  scoring: {
+    hasGradient: true,
+    fontSize: 28,
+    surface: { borderColor: colors.white, minHeight: sizes.scoringTarget },
+  },
   /** A scoring button on the dark page. */
-  gradient: { hasGradient: true, fontSize: fontSizes.display, surface: { borderColor: darkColors.gradientBorder, minHeight: sizes.scoringTarget } },
+  gradient: {
+    hasGradient: true,
+    fontSize: fontSizes.display,
+    surface: { borderColor: darkColors.gradientBorder, minHeight: sizes.scoringTarget },
+  },
   /** A toolbar button: the icon above a small label. */
-  tool: { hasGradient: true, fontSize: fontSizes.caption, surface: { borderColor: darkColors.gradientBorder } },
+  tool: {
+    hasGradient: true,
+    fontSize: fontSizes.caption,
+    surface: { borderColor: darkColors.gradientBorder },
+  },
   /** A secondary action. */
-  flat: { hasGradient: false, fontSize: fontSizes.body, surface: { borderColor: darkColors.border, backgroundColor: darkColors.button } },
+  flat: {
+    hasGradient: false,
+    fontSize: fontSizes.body,
+    surface: { borderColor: darkColors.border, backgroundColor: darkColors.button },
+  },
   /** The one primary action, or a selected toggle. */
-  light: { hasGradient: false, fontSize: fontSizes.heading, surface: { borderColor: colors.white, backgroundColor: colors.white } },
+  light: {
+    hasGradient: false,
+    fontSize: fontSizes.heading,
+    surface: { borderColor: colors.white, backgroundColor: colors.white },
+  },
 };
 
 export interface ControlButtonFaceProps {
@@ -46,7 +66,9 @@ export interface ControlButtonFaceProps {
   testID?: string;
 }
 
-export const ControlButtonFace = memoizeByValue(function ControlButtonFace(props: ControlButtonFaceProps): ReactElement {
+export const ControlButtonFace = memoizeByValue(function ControlButtonFace(
+  props: ControlButtonFaceProps,
+): ReactElement {
   const { label, caption, icon, variant = 'flat', flex = 1, isUnavailable, isSelected } = props;
   const look = VARIANTS[isSelected ? 'light' : variant];
   const color = look === VARIANTS.light ? colors.black : colors.white;
@@ -55,9 +77,19 @@ export const ControlButtonFace = memoizeByValue(function ControlButtonFace(props
   const content = (
     <View style={[styles.content, isUnavailable && sharedStyles.disabled]}>
       <View style={isTool ? sharedStyles.centered : styles.labelRow}>
-        {icon && <Icon name={icon} size={isTool ? 20 : Math.max(22, fontSize)} color={props.iconColor ?? color} />}
+        {icon && (
+          <Icon name={icon} size={isTool ? 20 : Math.max(22, fontSize)} color={props.iconColor ?? color} />
+        )}
         {label !== undefined && (
-          <AppText variant="label" color={color} isCentered isLeftToRight={/^[+−-]\d+$/.test(label)} allowFontScaling={false} numberOfLines={isTool ? 1 : 2} style={[sharedStyles.shrink, { fontSize, lineHeight: fontSize * 1.25 }]}>
+          <AppText
+            variant="label"
+            color={color}
+            isCentered
+            isLeftToRight={/^[+−-]\d+$/.test(label)}
+            allowFontScaling={false}
+            numberOfLines={isTool ? 1 : 2}
+            style={[sharedStyles.shrink, { fontSize, lineHeight: fontSize * 1.25 }]}
+          >
             {label}
           </AppText>
         )}
@@ -88,7 +120,14 @@ export const ControlButtonFace = memoizeByValue(function ControlButtonFace(props
     >
       {({ pressed }) => (
         <>
-          {look.hasGradient && <LinearGradient colors={pressed ? gradients.scoringPressed : gradients.scoring} start={GRADIENT_START} end={GRADIENT_END} style={StyleSheet.absoluteFill} />}
+          {look.hasGradient && (
+            <LinearGradient
+              colors={pressed ? gradients.scoringPressed : gradients.scoring}
+              start={GRADIENT_START}
+              end={GRADIENT_END}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
           {content}
         </>
       )}
@@ -97,8 +136,21 @@ export const ControlButtonFace = memoizeByValue(function ControlButtonFace(props
 });
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center', overflow: 'hidden', borderWidth: 1, borderRadius: radii.scoring },
+  button: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radii.scoring,
+  },
   pressed: { backgroundColor: darkColors.buttonPressed },
   content: { alignItems: 'center', paddingHorizontal: 2 },
-  labelRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 2, paddingHorizontal: 2 },
+  labelRow: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm - 2,
+    paddingHorizontal: 2,
+  },
 });

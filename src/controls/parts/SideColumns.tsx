@@ -21,20 +21,32 @@ export function SideColumns({ renderColumn, marker }: SideColumnsProps): ReactEl
   const { areColumnsSwapped } = useControlCommands();
   return (
     <View style={[styles.columns, LEFT_TO_RIGHT]}>
-      {(areColumnsSwapped ? [...sides].reverse() : sides).map(({ sideIndex, teamSnapshot: { name, colorPrimary } }) => {
-        const textColor = getTextColorOn(colorPrimary);
-        return (
-          <View key={sideIndex} style={[styles.column, { backgroundColor: colorPrimary }]} testID={`side-column-${sideIndex}`}>
-            <View style={styles.nameRow}>
-              {marker?.sideIndex === sideIndex && <Icon name={marker.icon} size={18} color={textColor} />}
-              <AppText variant="title" color={textColor} numberOfLines={1} allowFontScaling={false} style={sharedStyles.shrink}>
-                {name}
-              </AppText>
+      {(areColumnsSwapped ? [...sides].reverse() : sides).map(
+        ({ sideIndex, teamSnapshot: { name, colorPrimary } }) => {
+          const textColor = getTextColorOn(colorPrimary);
+          return (
+            <View
+              key={sideIndex}
+              style={[styles.column, { backgroundColor: colorPrimary }]}
+              testID={`side-column-${sideIndex}`}
+            >
+              <View style={styles.nameRow}>
+                {marker?.sideIndex === sideIndex && <Icon name={marker.icon} size={18} color={textColor} />}
+                <AppText
+                  variant="title"
+                  color={textColor}
+                  numberOfLines={1}
+                  allowFontScaling={false}
+                  style={sharedStyles.shrink}
+                >
+                  {name}
+                </AppText>
+              </View>
+              {renderColumn(sideIndex, name)}
             </View>
-            {renderColumn(sideIndex, name)}
-          </View>
-        );
-      })}
+          );
+        },
+      )}
     </View>
   );
 }
@@ -42,5 +54,11 @@ export function SideColumns({ renderColumn, marker }: SideColumnsProps): ReactEl
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1, gap: CONTROL_GAP, padding: CONTROL_GAP + 2, paddingTop: spacing.xs },
-  nameRow: { height: 20, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  nameRow: {
+    height: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

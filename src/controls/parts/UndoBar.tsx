@@ -25,17 +25,49 @@ export function UndoBar({ onUndo, onRedo, onShowRecentEvents, onOpenLog }: UndoB
   const undoTarget = getUndoTarget(session);
   const redoTarget = getRedoTarget(session);
   const undoLabel = undoTarget
-    ? translateLabel({ key: 'control.undoEvent', params: { event: describeEvent(session, undoTarget, findStep(session, undoTarget.seq)).title } }, sideNames)
+    ? translateLabel(
+        {
+          key: 'control.undoEvent',
+          params: { event: describeEvent(session, undoTarget, findStep(session, undoTarget.seq)).title },
+        },
+        sideNames,
+      )
     : translate('control.undo');
   const redoLabel = redoTarget
-    ? translateLabel({ key: 'control.redoEvent', params: { event: describeEvent(session, redoTarget).title } }, sideNames)
+    ? translateLabel(
+        { key: 'control.redoEvent', params: { event: describeEvent(session, redoTarget).title } },
+        sideNames,
+      )
     : translate('control.redo');
   return (
     <ButtonRow isInset minHeight={UNDO_BAR_HEIGHT}>
-      <ControlButton icon="undo" label={undoLabel} accessibilityLabel={undoLabel} flex={4.2} isUnavailable={!undoTarget} onPress={onUndo} onLongPress={onShowRecentEvents} testID="undo-button" />
-      <ControlButton icon="redo" accessibilityLabel={redoLabel} isUnavailable={!redoTarget} onPress={onRedo} testID="redo-button" />
+      <ControlButton
+        icon="undo"
+        label={undoLabel}
+        accessibilityLabel={undoLabel}
+        flex={4.2}
+        isUnavailable={!undoTarget}
+        onPress={onUndo}
+        onLongPress={onShowRecentEvents}
+        testID="undo-button"
+      />
+      <ControlButton
+        icon="redo"
+        accessibilityLabel={redoLabel}
+        isUnavailable={!redoTarget}
+        onPress={onRedo}
+        testID="redo-button"
+      />
       {onOpenLog && (
-        <ControlButton icon="format-list-bulleted" label={translate('control.log')} accessibilityLabel={translate('control.log')} flex={1.6} ignoresLock onPress={onOpenLog} testID="log-button" />
+        <ControlButton
+          icon="format-list-bulleted"
+          label={translate('control.log')}
+          accessibilityLabel={translate('control.log')}
+          flex={1.6}
+          ignoresLock
+          onPress={onOpenLog}
+          testID="log-button"
+        />
       )}
     </ButtonRow>
   );

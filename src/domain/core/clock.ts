@@ -4,6 +4,7 @@ export const timerSchema = z.object({
   running: z.boolean(),
   /** The instant at which `elapsedAtAnchorMs` was true. Null while stopped, and in a snapshot. */
   anchorEpochMs: z.number().nullable(),
+  /** Negative while a countdown waits at full length, as during a chess clock's delay. */
   elapsedAtAnchorMs: z.number(),
   /** Null for a timer without a length. */
   durationMs: z.number().nullable(),
@@ -39,10 +40,10 @@ export function getElapsedMs(timer: Timer, nowMs: number): number {
   return timer.elapsedAtAnchorMs + Math.max(0, nowMs - timer.anchorEpochMs);
 }
 
-/** Time until `durationMs`, at least 0. Infinity for a timer without a length. */
+/** Time until `durationMs`, from 0 to `durationMs`. Infinity for a timer without a length. */
 export function getRemainingMs(timer: Timer, nowMs: number): number {
   if (timer.durationMs === null) return Infinity;
-  return Math.max(0, timer.durationMs - getElapsedMs(timer, nowMs));
+  return Math.max(0, timer.durationMs - Math.max(0, getElapsedMs(timer, nowMs)));
 }
 
 /** The value that the board shows. */

@@ -44,10 +44,19 @@ export function AppNavigator(): ReactElement {
   }
 
   return (
-    <NavigationContainer direction={locale.isRightToLeft() ? 'rtl' : 'ltr'} documentTitle={{ enabled: false }} onStateChange={handleStateChange}>
+    <NavigationContainer
+      direction={locale.isRightToLeft() ? 'rtl' : 'ltr'}
+      documentTitle={{ enabled: false }}
+      onStateChange={handleStateChange}
+    >
       <Stack.Navigator initialRouteName="Home" screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} options={name === 'Control' ? CONTROL_OPTIONS : undefined} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            options={name === 'Control' ? CONTROL_OPTIONS : undefined}
+          />
         ))}
       </Stack.Navigator>
       <ImportHost />

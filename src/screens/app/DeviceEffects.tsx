@@ -28,7 +28,9 @@ function useLayoutDirection(): void {
   const hasSaveFailed = useAppStore('storageStatus', (state) => state.hasSaveFailed);
   useEffect(() => {
     if (hasSaveFailed || locale.isRightToLeft() === isRightToLeft) return;
-    void saveQueue.flush().then((isSaved) => (isSaved ? locale.applyLayoutDirection(isRightToLeft) : undefined));
+    void saveQueue
+      .flush()
+      .then((isSaved) => (isSaved ? locale.applyLayoutDirection(isRightToLeft) : undefined));
   }, [hasSaveFailed, isRightToLeft, locale, saveQueue]);
 }
 

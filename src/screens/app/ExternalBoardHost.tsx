@@ -12,14 +12,31 @@ import { ExternalCompetitionBoard } from '../competitions/ExternalCompetitionBoa
 
 function ExternalBoard({ size }: { size: DisplaySize }): ReactElement {
   const source = useAppStore('display', (state) => state.source);
-  const session = useAppStore('matches', (state) => (source?.kind === 'match' ? state.sessions[source.id] : undefined));
+  const session = useAppStore('matches', (state) =>
+    source?.kind === 'match' ? state.sessions[source.id] : undefined,
+  );
   const settings = useAppStore('settings', (state) => state.settings);
-  const canvasProps = { width: size.width, height: size.height, isSevenSegment: settings.sevenSegment, isAnimated: false, testID: 'external-board' };
+  const canvasProps = {
+    width: size.width,
+    height: size.height,
+    isSevenSegment: settings.sevenSegment,
+    isAnimated: false,
+    testID: 'external-board',
+  };
   const idleBoard = <IdleBoard {...canvasProps} theme={getBoardTheme(settings.defaultThemeId)} />;
-  const matchBoard = session && session.match.state !== 'abandoned' ? <MatchBoard {...canvasProps} session={session} /> : idleBoard;
+  const matchBoard =
+    session && session.match.state !== 'abandoned' ? (
+      <MatchBoard {...canvasProps} session={session} />
+    ) : (
+      idleBoard
+    );
   return (
     <ErrorBoundary key={source?.id} renderFallback={() => idleBoard}>
-      {source?.kind === 'competition' ? <ExternalCompetitionBoard competitionId={source.id} size={size} /> : matchBoard}
+      {source?.kind === 'competition' ? (
+        <ExternalCompetitionBoard competitionId={source.id} size={size} />
+      ) : (
+        matchBoard
+      )}
     </ErrorBoundary>
   );
 }
@@ -36,5 +53,10 @@ export function ExternalBoardHost(): ReactElement {
     if (!isConnected) toast.getState().showToast(translate('control.tv.disconnected'));
   });
 
-  return <externalDisplay.Host renderContent={(size) => <ExternalBoard size={size} />} onConnectionChange={handleConnectionChange} />;
+  return (
+    <externalDisplay.Host
+      renderContent={(size) => <ExternalBoard size={size} />}
+      onConnectionChange={handleConnectionChange}
+    />
+  );
 }

@@ -16,11 +16,15 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactEleme
           icon="lifebuoy"
           title={translate('common.recovery.title')}
           message={translate('common.recovery.message')}
-          action={<Button label={translate('common.recovery.action')} onPress={onRetry} testID="recovery-button" />}
+          action={
+            <Button label={translate('common.recovery.action')} onPress={onRetry} testID="recovery-button" />
+          }
         />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page } });
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+});

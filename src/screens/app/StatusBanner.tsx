@@ -25,14 +25,30 @@ function useStatus(): Status | null {
   const hasDeviceClockChanged = useAppStore('clockMonitor', (state) => state.hasDeviceClockChanged);
   const [acknowledgedCount, setAcknowledgedCount] = useState(0);
   if (hasSaveFailed) {
-    return { tone: 'danger', message: translate('common.status.saveFailed'), actionLabel: translate('common.retry'), onAction: () => void saveQueue.flush(), testID: 'save-error' };
+    return {
+      tone: 'danger',
+      message: translate('common.status.saveFailed'),
+      actionLabel: translate('common.retry'),
+      onAction: () => void saveQueue.flush(),
+      testID: 'save-error',
+    };
   }
   const warning = { tone: 'warning', actionLabel: translate('common.ok') } as const;
   if (hasDeviceClockChanged) {
-    return { ...warning, message: translate('common.status.clockChanged'), onAction: clockMonitor.getState().dismissClockWarning, testID: 'clock-warning' };
+    return {
+      ...warning,
+      message: translate('common.status.clockChanged'),
+      onAction: clockMonitor.getState().dismissClockWarning,
+      testID: 'clock-warning',
+    };
   }
   if (unreadableCount > acknowledgedCount) {
-    return { ...warning, message: translate('common.status.unreadable'), onAction: () => setAcknowledgedCount(unreadableCount), testID: 'unreadable-warning' };
+    return {
+      ...warning,
+      message: translate('common.status.unreadable'),
+      onAction: () => setAcknowledgedCount(unreadableCount),
+      testID: 'unreadable-warning',
+    };
   }
   return null;
 }
@@ -44,11 +60,33 @@ export function StatusBanner({ children }: { children: ReactNode }): ReactElemen
   return (
     <View style={sharedStyles.fill}>
       {status && (
-        <View style={[styles.banner, { paddingTop: insets.top + spacing.xs, paddingHorizontal: Math.max(insets.left, insets.right, spacing.xs) }]}>
-          <Notice tone={status.tone} message={status.message} testID={status.testID} action={<Button variant="text" label={status.actionLabel} onPress={status.onAction} testID={`${status.testID}-button`} />} />
+        <View
+          style={[
+            styles.banner,
+            {
+              paddingTop: insets.top + spacing.xs,
+              paddingHorizontal: Math.max(insets.left, insets.right, spacing.xs),
+            },
+          ]}
+        >
+          <Notice
+            tone={status.tone}
+            message={status.message}
+            testID={status.testID}
+            action={
+              <Button
+                variant="text"
+                label={status.actionLabel}
+                onPress={status.onAction}
+                testID={`${status.testID}-button`}
+              />
+            }
+          />
         </View>
       )}
-      <SafeAreaInsetsContext value={status ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={status ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
     </View>
   );
 }

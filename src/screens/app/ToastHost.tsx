@@ -41,7 +41,13 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  placement: { position: 'absolute', left: spacing.sm, right: spacing.sm, alignItems: 'center', pointerEvents: 'none' },
+  placement: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   toast: {
     width: '100%',
     maxWidth: sizes.content,

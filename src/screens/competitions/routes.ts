@@ -4,13 +4,13 @@ import { CompetitionSetupScreen } from './CompetitionSetupScreen';
 import { CompetitionScreen } from './CompetitionScreen';
 
 export type CompetitionParams = {
-Competitions: undefined;
-CompetitionSetup: { boardId: CompetitionBoardId };
-Competition: { competitionId: string };
+  Competitions: undefined;
+  CompetitionSetup: { boardId: CompetitionBoardId };
+  Competition: { competitionId: string };
 };
 
 export const COMPETITION_SCREENS = {
-Competitions: CompetitionsScreen,
-CompetitionSetup: CompetitionSetupScreen,
-Competition: CompetitionScreen,
+  Competitions: CompetitionsScreen,
+  CompetitionSetup: CompetitionSetupScreen,
+  Competition: CompetitionScreen,
 };

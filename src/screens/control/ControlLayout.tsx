@@ -25,11 +25,26 @@ interface ControlLayoutProps {
   undoBar: ReactNode;
 }
 
-function Preview({ session, width, height }: { session: MatchSession; width: number; height: number }): ReactElement {
+function Preview({
+  session,
+  width,
+  height,
+}: {
+  session: MatchSession;
+  width: number;
+  height: number;
+}): ReactElement {
   const isSevenSegment = useAppStore('settings', (state) => state.settings.sevenSegment);
   return (
     <View style={[sharedStyles.centered, { backgroundColor: getBoardTheme(session.match.themeId).bg }]}>
-      <MatchBoard session={session} width={Math.min(width, height * MAX_PREVIEW_ASPECT_RATIO)} height={height} isSevenSegment={isSevenSegment} isAnimated testID="preview-board" />
+      <MatchBoard
+        session={session}
+        width={Math.min(width, height * MAX_PREVIEW_ASPECT_RATIO)}
+        height={height}
+        isSevenSegment={isSevenSegment}
+        isAnimated
+        testID="preview-board"
+      />
     </View>
   );
 }
@@ -50,19 +65,29 @@ export function ControlLayout({ session, header, resultBar, undoBar }: ControlLa
         <View style={styles.column}>
           {header}
           <View style={[sharedStyles.fill, styles.previewFrame]}>
-            <Preview session={session} width={columnWidth} height={Math.min(columnWidth * 0.75, freeHeight - CONTROL_GAP)} />
+            <Preview
+              session={session}
+              width={columnWidth}
+              height={Math.min(columnWidth * 0.75, freeHeight - CONTROL_GAP)}
+            />
           </View>
           {resultBar}
           {undoBar}
         </View>
-        <ScrollView style={sharedStyles.fill} contentContainerStyle={[styles.landscapePanel, { minHeight, paddingTop: insets.top + CONTROL_GAP }]}>
+        <ScrollView
+          style={sharedStyles.fill}
+          contentContainerStyle={[styles.landscapePanel, { minHeight, paddingTop: insets.top + CONTROL_GAP }]}
+        >
           <Panel session={session} />
         </ScrollView>
       </View>
     );
   }
 
-  const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, Math.min((width * 9) / 16, freeHeight - minHeight - CONTROL_GAP));
+  const previewHeight = Math.max(
+    MIN_PREVIEW_HEIGHT,
+    Math.min((width * 9) / 16, freeHeight - minHeight - CONTROL_GAP),
+  );
   return (
     <View style={[styles.page, styles.column, { paddingBottom }]}>
       <View>

@@ -23,7 +23,13 @@ import { FullscreenMatch } from './FullscreenMatch';
 import { PlayerCreditHost } from './PlayerCreditHost';
 import { useControlState } from './useControlState';
 
-function MatchControl({ session, navigation }: { session: MatchSession; navigation: ScreenProps<'Control'>['navigation'] }): ReactElement {
+function MatchControl({
+  session,
+  navigation,
+}: {
+  session: MatchSession;
+  navigation: ScreenProps<'Control'>['navigation'];
+}): ReactElement {
   const matchId = session.match.id;
   const { display } = useStores();
   const { translate, translateLabel } = useTranslator();
@@ -32,9 +38,14 @@ function MatchControl({ session, navigation }: { session: MatchSession; navigati
   const fullscreen = useFullscreen();
   const enterFullscreen = useStableCallback(fullscreen.enterFullscreen);
   const title = translateLabel({ key: session.sport.nameKey });
-  const header = useMemo(() => <Header title={title} actions={<BoardHeaderActions onEnterFullscreen={enterFullscreen} />} />, [title, enterFullscreen]);
+  const header = useMemo(
+    () => <Header title={title} actions={<BoardHeaderActions onEnterFullscreen={enterFullscreen} />} />,
+    [title, enterFullscreen],
+  );
 
-  useFocusEffect(useCallback(() => display.getState().showBoard({ kind: 'match', id: matchId }), [display, matchId]));
+  useFocusEffect(
+    useCallback(() => display.getState().showBoard({ kind: 'match', id: matchId }), [display, matchId]),
+  );
 
   function endMatch(endAction = createEndAction()): void {
     if (dispatchAction(endAction)) navigation.replace('MatchReport', { matchId });
@@ -43,11 +54,23 @@ function MatchControl({ session, navigation }: { session: MatchSession; navigati
   const endLabel = translate('control.endMatch');
   const resultBar = getMatchOutcome(session).isDecided && (
     <ButtonRow isInset minHeight={UNDO_BAR_HEIGHT}>
-      <ControlButton variant="light" icon="flag-checkered" label={endLabel} accessibilityLabel={endLabel} onPress={() => endMatch()} testID="end-match-button" />
+      <ControlButton
+        variant="light"
+        icon="flag-checkered"
+        label={endLabel}
+        accessibilityLabel={endLabel}
+        onPress={() => endMatch()}
+        testID="end-match-button"
+      />
     </ButtonRow>
   );
   const undoBar = (
-    <UndoBar onUndo={undoEvent} onRedo={redoEvent} onShowRecentEvents={() => setDialog({ kind: 'recentEvents' })} onOpenLog={() => navigation.navigate('Log', { matchId })} />
+    <UndoBar
+      onUndo={undoEvent}
+      onRedo={redoEvent}
+      onShowRecentEvents={() => setDialog({ kind: 'recentEvents' })}
+      onOpenLog={() => navigation.navigate('Log', { matchId })}
+    />
   );
 
   return (
@@ -59,7 +82,9 @@ function MatchControl({ session, navigation }: { session: MatchSession; navigati
           <Portal.Host>
             <ControlLayout session={session} header={header} resultBar={resultBar} undoBar={undoBar} />
             {session.match.playerCreditOn && <PlayerCreditHost session={session} />}
-            {dialog && <ControlDialogs session={session} dialog={dialog} onChange={setDialog} onEndMatch={endMatch} />}
+            {dialog && (
+              <ControlDialogs session={session} dialog={dialog} onChange={setDialog} onEndMatch={endMatch} />
+            )}
           </Portal.Host>
         )}
       </ControlSessionContext>

@@ -13,7 +13,13 @@ import { FullscreenBoard } from '../FullscreenBoard';
 import { useMatchCommands } from '../useMatchCommands';
 
 /** The match's board on the whole phone. In tap-to-score mode a tap scores, and two corner buttons undo and run the clock. */
-export function FullscreenMatch({ session, onExit }: { session: MatchSession; onExit: () => void }): ReactElement {
+export function FullscreenMatch({
+  session,
+  onExit,
+}: {
+  session: MatchSession;
+  onExit: () => void;
+}): ReactElement {
   const { translate } = useTranslator();
   const insets = useSafeAreaInsets();
   const { sevenSegment, tapToScore } = useAppStore('settings', (state) => state.settings);
@@ -34,11 +40,25 @@ export function FullscreenMatch({ session, onExit }: { session: MatchSession; on
       backgroundColor={theme.bg}
       onExit={onExit}
       onTapHalf={isTapEnabled ? handleTap : undefined}
-      renderBoard={(size) => <MatchBoard {...size} session={session} isSevenSegment={sevenSegment} isAnimated testID="fullscreen-board" />}
+      renderBoard={(size) => (
+        <MatchBoard
+          {...size}
+          session={session}
+          isSevenSegment={sevenSegment}
+          isAnimated
+          testID="fullscreen-board"
+        />
+      )}
     >
       {isTapEnabled && (
         <View style={[styles.corners, { top: insets.top }]}>
-          <IconButton icon="undo" color={theme.label} accessibilityLabel={translate('control.undo')} onPress={undoEvent} testID="undo-button" />
+          <IconButton
+            icon="undo"
+            color={theme.label}
+            accessibilityLabel={translate('control.undo')}
+            onPress={undoEvent}
+            testID="undo-button"
+          />
           {session.hasGameClock && (
             <IconButton
               icon={running ? 'pause' : 'play'}
@@ -55,5 +75,12 @@ export function FullscreenMatch({ session, onExit }: { session: MatchSession; on
 }
 
 const styles = StyleSheet.create({
-  corners: { position: 'absolute', left: 8, right: 8, flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  corners: {
+    position: 'absolute',
+    left: 8,
+    right: 8,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 });

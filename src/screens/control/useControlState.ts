@@ -30,7 +30,8 @@ export function useControlState(session: MatchSession): ControlState {
   const [isSwappedByOperator, setIsSwappedByOperator] = useState(false);
   const [dialog, setDialog] = useState<ControlDialog | null>(null);
   const followsEnds = useAppStore('settings', (state) => state.settings.followEnds);
-  const isSwappedByEnds = followsEnds && CONTROL_DEFS[session.sport.boardLayout].areEndsSwapped?.(session) === true;
+  const isSwappedByEnds =
+    followsEnds && CONTROL_DEFS[session.sport.boardLayout].areEndsSwapped?.(session) === true;
   const areColumnsSwapped = isSwappedByOperator !== isSwappedByEnds;
 
   const requestEndPeriod = useStableCallback(() => {
@@ -59,7 +60,17 @@ export function useControlState(session: MatchSession): ControlState {
         toast.getState().showToast(translate('control.locked'));
       },
     }),
-    [areColumnsSwapped, audio, dispatchAction, haptics, isLocked, requestEndPeriod, settings, toast, translate],
+    [
+      areColumnsSwapped,
+      audio,
+      dispatchAction,
+      haptics,
+      isLocked,
+      requestEndPeriod,
+      settings,
+      toast,
+      translate,
+    ],
   );
 
   return { commands, dialog, setDialog };

@@ -1,10 +1,9 @@
-
 import { SettingsScreen } from './SettingsScreen';
 
 export type SettingsParams = {
-Settings: undefined;
+  Settings: undefined;
 };
 
 export const SETTINGS_SCREENS = {
-Settings: SettingsScreen,
+  Settings: SettingsScreen,
 };

@@ -4,14 +4,14 @@ import { NewMatchScreen } from './NewMatchScreen';
 import { MatchSetupScreen } from './MatchSetupScreen';
 
 export type SetupParams = {
-Home: undefined;
-NewMatch: undefined;
-/** `fromMatchId` prefills the rules, sides and theme of an earlier match. */
-MatchSetup: { sportId: SportId; fromMatchId?: string };
+  Home: undefined;
+  NewMatch: undefined;
+  /** `fromMatchId` prefills the rules, sides and theme of an earlier match. */
+  MatchSetup: { sportId: SportId; fromMatchId?: string };
 };
 
 export const SETUP_SCREENS = {
-Home: HomeScreen,
-NewMatch: NewMatchScreen,
-MatchSetup: MatchSetupScreen,
+  Home: HomeScreen,
+  NewMatch: NewMatchScreen,
+  MatchSetup: MatchSetupScreen,
 };

@@ -1,10 +1,9 @@
-
 import { TeamsScreen } from './TeamsScreen';
 
 export type TeamsParams = {
-Teams: undefined;
+  Teams: undefined;
 };
 
 export const TEAMS_SCREENS = {
-Teams: TeamsScreen,
+  Teams: TeamsScreen,
 };
