@@ -4,7 +4,7 @@ import { getSport, SPORTS } from '../sports/catalog';
 import type { SportDef } from '../sports/sportDef';
 import type { Competition, CompetitionKind, Participant, Tournament } from './competition';
 import { createRandomDraw, createSeededDraw, type Draw } from './draw';
-import { getDefaultScoring, SHEET_PRESETS } from './presets';
+import { getDefaultScoring, hasSameRules, SHEET_PRESETS } from './presets';
 
 const DEFAULT_SPORT_ID: SportId = 'football';
 
@@ -40,7 +40,7 @@ export function createCompetition(kind: CompetitionKind, basics: CompetitionBasi
 /** Takes the sport's default match rules, and its usual league points unless those were edited. */
 export function changeSport(tournament: Tournament, sportId: SportId): Tournament {
   const changed = { ...tournament, sportId, matchRules: getSport(sportId).defaultRules };
-  return changed.kind === 'league' && changed.scoring === getDefaultScoring(tournament.sportId)
+  return changed.kind === 'league' && hasSameRules(changed.scoring, getDefaultScoring(tournament.sportId))
     ? { ...changed, scoring: getDefaultScoring(sportId) }
     : changed;
 }

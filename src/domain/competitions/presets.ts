@@ -62,3 +62,10 @@ const SCORING_BY_SPORT: Partial<Record<SportId, LeagueScoring>> = {
 export function getDefaultScoring(sportId: SportId): LeagueScoring {
   return SCORING_BY_SPORT[sportId] ?? LEAGUE_PRESETS.standard;
 }
+
+/** Compares two rule objects whose values are primitives or arrays of primitives. */
+export function hasSameRules<Rules extends object>(first: Rules, second: Rules): boolean {
+  return (Object.keys(first) as (keyof Rules)[]).every(
+    (rule) => String(first[rule]) === String(second[rule]),
+  );
+}
