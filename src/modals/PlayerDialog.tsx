@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { DialogActions } from '../components/DialogActions';
+import { NameField } from '../components/NameField';
+import { TextField } from '../components/TextField';
+import type { PlayerSnapshot } from '../domain/core/events';
+import { MAX_SHIRT_NUMBER } from '../domain/core/fieldSchemas';
+import { parseShirtNumber } from '../domain/teams/roster';
+import { getNameError } from '../translations/nameError';
+import { useTranslator } from '../translations/TranslatorContext';
+
+interface PlayerDialogProps {
+  /** Absent for a new player. */
+  player?: PlayerSnapshot;
+  /** The rest of the roster, to point out a shirt number that is in use. */
+  otherPlayers: readonly PlayerSnapshot[];
+  onSave: (player: PlayerSnapshot) => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function PlayerDialog({
+  player,
+  otherPlayers,
+  onSave,
+  onDelete,
+  onClose,
+}: PlayerDialogProps): ReactElement {
+  const translator = useTranslator();
+  const { translate } = translator;
+  const [name, setName] = useState(player?.name ?? '');
+  const [numberText, setNumberText] = useState(String(player?.number ?? ''));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const number = numberText.trim() === '' ? undefined : parseShirtNumber(numberText);
+  const nameError = getNameError(name, translator);
+  const numberOwner =
+    number === undefined ? undefined : otherPlayers.find((other) => other.number === number);
+
+  function submitPlayer(): void {
+    setIsSubmitted(true);
+    if (nameError === null && number !== null) onSave({ name: name.trim(), number });
+  }
+
+  return (
+    <Dialog
+      title={translate(player ? 'teams.player.editTitle' : 'teams.player.add')}
+      onClose={onClose}
+      closesOnBackdrop={false}
+      actions={
+        <DialogActions
+          confirmLabel={translate(player ? 'common.save' : 'teams.add')}
+          onConfirm={submitPlayer}
+          onCancel={onClose}
+        />
+      }
+      testID="player-dialog"
+    >
+      <NameField
+        label={translate('teams.name')}
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={submitPlayer}
+        error={isSubmitted ? nameError : null}
+        autoFocus={!player}
+        testID="player-name-input"
+      />
+      <TextField
+        label={translate('teams.player.number')}
+        value={numberText}
+        onChangeText={setNumberText}
+        keyboardType="number-pad"
+        maxLength={String(MAX_SHIRT_NUMBER).length}
+        error={
+          number === null ? translate('setup.rules.error.integer', { min: 0, max: MAX_SHIRT_NUMBER }) : null
+        }
+        hint={numberOwner && translate('teams.player.numberInUse', { name: numberOwner.name })}
+        testID="player-number-input"
+      />
+      {player && (
+        <Button
+          variant="dangerOutline"
+          icon="trash-can-outline"
+          label={translate('teams.player.delete')}
+          onPress={onDelete}
+          testID="delete-player-button"
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { sharedStyles } from '../../components/sharedStyles';
+import { SwitchRow } from '../../components/SwitchRow';
+import type { Match } from '../../domain/match/match';
+import type { SportDef } from '../../domain/sports/sportDef';
+import { refreshSide } from '../../domain/teams/sideDraft';
+import { ThemePicker } from '../../listItems/ThemePicker';
+import { useAppStore, useStores } from '../../stores/StoresContext';
+import { useTranslator } from '../../translations/TranslatorContext';
+import type { AppNavigation } from '../navigation';
+import { RulesSection } from './RulesSection';
+import { resizeChoices, resolveSides, type SideChoice } from './defaultSides';
+import { SidesSection } from './SidesSection';
+
+interface MatchSetupFormProps {
+  sport: SportDef;
+  /** An earlier match whose sides, rules and options the form starts with. */
+  template: Match | null;
+}
+
+/** Every field has a default, so Start always works. */
+export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactElement {
+  const navigation = useNavigation<AppNavigation>();
+  const translator = useTranslator();
+  const { translate, translateLabel } = translator;
+  const stores = useStores();
+  const settings = useAppStore('settings', (state) => state.settings);
+  const [choices, setChoices] = useState<SideChoice[]>(() => {
+    const { teams, players } = stores.teams.getState();
+    return (
+      template?.sides.map((side) => refreshSide(side, teams, players)) ??
+      resizeChoices([], sport.sides.defaultCount)
+    );
+  });
+  const [rules, setRules] = useState(template?.rulesSnapshot ?? sport.defaultRules);
+  const [themeId, setThemeId] = useState(template?.themeId ?? settings.defaultThemeId);
+  const [playerCreditOn, setPlayerCreditOn] = useState(template?.playerCreditOn ?? false);
+  const hasStarted = useRef(false);
+
+  function startMatch(): void {
+    if (hasStarted.current) return;
+    hasStarted.current = true;
+    const sides = resolveSides(sport.sides, choices, translator).map((side, sideIndex) => ({
+      ...side,
+      sideIndex,
+    }));
+    const matchId = stores.matches
+      .getState()
+      .startMatch({ sportId: sport.id, rules, sides, themeId, playerCreditOn });
+    const homeKey = navigation.getState().routes[0]?.key;
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'Home', key: homeKey },
+        { name: 'Control', params: { matchId } },
+      ],
+    });
+  }
+
+  const startButton = (
+    <Button
+      icon="play"
+      label={translate('setup.match.start')}
+      onPress={startMatch}
+      style={sharedStyles.fill}
+      testID="start-match-button"
+    />
+  );
+  return (
+    <Screen title={translateLabel({ key: sport.nameKey })} footer={startButton} testID="match-setup-screen">
+      {sport.sides.maxCount > 0 && (
+        <SidesSection setup={sport.sides} choices={choices} onChange={setChoices} />
+      )}
+      <RulesSection
+        sport={sport}
+        rules={rules}
+        isForOneMatch
+        onChange={(newRules, sideCount) => {
+          setRules(newRules);
+          if (sideCount !== undefined) setChoices(resizeChoices(choices, sideCount));
+        }}
+      />
+      <SectionTitle title={translate('setup.match.theme')} />
+      <ThemePicker themeId={themeId} isSevenSegment={settings.sevenSegment} onChange={setThemeId} />
+      {sport.engine.getPlayerCredit && (
+        <Card>
+          <SwitchRow
+            title={translate('setup.match.credit')}
+            caption={translate('setup.match.creditCaption')}
+            value={playerCreditOn}
+            onChange={setPlayerCreditOn}
+            testID="player-credit-switch"
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
