@@ -1,10 +1,10 @@
 import type { Match } from '../domain/match/match';
 import { createImportId } from './checksum';
-import { createCrestEntries, listCrestFileNames, readCrestEntries, type Crests } from './crestEntries';
+import { addCrestEntries, listSideCrestFileNames, readCrestEntries, type Crests } from './crests';
 import { FileError } from './fileError';
 import { MATCH_FILE_LIMITS } from './fileLimits';
 import { createMatchDocument, parseMatchDocument, type MatchWithEvents } from './matchDocument';
-import { createZip, encodeJson, openZip } from './zipArchive';
+import { createZipWriter, encodeJson, openZip } from './zipArchive';
 
 const MATCH_ENTRY_NAME = 'match.json';
 
@@ -12,15 +12,8 @@ export interface MatchFileContent extends MatchWithEvents {
   crests: Crests;
 }
 
-export function listMatchCrestFileNames(match: Pick<Match, 'sides'>): string[] {
-  return listCrestFileNames(match.sides.map((side) => side.teamSnapshot));
-}
-
 /** Replaces the crest of each side with `getNewFileName(crestFileName)`; undefined removes it. */
-export function mapCrestFileNames(
-  match: Match,
-  getNewFileName: (fileName: string) => string | undefined,
-): Match {
+function mapCrestFileNames(match: Match, getNewFileName: (fileName: string) => string | undefined): Match {
   const sides = match.sides.map((side) => {
     const fileName = side.teamSnapshot.crestFileName;
     if (fileName === undefined) return side;
@@ -34,8 +27,10 @@ export async function createMatchFile({ match, events, crests }: MatchFileConten
   const exportedMatch = mapCrestFileNames(match, (fileName) => (crests.has(fileName) ? fileName : undefined));
   const matchDocument = createMatchDocument({ match: exportedMatch, events });
   await parseMatchDocument(matchDocument);
-  const entries = new Map([[MATCH_ENTRY_NAME, encodeJson(matchDocument)], ...createCrestEntries(crests)]);
-  return createZip(entries, MATCH_FILE_LIMITS);
+  const zip = createZipWriter(MATCH_FILE_LIMITS);
+  await zip.addEntry(MATCH_ENTRY_NAME, encodeJson(matchDocument));
+  await addCrestEntries(zip, crests);
+  return zip.finish();
 }
 
 /** The validated content of a match file, with the sender's identifiers. Throws `FileError`. */
@@ -44,7 +39,11 @@ export async function readMatchFile(bytes: Uint8Array): Promise<MatchFileContent
   const directory = zip.findDirectory(MATCH_ENTRY_NAME);
   if (directory === null) throw new FileError('wrongType', `zip has no entry "${MATCH_ENTRY_NAME}"`);
   const { match, events } = await parseMatchDocument(await zip.readJsonEntry(directory + MATCH_ENTRY_NAME));
-  return { match, events, crests: await readCrestEntries(zip, directory, listMatchCrestFileNames(match)) };
+  return {
+    match,
+    events,
+    crests: await readCrestEntries(zip, directory, listSideCrestFileNames(match.sides)),
+  };
 }
 
 /**

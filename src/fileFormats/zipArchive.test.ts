@@ -1,11 +1,16 @@
 import JSZip from 'jszip';
 import { MATCH_FILE_LIMITS, MEGABYTE } from './fileLimits';
-import { createZip, encodeJson, openZip } from './zipArchive';
+import { createZipWriter, encodeJson, openZip } from './zipArchive';
 
 const SMALL_LIMITS = { maxFileBytes: 1000, maxInflatedBytes: 5000, maxEntryCount: 2 };
 const DIRECTORY_HEADER = Buffer.from('PK\x01\x02');
 
-const createTestZip = (entries) => createZip(new Map(Object.entries(entries)), MATCH_FILE_LIMITS);
+async function createTestZip(entries, limits = MATCH_FILE_LIMITS) {
+  const zip = createZipWriter(limits);
+  for (const [entryName, content] of Object.entries(entries)) await zip.addEntry(entryName, content);
+  return zip.finish();
+}
+
 const readEntry = async (bytes, entryName) => (await openZip(bytes, MATCH_FILE_LIMITS)).readEntry(entryName);
 
 test('reads back a JSON entry with Hebrew and emoji', async () => {
@@ -71,7 +76,7 @@ describe.each([
   });
 
   test('a zip is not written', async () => {
-    const zipPromise = createZip(new Map(Object.entries(entries)), SMALL_LIMITS);
+    const zipPromise = createTestZip(entries, SMALL_LIMITS);
     await expect(zipPromise).rejects.toMatchObject({ reason: 'tooLarge' });
   });
 });

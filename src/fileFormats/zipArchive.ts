@@ -11,8 +11,12 @@ declare module 'jszip' {
   }
 }
 
-/** Level 1 takes half the time of the default, for a file that is a fifth larger. */
-const DEFLATE_LEVEL = 1;
+/** Level 1 is the fastest, and deflate runs in JavaScript. */
+const GENERATOR_OPTIONS = {
+  type: 'uint8array',
+  compression: 'DEFLATE',
+  compressionOptions: { level: 1 },
+} as const;
 
 export interface ZipReader {
   /** The directory prefix, such as `` or `Final/`, of the shallowest entry named `fileName`; null without one. */
@@ -96,19 +100,31 @@ export function encodeJson(value: unknown): Uint8Array {
   return new TextEncoder().encode(JSON.stringify(value));
 }
 
-/** A zip of `entries`, by entry name. Throws `FileError` when `openZip` would refuse it under `limits`. */
-export async function createZip(
-  entries: ReadonlyMap<string, Uint8Array>,
-  limits: ArchiveLimits,
-): Promise<Uint8Array> {
-  const entrySizes = Array.from(entries.values(), (content) => content.length);
-  assertWithinLimits(0, entrySizes, limits);
+/** Both functions throw `FileError` when `openZip` would refuse the result under the same limits. */
+export interface ZipWriter {
+  addEntry(entryName: string, content: Uint8Array): Promise<void>;
+  finish(): Promise<Uint8Array>;
+}
+
+export function createZipWriter(limits: ArchiveLimits): ZipWriter {
   const zip = new JSZip();
-  for (const [entryName, content] of entries) {
-    const compression = entryName.endsWith('.png') ? 'STORE' : 'DEFLATE';
-    zip.file(entryName, content, { compression, createFolders: false });
-  }
-  const bytes = await zip.generateAsync({ type: 'uint8array', compressionOptions: { level: DEFLATE_LEVEL } });
-  assertWithinLimits(bytes.length, entrySizes, limits);
-  return bytes;
+  const entrySizes: number[] = [];
+  return {
+    async addEntry(entryName, content) {
+      entrySizes.push(content.length);
+      assertWithinLimits(0, entrySizes, limits);
+      if (entryName.endsWith('.png')) {
+        zip.file(entryName, content, { compression: 'STORE', createFolders: false });
+        return;
+      }
+      // JSZip keeps a loaded entry compressed, so memory holds one inflated entry at a time.
+      const entryZip = new JSZip().file(entryName, content, { createFolders: false });
+      await zip.loadAsync(await entryZip.generateAsync(GENERATOR_OPTIONS));
+    },
+    async finish() {
+      const bytes = await zip.generateAsync(GENERATOR_OPTIONS);
+      assertWithinLimits(bytes.length, entrySizes, limits);
+      return bytes;
+    },
+  };
 }

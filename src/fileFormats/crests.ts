@@ -1,9 +1,14 @@
+import type { FileStorage } from '../adapters/adapters';
 import { FileError } from './fileError';
 import { MEGABYTE } from './fileLimits';
-import type { ZipReader } from './zipArchive';
+import type { ZipReader, ZipWriter } from './zipArchive';
 
 /** PNG content by crest file name. */
 export type Crests = ReadonlyMap<string, Uint8Array>;
+
+interface CrestOwner {
+  crestFileName?: string;
+}
 
 /** The signature, then the length and type of the IHDR chunk. */
 const PNG_START = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a, 0, 0, 0, 13, 0x49, 0x48, 0x44, 0x52];
@@ -26,12 +31,35 @@ export function isValidCrest(bytes: Uint8Array): boolean {
 }
 
 /** The distinct crests of teams or team snapshots. */
-export function listCrestFileNames(owners: readonly { crestFileName?: string }[]): string[] {
+export function listCrestFileNames(owners: readonly CrestOwner[]): string[] {
   return [...new Set(owners.flatMap((owner) => owner.crestFileName ?? []))];
 }
 
-export function createCrestEntries(crests: Crests): [entryName: string, content: Uint8Array][] {
-  return Array.from(crests, ([fileName, content]) => [`crests/${fileName}`, content]);
+/** The crests of the sides of a match, or of the participants of a competition. */
+export function listSideCrestFileNames(sides: readonly { teamSnapshot: CrestOwner }[]): string[] {
+  return listCrestFileNames(sides.map((side) => side.teamSnapshot));
+}
+
+/** The crests of `fileNames` that the device still has and that import would accept. */
+export async function readStoredCrests(files: FileStorage, fileNames: readonly string[]): Promise<Crests> {
+  const crests = new Map<string, Uint8Array>();
+  for (const fileName of fileNames) {
+    const content = await files.readFile('crests', fileName).catch(() => null);
+    if (content && isValidCrest(content)) crests.set(fileName, content);
+  }
+  return crests;
+}
+
+/** Crest files are immutable, so one that the device already has intact is left as it is. */
+export async function writeMissingCrests(files: FileStorage, crests: Crests): Promise<void> {
+  const storedCrests = await readStoredCrests(files, [...crests.keys()]);
+  for (const [fileName, content] of crests) {
+    if (!storedCrests.has(fileName)) await files.writeFile('crests', fileName, content);
+  }
+}
+
+export async function addCrestEntries(zip: ZipWriter, crests: Crests): Promise<void> {
+  for (const [fileName, content] of crests) await zip.addEntry(`crests/${fileName}`, content);
 }
 
 /** Reads each of `fileNames` from `<directory>crests/`. Throws `FileError` for a missing or invalid image. */
