@@ -1,6 +1,95 @@
 import type { ReactElement } from 'react';
+import { getItem } from '../../domain/core/arrays';
+import type { RaceRules } from '../../domain/engines/race/raceRules';
+import { formatEntrantTime, getStandings, type Standing } from '../../domain/engines/race/raceStandings';
+import { getLapCount, isRaceOver, type RaceState } from '../../domain/engines/race/raceState';
+import { useTranslator } from '../../translations/TranslatorContext';
 import type { BoardProps } from '../boardProps';
+import { useBoardAppearance } from '../parts/BoardCanvas';
+import { BoardText } from '../parts/BoardText';
+import { ClockDigits } from '../parts/ClockDigits';
+import { Digits } from '../parts/Digits';
+import { splitColumns, splitRows, type Rect } from '../parts/rect';
+import { RaceStandings } from './RaceStandings';
+import { StopwatchLaps } from './StopwatchLaps';
 
-export function RaceBoard(_props: BoardProps): ReactElement | null {
-  return null;
+type RaceBoardProps = BoardProps<RaceRules, RaceState>;
+
+/** The running time, and the winning time once everybody is in. */
+function RaceClock({
+  session: { rules, state, clock },
+  area,
+  leader,
+}: RaceBoardProps & { leader: Standing }): ReactElement {
+  const { theme } = useBoardAppearance();
+  if (isRaceOver(state) && leader.rank !== null) {
+    return (
+      <Digits
+        text={formatEntrantTime(leader.entrant, rules)}
+        rect={area}
+        color={theme.digit}
+        testID="board-clock"
+      />
+    );
+  }
+  const showHundredths = rules.precision !== 'seconds';
+  return (
+    <ClockDigits
+      timer={clock}
+      format={{ showHundredths, showHours: true }}
+      rect={area}
+      testID="board-clock"
+    />
+  );
+}
+
+function getRaceLayout(area: Rect): Record<'title' | 'clock' | 'table', Rect> {
+  const gap = area.height * 0.025;
+  if (area.height > area.width) {
+    const [title, clock, table] = splitRows(area, [5, 12, 83], gap);
+    return { title, clock, table };
+  }
+  const [header, table] = splitRows(area, [25.5, 74.5], gap);
+  const [titleColumn, clock] = splitColumns(header, [28, 72], gap);
+  return { title: splitRows(titleColumn, [1, 2, 1])[1], clock, table };
+}
+
+/** The race clock above the standings, or above the latest laps of a single entrant. */
+export function RaceBoard({ session, area }: RaceBoardProps): ReactElement {
+  const { translate } = useTranslator();
+  const { rules, state } = session;
+  const standings = getStandings(state);
+  const leader = getItem(standings, 0);
+  if (standings.length === 1) {
+    const [clockRect, lapsRect] = splitRows(
+      area,
+      area.height > area.width ? [25, 75] : [50, 50],
+      area.height * 0.04,
+    );
+    return (
+      <>
+        <RaceClock session={session} area={clockRect} leader={leader} />
+        <StopwatchLaps entrant={leader.entrant} precision={rules.precision} area={lapsRect} />
+      </>
+    );
+  }
+
+  function getTitle(): string {
+    if (isRaceOver(state)) return translate('race.board.results');
+    if (rules.lapCount === 1) return translate('race.period');
+    const lapNumber = getLapCount(leader.entrant) + (leader.entrant.status === 'racing' ? 1 : 0);
+    return translate(rules.lapCount === 0 ? 'race.lapNumber' : 'race.board.lapOfTotal', {
+      lapNumber,
+      lapCount: rules.lapCount,
+    });
+  }
+
+  const layout = getRaceLayout(area);
+  return (
+    <>
+      <BoardText text={getTitle()} rect={layout.title} testID="board-race-title" />
+      <RaceClock session={session} area={layout.clock} leader={leader} />
+      <RaceStandings session={session} standings={standings} area={layout.table} />
+    </>
+  );
 }

@@ -1,3 +1,4 @@
 import { defineControls } from '../controlDef';
+import { IntervalTimerPanel } from './IntervalTimerPanel';
 
-export const intervalTimerControls = defineControls({ Panel: () => null, minHeight: 320 });
+export const intervalTimerControls = defineControls({ Panel: IntervalTimerPanel, minHeight: 240 });

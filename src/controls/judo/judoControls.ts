@@ -1,3 +1,4 @@
 import { defineControls } from '../controlDef';
+import { JudoPanel } from './JudoPanel';
 
-export const judoControls = defineControls({ Panel: () => null, minHeight: 320 });
+export const judoControls = defineControls({ Panel: JudoPanel, minHeight: 322, hasSideColumns: true });

@@ -1,3 +1,4 @@
 import { defineControls } from '../controlDef';
+import { RacePanel } from './RacePanel';
 
-export const raceControls = defineControls({ Panel: () => null, minHeight: 320 });
+export const raceControls = defineControls({ Panel: RacePanel, minHeight: 350 });

@@ -12,7 +12,7 @@ import {
   type ClockState,
   type Timer,
 } from '../../core/clock';
-import type { MatchEvent } from '../../core/events';
+import type { MatchAction, MatchEvent } from '../../core/events';
 import type { EngineContext, ExpiryEvent, Transition } from '../engine';
 import { BLACK_INDEX, getStageTimeMs, getTimeControl, WHITE_INDEX, type ChessRules } from './chessRules';
 import { getAdjustedSideIndex, type ChessState } from './chessState';
@@ -49,6 +49,13 @@ export function getDelayTimer({ rules, clock }: ChessContext, sideIndex: number)
   if (rules.timingMode !== 'delay' || incrementMs === 0) return null;
   const timer = getSideTimer(clock, sideIndex);
   return { ...timer, durationMs: incrementMs, elapsedAtAnchorMs: timer.elapsedAtAnchorMs + incrementMs };
+}
+
+/** A press starts the opponent's clock, as the lever of a real one does. On the side's own turn it is a move. */
+export function getPressAction({ state, clock }: ChessContext, sideIndex: number): MatchAction {
+  return clock.running || sideIndex === state.activeSideIndex
+    ? { type: 'move', sideIndex }
+    : { type: 'clock_start' };
 }
 
 function setSideTimer(clock: ClockState, sideIndex: number, timer: Timer): ClockState {

@@ -13,7 +13,7 @@ export const BLACK_VALUE = 7;
 export const snookerRulesSchema = z.object({
   framesToWin: createIntegerRule({ min: 1, max: 18 }),
   redCount: createIntegerRule({ min: 1, max: 15 }),
-  minFoulPoints: createIntegerRule({ min: 1, max: BLACK_VALUE }),
+  minFoulPoints: createIntegerRule({ min: YELLOW_VALUE, max: BLACK_VALUE }),
 });
 
 export type SnookerRules = z.infer<typeof snookerRulesSchema>;

@@ -10,7 +10,13 @@ import type { MatchEvent } from '../../core/events';
 import { applyClockEvent } from '../clockEvents';
 import type { EngineContext, Transition } from '../engine';
 import type { IntervalRules } from './intervalRules';
-import { createIntervalState, isTimeUp, type IntervalPhase, type IntervalState } from './intervalState';
+import {
+  createIntervalState,
+  getWarningMs,
+  isTimeUp,
+  type IntervalPhase,
+  type IntervalState,
+} from './intervalState';
 
 /** Null for the overrun, which counts up. */
 export function getPhaseDurationMs(phase: IntervalPhase, rules: IntervalRules): number | null {
@@ -78,11 +84,9 @@ export function getIntervalSignals({
   clock,
 }: EngineContext<IntervalRules, IntervalState>): number[] {
   if (state.phase !== 'round') return [];
-  const hasWarning = rules.warningMs > 0 && rules.warningMs < rules.durationMs;
-  const readingsMs = new Set(
-    hasWarning ? [...rules.signalReadingsMs, rules.warningMs] : rules.signalReadingsMs,
-  );
+  const readingsMs = new Set([...rules.signalReadingsMs, getWarningMs(state, rules)]);
   return [...readingsMs]
+    .filter((readingMs) => readingMs > 0)
     .map((readingMs) => (clock.durationMs ?? 0) - readingMs)
     .filter((elapsedMs) => elapsedMs >= clock.elapsedAtAnchorMs)
     .flatMap((elapsedMs) => getEpochMsAtElapsed(clock, elapsedMs) ?? []);

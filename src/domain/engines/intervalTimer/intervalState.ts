@@ -26,6 +26,11 @@ export function getCompletedRoundCount(state: IntervalState): number {
   return state.phase === 'preparation' || state.phase === 'round' ? state.roundIndex : state.roundIndex + 1;
 }
 
+/** The reading at which the current phase warns, or 0. Only a round that is longer than the warning has one. */
+export function getWarningMs(state: IntervalState, rules: IntervalRules): number {
+  return state.phase === 'round' && rules.warningMs < rules.durationMs ? rules.warningMs : 0;
+}
+
 export function getIntervalForm(state: IntervalState, rules: IntervalRules): ScoreFormRow[] {
   const label = createIntervalLabel('form.round');
   return [

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createClock, stopClock } from '../../core/clock';
+import { createClock } from '../../core/clock';
 import { applyClockEvent } from '../clockEvents';
 import { CLOCK_ACTION_SCHEMAS } from '../commonActions';
 import type { Engine } from '../engine';
@@ -10,7 +10,6 @@ import {
   applyRaceEvent,
   createRaceLabel,
   createRaceState,
-  isRaceOver,
   validateRaceEvent,
   WITHDRAWALS,
   type RaceState,
@@ -40,11 +39,9 @@ export const raceEngine: Engine<RaceRules, RaceState> = {
   getCorrectionChoices: getRaceCorrectionChoices,
 
   createClock: () => createClock('up', null),
-  getNextClockState: (clock, event, _rules, { after }) => {
-    if (event.type === 'reset') return createClock('up', null);
-    const nextClock = applyClockEvent(clock, event);
-    return isRaceOver(after) ? stopClock(nextClock, event.wallTime) : nextClock;
-  },
+  // The clock runs on after the last finish, so that undoing a mistaken finish loses no time.
+  getNextClockState: (clock, event) =>
+    event.type === 'reset' ? createClock('up', null) : applyClockEvent(clock, event),
 
   getPlayerCredit: ({ type, sideIndex }) =>
     (type === 'lap' || type === 'finish') && sideIndex !== undefined

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useIsTimeLow } from '../../components/useIsTimeLow';
+import { getItem } from '../../domain/core/arrays';
+import type { ChessRules } from '../../domain/engines/chessClock/chessRules';
+import { isGameOver, type ChessState } from '../../domain/engines/chessClock/chessState';
+import { getDelayTimer, getSideTimer } from '../../domain/engines/chessClock/chessTimers';
+import { useTranslator } from '../../translations/TranslatorContext';
+import type { BoardProps } from '../boardProps';
+import { BoardBox } from '../parts/BoardBox';
+import { useBoardAppearance } from '../parts/BoardCanvas';
+import { BoardIcon } from '../parts/BoardIcon';
+import { BoardText } from '../parts/BoardText';
+import { ClockDigits, ClockText } from '../parts/ClockDigits';
+import { NameBand } from '../parts/NameBand';
+import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+
+const DELAY_FORMAT = { showSecondsOnly: true };
+
+interface ChessPlayerRowProps extends BoardProps<ChessRules, ChessState> {
+  sideIndex: number;
+  /** True on an upright board, where the clock is below the name. */
+  isStacked: boolean;
+}
+
+function getRowLayout(area: Rect, isStacked: boolean): Record<'name' | 'clock' | 'counters', Rect> {
+  const gap = area.height * 0.08;
+  const content = insetRect(area, gap);
+  if (isStacked) {
+    const [name, clock, counters] = splitRows(content, [22, 62, 16], gap / 2);
+    return { name, clock, counters };
+  }
+  const [details, clock] = splitColumns(content, [31, 69], gap);
+  const [name, counters] = splitRows(details, [58, 42], gap);
+  return { name, clock, counters };
+}
+
+/** One player's name, move count and clock. The side to move is outlined. */
+export function ChessPlayerRow({ session, area, sideIndex, isStacked }: ChessPlayerRowProps): ReactElement {
+  const { theme } = useBoardAppearance();
+  const { translate } = useTranslator();
+  const { rules, state, clock, match } = session;
+  const timer = getSideTimer(clock, sideIndex);
+  const isTimeLow = useIsTimeLow(timer, rules.lowTimeWarningMs);
+  const isActive = state.activeSideIndex === sideIndex && !isGameOver(state);
+  const delayTimer = isActive ? getDelayTimer(session, sideIndex) : null;
+  const layout = getRowLayout(area, isStacked);
+  const [movesRect, statusRect] = splitColumns(layout.counters, [76, 24]);
+  const turnColor = isActive ? theme.digit : theme.accent;
+  return (
+    <>
+      <BoardBox
+        rect={area}
+        radius={area.height * 0.08}
+        borderColor={isActive ? theme.digit : theme.unlitDigit}
+      />
+      <NameBand
+        team={getItem(match.sides, sideIndex).teamSnapshot}
+        rect={layout.name}
+        markerIcon={isActive ? 'play' : undefined}
+        markerTestID={`board-marker-${sideIndex}`}
+      />
+      <BoardText
+        text={translate('chessClock.board.moveCount', { count: getItem(state.moveCounts, sideIndex) })}
+        rect={movesRect}
+        alignment="left"
+      />
+      {delayTimer && (
+        <ClockText
+          timer={delayTimer}
+          format={DELAY_FORMAT}
+          rect={statusRect}
+          alignment="right"
+          color={theme.digit}
+        />
+      )}
+      {isTimeLow && !delayTimer && (
+        <BoardIcon
+          icon={state.flaggedSideIndex === sideIndex ? 'flag' : 'alert'}
+          rect={statusRect}
+          color={theme.alert}
+        />
+      )}
+      <ClockDigits
+        timer={timer}
+        format={{ showTenths: rules.showTenths, showHours: true }}
+        rect={layout.clock}
+        color={isTimeLow ? theme.alert : turnColor}
+        testID={`board-score-${sideIndex}`}
+      />
+    </>
+  );
+}
