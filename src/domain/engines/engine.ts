@@ -144,6 +144,8 @@ export interface Engine<EngineRules extends Rules = Rules, State = unknown> {
   getRunningScore(state: State, rules: EngineRules): RunningScore;
   /** The heading of a period in the Log: "Quarter 3", "Set 2". */
   getPeriodLabel(periodIndex: number, rules: EngineRules): Label;
+  /** The index in `MatchResult.periods` of a period's column, where that is not `periodIndex`. */
+  getResultColumnIndex?(periodIndex: number): number;
   /** `transition` is absent for an event that does not count. The match layer describes `clock_*` events. */
   getEventLabel(event: MatchEvent, rules: EngineRules, transition?: Transition<State>): EventDescription;
   /** Up to three short phrases: "4 × 10:00", "shot clock 24". */

@@ -29,19 +29,26 @@ export function isRetroactive(event: MatchEvent): boolean {
   return event.replacesSeq !== undefined || event.insertBeforeSeq !== undefined;
 }
 
-/** Moves corrections and missed events to the position and wall time at which they belong. */
-function sortForReplay(events: readonly MatchEvent[], liveEvents: MatchEvent[]): MatchEvent[] {
-  if (!liveEvents.some(isRetroactive)) return liveEvents;
-  return liveEvents
-    .map((event) => {
-      if (!isRetroactive(event)) return { event, position: event.seq, order: 0 };
-      const original = findOriginalEvent(events, event);
-      const anchor = findAnchorEvent(events, event);
-      const position = original === anchor ? anchor.seq : anchor.seq - 0.5;
-      return { event: { ...event, wallTime: anchor.wallTime }, position, order: original.seq };
+/** Moves each correction to the position of its original, and each missed event before its anchor. */
+export function sortInMatchOrder<Item>(
+  events: readonly MatchEvent[],
+  items: Item[],
+  getEvent: (item: Item) => MatchEvent,
+): Item[] {
+  if (!events.some(isRetroactive)) return items;
+  return items
+    .map((item) => {
+      const original = findOriginalEvent(events, getEvent(item));
+      const position = original.insertBeforeSeq === undefined ? original.seq : original.insertBeforeSeq - 0.5;
+      return { item, position, originalSeq: original.seq };
     })
-    .sort((first, second) => first.position - second.position || first.order - second.order)
-    .map(({ event }) => event);
+    .sort((first, second) => first.position - second.position || first.originalSeq - second.originalSeq)
+    .map(({ item }) => item);
+}
+
+/** A corrected or missed timeout counts down from when it happened, not from when it was entered. */
+function applyAnchorTime(events: readonly MatchEvent[], event: MatchEvent): MatchEvent {
+  return isRetroactive(event) ? { ...event, wallTime: findAnchorEvent(events, event).wallTime } : event;
 }
 
 export function createReplayStep(
@@ -65,8 +72,8 @@ export function replayMatch(match: Match, events: readonly MatchEvent[]): MatchS
   const liveEvents = events.filter((event) => isLiveEntry(event, undoneBy));
   const steps: ReplayStep[] = [];
   let state = sport.engine.createInitialState(rules, match.sides.length);
-  for (const event of sortForReplay(events, liveEvents)) {
-    const step = createReplayStep(sport.engine, state, event, rules);
+  for (const event of sortInMatchOrder(events, liveEvents, (liveEvent) => liveEvent)) {
+    const step = createReplayStep(sport.engine, state, applyAnchorTime(events, event), rules);
     steps.push(step);
     state = step.after;
   }

@@ -4,6 +4,7 @@ import { useStableCallback } from '../../components/useStableCallback';
 import type { ControlCommands } from '../../controls/ControlContext';
 import { CONTROL_DEFS } from '../../controls/controlDefs';
 import { getRemainingMs } from '../../domain/core/clock';
+import type { MatchLogEntry } from '../../domain/match/logEntries';
 import { validateAction } from '../../domain/match/recordAction';
 import type { MatchSession } from '../../domain/match/session';
 import { useAppStore, useStores } from '../../stores/StoresContext';
@@ -12,7 +13,8 @@ import { useMatchCommands } from '../useMatchCommands';
 
 export type ControlDialog =
   | { kind: 'menu' | 'endPeriod' | 'endMatch' | 'setScore' | 'recentEvents' }
-  | { kind: 'adjustClock'; sideIndex?: number };
+  | { kind: 'adjustClock'; sideIndex?: number }
+  | { kind: 'entry'; entry: MatchLogEntry };
 
 interface ControlState {
   commands: ControlCommands;

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Dialog } from '../components/Dialog';
+import { MenuRow } from '../components/MenuRow';
+import { SwitchRow } from '../components/SwitchRow';
+import type { ControlDef } from '../controls/controlDef';
+import type { Settings } from '../storage/settings';
+import { useTranslator } from '../translations/TranslatorContext';
+
+interface ControlMenuDialogProps {
+  controlDef: ControlDef;
+  settings: Settings;
+  onChangeSettings: (changes: Partial<Settings>) => void;
+  /** Absent for a board without a score to set. */
+  onSetScore?: () => void;
+  onSwapColumns: () => void;
+  onEndMatch: () => void;
+  onClose: () => void;
+}
+
+/** Control's More menu. */
+export function ControlMenuDialog({
+  controlDef,
+  settings,
+  onChangeSettings,
+  onSetScore,
+  onSwapColumns,
+  onEndMatch,
+  onClose,
+}: ControlMenuDialogProps): ReactElement {
+  const { translate } = useTranslator();
+  const renderSwitch = (name: 'followEnds' | 'tapToScore' | 'sound'): ReactElement => (
+    <SwitchRow
+      title={translate(`control.menu.${name}`)}
+      caption={translate(`control.menu.${name}Caption`)}
+      value={settings[name]}
+      onChange={(value) => onChangeSettings({ [name]: value })}
+      testID={`menu-${name}-switch`}
+    />
+  );
+  return (
+    <Dialog title={translate('control.more')} onClose={onClose} testID="control-menu">
+      {onSetScore && (
+        <MenuRow
+          icon="scoreboard-outline"
+          title={translate('control.setScore.title')}
+          caption={translate('control.menu.setScoreCaption')}
+          onPress={onSetScore}
+          testID="menu-set-score"
+        />
+      )}
+      {controlDef.hasSideColumns && (
+        <MenuRow
+          icon="swap-horizontal"
+          title={translate('control.menu.swap')}
+          caption={translate('control.menu.swapCaption')}
+          onPress={onSwapColumns}
+          testID="menu-swap-columns"
+        />
+      )}
+      <MenuRow
+        icon="flag-checkered"
+        title={translate('control.endMatch')}
+        caption={translate('control.menu.endCaption')}
+        onPress={onEndMatch}
+        testID="menu-end-match"
+      />
+      {controlDef.areEndsSwapped && renderSwitch('followEnds')}
+      {controlDef.getTapAction && renderSwitch('tapToScore')}
+      {renderSwitch('sound')}
+    </Dialog>
+  );
+}
