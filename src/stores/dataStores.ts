@@ -16,7 +16,7 @@ export interface DataStores {
 
 export function createDataStores(services: Services): DataStores {
   const matches = createMatchesStore(services);
-  const competitions = createCompetitionsStore(services, matches);
+  const competitions = createCompetitionsStore(services);
   return {
     settings: createSettingsStore(services),
     matches,
