@@ -27,7 +27,7 @@ export function createAppStores(adapters: Adapters): AppStores {
     toast: createToastStore(),
     display,
     clockMonitor: createClockMonitorStore(services, matches, settings),
-    usageStats: createUsageStatsStore(services, { settings, display }),
+    usageStats: createUsageStatsStore(services, { ...dataStores, display }),
     transfer: createTransferStore(services, dataStores),
   };
 }
