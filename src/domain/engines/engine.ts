@@ -48,6 +48,8 @@ export interface MatchResult {
   isDecided: boolean;
   /** The side that wins if the match ends now; null for a draw. */
   leaderSideIndex: number | null;
+  /** Side indexes, best first, where `scores` does not give the order, as in a race. */
+  finishingOrder?: number[];
   /** How it was won, where `scoreTexts` does not say: "by 5 wickets", "4–3 on penalties". */
   note?: Label;
 }

@@ -101,6 +101,7 @@ export function getRaceResult(state: RaceState, rules: RaceRules): MatchResult {
     scores: state.entrants.map(getLapCount),
     scoreTexts: state.entrants.map((entrant) => formatEntrantTime(entrant, rules)),
     periods: [rankColumn, ...getLapColumns(state, rules)],
+    finishingOrder: standings.map(({ sideIndex }) => sideIndex),
     isDecided: isRaceOver(state),
     leaderSideIndex: first?.rank === 1 && second?.rank !== 1 ? first.sideIndex : null,
   };
