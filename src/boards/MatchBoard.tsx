@@ -8,7 +8,9 @@ import { AmericanFootballBoard } from './timedPeriods/AmericanFootballBoard';
 import { RallySetsBoard } from './rallySets/RallySetsBoard';
 import { TennisBoard } from './tennis/TennisBoard';
 import { DartsBoard } from './darts/DartsBoard';
-import { FramesBoard } from './frames/FramesBoard';
+import { SnookerBoard } from './frames/SnookerBoard';
+import { PetanqueBoard } from './frames/PetanqueBoard';
+import { BackgammonBoard } from './frames/BackgammonBoard';
 import { CricketBoard } from './cricket/CricketBoard';
 import { BaseballBoard } from './baseball/BaseballBoard';
 import { JudoBoard } from './judo/JudoBoard';
@@ -24,7 +26,9 @@ const BOARD_COMPONENTS: Record<BoardLayout, ComponentType<BoardProps<never, neve
   rallySets: RallySetsBoard,
   tennis: TennisBoard,
   darts: DartsBoard,
-  frames: FramesBoard,
+  snooker: SnookerBoard,
+  petanque: PetanqueBoard,
+  backgammon: BackgammonBoard,
   cricket: CricketBoard,
   baseball: BaseballBoard,
   judo: JudoBoard,

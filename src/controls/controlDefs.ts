@@ -5,7 +5,7 @@ import { americanFootballControls } from './timedPeriods/americanFootballControl
 import { rallySetsControls } from './rallySets/rallySetsControls';
 import { tennisControls } from './tennis/tennisControls';
 import { dartsControls } from './darts/dartsControls';
-import { framesControls } from './frames/framesControls';
+import { backgammonControls, petanqueControls, snookerControls } from './frames/framesControls';
 import { cricketControls } from './cricket/cricketControls';
 import { baseballControls } from './baseball/baseballControls';
 import { judoControls } from './judo/judoControls';
@@ -19,7 +19,9 @@ export const CONTROL_DEFS: Record<BoardLayout, ControlDef> = {
   rallySets: rallySetsControls,
   tennis: tennisControls,
   darts: dartsControls,
-  frames: framesControls,
+  snooker: snookerControls,
+  petanque: petanqueControls,
+  backgammon: backgammonControls,
   cricket: cricketControls,
   baseball: baseballControls,
   judo: judoControls,

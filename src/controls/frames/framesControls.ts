@@ -1,3 +1,16 @@
 import { defineControls } from '../controlDef';
+import { BackgammonPanel } from './BackgammonPanel';
+import { PetanquePanel } from './PetanquePanel';
+import { SnookerPanel } from './SnookerPanel';
 
-export const framesControls = defineControls({ Panel: () => null, minHeight: 320 });
+export const snookerControls = defineControls({ Panel: SnookerPanel, minHeight: 372 });
+export const petanqueControls = defineControls({
+  Panel: PetanquePanel,
+  minHeight: 330,
+  hasSideColumns: true,
+});
+export const backgammonControls = defineControls({
+  Panel: BackgammonPanel,
+  minHeight: 320,
+  hasSideColumns: true,
+});

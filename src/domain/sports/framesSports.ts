@@ -10,7 +10,7 @@ export const FRAMES_SPORTS: SportDef[] = [
     category: 'target',
     icon: 'billiards-rack',
     engine: snookerEngine,
-    boardLayout: 'frames',
+    boardLayout: 'snooker',
     ruleSchema: ['framesToWin', 'redCount', 'minFoulPoints'],
     defaultRules: { framesToWin: 2, redCount: 15, minFoulPoints: 4 },
     presets: [
@@ -27,7 +27,7 @@ export const FRAMES_SPORTS: SportDef[] = [
     category: 'target',
     icon: 'circle-multiple',
     engine: petanqueEngine,
-    boardLayout: 'frames',
+    boardLayout: 'petanque',
     ruleSchema: ['targetPoints', 'bouleCount', 'timeLimitMs', 'extraEndCount'],
     defaultRules: { targetPoints: 13, bouleCount: 6, timeLimitMs: 0, extraEndCount: 1 },
     presets: [
@@ -44,7 +44,7 @@ export const FRAMES_SPORTS: SportDef[] = [
     category: 'target',
     icon: 'dice-multiple',
     engine: backgammonEngine,
-    boardLayout: 'frames',
+    boardLayout: 'backgammon',
     ruleSchema: ['targetPoints', 'gammonValue', 'backgammonValue', 'hasCube', 'hasCrawfordRule'],
     defaultRules: {
       targetPoints: 7,

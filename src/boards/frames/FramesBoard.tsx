@@ -1,6 +1,0 @@
-import type { ReactElement } from 'react';
-import type { BoardProps } from '../boardProps';
-
-export function FramesBoard(_props: BoardProps): ReactElement | null {
-  return null;
-}
