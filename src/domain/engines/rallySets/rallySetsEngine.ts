@@ -18,6 +18,7 @@ import {
   getDisplayedPoints,
   getRemainingTimeoutCount,
   getSetIndex,
+  hasPlayStarted,
   isMatchDecided,
   type RallyState,
 } from './state';
@@ -45,7 +46,7 @@ function validateEvent(state: RallyState, event: MatchEvent, rules: RallyRules):
       return rejectUnless(canChooseDecidingPoint(state, rules), 'noDecidingPointChoice');
     case 'warm_up':
       if (rules.warmUpMs === 0) return { key: 'rallySets.rejection.notInRules' };
-      return rejectUnless(state.completedSets.length === 0 && !state.hasSetStarted, 'playStarted');
+      return rejectUnless(!hasPlayStarted(state), 'playStarted');
     case 'break_end':
       return rejectUnless(state.playBreak !== null, 'noBreak');
     default:

@@ -50,6 +50,10 @@ export function isMatchDecided(setWinCounts: ScorePair, rules: RallyRules): bool
     : Math.max(...setWinCounts) >= rules.setsToWin;
 }
 
+export function hasPlayStarted(state: RallyState): boolean {
+  return state.hasSetStarted || state.completedSets.length > 0;
+}
+
 /** The index of the set in play, or of the last set once the match is decided. */
 export function getSetIndex(state: RallyState, rules: RallyRules): number {
   return state.completedSets.length - (isMatchDecided(state.setWinCounts, rules) ? 1 : 0);

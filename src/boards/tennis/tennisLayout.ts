@@ -1,0 +1,156 @@
+import { createRange } from '../../domain/core/arrays';
+import { alignRect, insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+
+/** One cell of each numeric column. `games` has no width on a board without games. */
+export interface ScoreCells {
+  sets: Rect[];
+  games: Rect;
+  points: Rect;
+}
+
+export interface TennisSideLayout extends ScoreCells {
+  panel: Rect;
+  stripe: Rect;
+  name: Rect;
+  /** Who serves and from which court. */
+  serve: Rect;
+}
+
+export interface TennisLayout {
+  banner: Rect;
+  headings: ScoreCells;
+  sides: TennisSideLayout[];
+}
+
+export interface TennisColumns {
+  /** The number of finished sets. */
+  setCount: number;
+  hasGames: boolean;
+}
+
+/** Below this ratio a row has no room for the name beside the sets, so the name goes above them. */
+const MIN_WIDE_ASPECT_RATIO = 1.5;
+
+/** Splits `rect` into `setCount` cells of at most `maxCellWidth` at its right edge, and the rest. */
+function splitSetCells(
+  rect: Rect,
+  setCount: number,
+  maxCellWidth: number,
+  maxShare: number,
+): [rest: Rect, cells: Rect[]] {
+  const width = Math.min(setCount * maxCellWidth, rect.width * maxShare);
+  const cells = splitColumns(
+    alignRect(rect, width, rect.height, 'right'),
+    createRange(setCount).map(() => 1),
+  );
+  return [{ ...rect, width: rect.width - width }, cells];
+}
+
+function getStripe(panel: Rect): Rect {
+  return { ...panel, width: Math.min(panel.height * 0.07, panel.width * 0.03) };
+}
+
+/** A panel without its stripe and padding. */
+function getPanelContent(panel: Rect): Rect {
+  const stripeWidth = getStripe(panel).width;
+  return { ...panel, x: panel.x + 2 * stripeWidth, width: panel.width - 3 * stripeWidth };
+}
+
+function getRowLayout(area: Rect, { setCount, hasGames }: TennisColumns): TennisLayout {
+  const [header, ...panels] = splitRows(area, [10, 44, 44], area.height * 0.015);
+  const rowHeight = panels[0].height;
+  const isWide = area.width / area.height >= MIN_WIDE_ASPECT_RATIO;
+  const content = getPanelContent(panels[0]);
+  const pointsWidth = Math.min(rowHeight * 1.3, content.width * 0.42);
+  const gamesWidth = hasGames ? pointsWidth * 0.46 : 0;
+  const [details, games, points] = splitColumns(content, [
+    content.width - gamesWidth - pointsWidth,
+    gamesWidth,
+    pointsWidth,
+  ]);
+  const [beforeSets, sets] = splitSetCells(details, setCount, rowHeight * 0.42, isWide ? 0.52 : 0.66);
+  const placeCell = (column: Rect, row: Rect, heightShare: number): Rect =>
+    alignRect({ ...column, y: row.y, height: row.height }, column.width, row.height * heightShare);
+
+  const sides = panels.map((panel): TennisSideLayout => {
+    const [upperRow, lowerRow] = splitRows(insetRect(panel, 0, rowHeight * 0.06), [42, 58]);
+    const [, nameRow, serveRow] = splitRows(panel, [24, 46, 22, 8]);
+    return {
+      panel,
+      stripe: getStripe(panel),
+      name: isWide ? placeCell(beforeSets, nameRow, 1) : placeCell(details, upperRow, 1),
+      serve: isWide ? placeCell(beforeSets, serveRow, 1) : placeCell(beforeSets, lowerRow, 0.5),
+      sets: sets.map((column) =>
+        isWide ? placeCell(column, panel, 0.52) : placeCell(column, lowerRow, 0.85),
+      ),
+      games: placeCell(games, panel, 0.64),
+      points: placeCell(points, panel, 0.82),
+    };
+  });
+  return {
+    banner: { ...header, width: beforeSets.x + beforeSets.width - header.x },
+    headings: {
+      sets: sets.map((column) => placeCell(column, header, 0.62)),
+      games: placeCell(games, header, 0.62),
+      points: placeCell(points, header, 0.62),
+    },
+    sides,
+  };
+}
+
+/** Upright, both sides' sets and games face the headings between the two panels. */
+function getStackedLayout(area: Rect, { setCount, hasGames }: TennisColumns): TennisLayout {
+  const [banner, pointsHeading, homePanel, headingRow, awayPanel] = splitRows(
+    area,
+    [6, 3.5, 42, 3, 42],
+    area.height * 0.008,
+  );
+  const splitNumbers = (row: Rect): Omit<ScoreCells, 'points'> => {
+    const content = { ...getPanelContent(homePanel), y: row.y, height: row.height };
+    const [setsArea, games] = splitColumns(content, [70, hasGames ? 30 : 0]);
+    const [, sets] = splitSetCells(
+      setsArea,
+      setCount,
+      content.width / (hasGames ? 5 : Math.max(1, setCount)),
+      1,
+    );
+    return { sets, games };
+  };
+  const createSide = (
+    panel: Rect,
+    name: Rect,
+    serve: Rect,
+    points: Rect,
+    numbers: Rect,
+  ): TennisSideLayout => ({
+    panel,
+    stripe: getStripe(panel),
+    name,
+    serve,
+    points,
+    ...splitNumbers(numbers),
+  });
+  const gap = homePanel.height * 0.025;
+  const [homeName, homeServe, homePoints, homeNumbers] = splitRows(
+    insetRect(getPanelContent(homePanel), 0, gap),
+    [16, 8, 52, 20],
+    gap,
+  );
+  const [awayNumbers, awayPoints, awayName, awayServe] = splitRows(
+    insetRect(getPanelContent(awayPanel), 0, gap),
+    [20, 52, 16, 8],
+    gap,
+  );
+  return {
+    banner,
+    headings: { ...splitNumbers(headingRow), points: pointsHeading },
+    sides: [
+      createSide(homePanel, homeName, homeServe, homePoints, homeNumbers),
+      createSide(awayPanel, awayName, awayServe, awayPoints, awayNumbers),
+    ],
+  };
+}
+
+export function getTennisLayout(area: Rect, columns: TennisColumns): TennisLayout {
+  return area.height > area.width ? getStackedLayout(area, columns) : getRowLayout(area, columns);
+}
