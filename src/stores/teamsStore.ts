@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { Competition } from '../domain/competitions/competition';
 import type { MatchHeader, TeamSnapshot } from '../domain/match/match';
 import { playerSchema, teamSchema, type Player, type Team } from '../domain/teams/team';
 import { createCollection } from '../storage/collection';
@@ -42,6 +43,10 @@ function getMatchTeams(matches: readonly MatchHeader[]): TeamSnapshot[] {
   return matches.flatMap((match) => match.sides.map((side) => side.teamSnapshot));
 }
 
+function getCompetitionTeams(competitions: readonly Competition[]): TeamSnapshot[] {
+  return competitions.flatMap(({ participants }) => participants.map(({ teamSnapshot }) => teamSnapshot));
+}
+
 export function createTeamsStore(
   services: Services,
   { matches, competitions }: { matches: MatchesStore; competitions: CompetitionsStore },
@@ -51,7 +56,11 @@ export function createTeamsStore(
   const playerCollection = createCollection(services, 'player', playerSchema);
 
   function listReferencedCrests(): string[] {
-    return getCrestFileNames([...store.getState().teams, ...getMatchTeams(matches.getState().summaries)]);
+    return getCrestFileNames([
+      ...store.getState().teams,
+      ...getMatchTeams(matches.getState().summaries),
+      ...getCompetitionTeams(competitions.getState().competitions),
+    ]);
   }
 
   async function deleteUnreferencedCrests(fileNames: readonly string[]): Promise<void> {
@@ -125,6 +134,10 @@ export function createTeamsStore(
   matches.subscribe(({ summaries }, previous) => {
     if (summaries.length >= previous.summaries.length) return;
     void store.getState().releaseCrests(getCrestFileNames(getMatchTeams(previous.summaries)));
+  });
+  competitions.subscribe((state, previous) => {
+    if (state.competitions.length >= previous.competitions.length) return;
+    void store.getState().releaseCrests(getCrestFileNames(getCompetitionTeams(previous.competitions)));
   });
   return store;
 }

@@ -1,5 +1,8 @@
-import { getPlayerLines, getStepCredit, type CreditedPlayer } from '../match/playerCredit';
+import { isUndoOrRedo } from '../core/undo';
 import type { PlayerCredit } from '../engines/engine';
+import type { MatchSide } from '../match/match';
+import { getPlayerLines, getStepCredit, type CreditedPlayer } from '../match/playerCredit';
+import { findStep, isRetroactive } from '../match/replay';
 import type { MatchSession, ReplayStep } from '../match/session';
 import { comparePlayers } from './roster';
 import type { Player } from './team';
@@ -46,4 +49,20 @@ export function getCreditCandidates(
       };
     })
     .sort((first, second) => comparePlayers(first.playerSnapshot, second.playerSnapshot));
+}
+
+export interface PendingCredit {
+  step: ReplayStep;
+  credit: PlayerCredit;
+  side: MatchSide;
+}
+
+/** The operator's newest event, while it lacks a player. A side that is an individual player needs none. */
+export function findPendingCredit(session: MatchSession): PendingCredit | null {
+  const event = session.events.findLast(({ isAutomatic }) => !isAutomatic);
+  if (!event || event.playerId !== undefined || isUndoOrRedo(event) || isRetroactive(event)) return null;
+  const step = findStep(session, event.seq);
+  const credit = step && getStepCredit(session, step);
+  const side = credit && session.match.sides[credit.sideIndex];
+  return step && credit && side && side.playerId === undefined ? { step, credit, side } : null;
 }

@@ -60,6 +60,14 @@ test('names a player as in the newest match', () => {
   expect(getPlayerTotals(summaries)[0].players[0].playerSnapshot.name).toBe('Dana Levi');
 });
 
+test('names a saved player as the roster does', () => {
+  const [{ players }] = getPlayerTotals(
+    [createSummary([createLine('Player 7', {}, 'id')])],
+    [{ id: 'id', name: 'Dana' }],
+  );
+  expect(players[0].playerSnapshot.name).toBe('Dana');
+});
+
 test('lists points as the first tally', () => {
   expect(
     getPlayerTotals([createSummary([createLine('Dana', { fouls: 1, points: 2 })])])[0].tallyNames,

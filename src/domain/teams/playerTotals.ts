@@ -2,10 +2,11 @@ import type { SportId } from '../core/boardIds';
 import type { PlayerSnapshot } from '../core/events';
 import type { TeamSnapshot } from '../match/match';
 import type { MatchSummary } from '../match/summary';
+import type { Player } from './team';
 
 export interface PlayerTotal {
   playerId: string;
-  /** From the player's newest match. */
+  /** The saved player, or as in the newest match once deleted. */
   playerSnapshot: PlayerSnapshot;
   /** The side of the player's newest match. */
   teamSnapshot: TeamSnapshot;
@@ -60,7 +61,11 @@ function getTallyNames(players: PlayerTotal[]): string[] {
 }
 
 /** Totals over local matches for each sport that has players, the most recently played sport first. */
-export function getPlayerTotals(summaries: readonly MatchSummary[]): SportTotals[] {
+export function getPlayerTotals(
+  summaries: readonly MatchSummary[],
+  savedPlayers: readonly Player[] = [],
+): SportTotals[] {
+  const savedPlayersById = new Map(savedPlayers.map((player) => [player.id, player]));
   const totalsBySport = new Map<SportId, Map<string, PlayerTotal>>();
   const localSummaries = summaries.filter((summary) => summary.source === 'local');
   for (const summary of localSummaries.sort((first, second) => second.createdAt - first.createdAt)) {
@@ -71,7 +76,10 @@ export function getPlayerTotals(summaries: readonly MatchSummary[]): SportTotals
   return [...totalsBySport]
     .filter(([, totals]) => totals.size > 0)
     .map(([sportId, totals]) => {
-      const players = [...totals.values()];
+      const players = [...totals.values()].map((total) => ({
+        ...total,
+        playerSnapshot: savedPlayersById.get(total.playerId) ?? total.playerSnapshot,
+      }));
       return { sportId, tallyNames: getTallyNames(players), players };
     });
 }

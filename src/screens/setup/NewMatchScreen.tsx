@@ -50,29 +50,17 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
     else navigation.navigate('MatchSetup', { sportId: boardId });
   }
 
-  function renderSection(
-    title: string,
-    sectionBoards: readonly BoardDef[],
-    testIdPrefix: string,
-  ): ReactElement | null {
-    if (sectionBoards.length === 0) return null;
-    return (
-      <View key={title} style={styles.section}>
-        <SectionTitle title={title} />
-        <View style={styles.grid}>
-          {sectionBoards.map((board) => (
-            <BoardTile
-              key={board.id}
-              board={board}
-              columnCount={columnCount}
-              onPress={() => openBoard(board.id)}
-              testID={`${testIdPrefix}-${board.id}`}
-            />
-          ))}
-        </View>
-      </View>
-    );
-  }
+  const recentSection = {
+    title: translate('setup.picker.recent'),
+    boards: isSearching || chosenGroup !== null ? [] : recentSports,
+    testIdPrefix: 'recent-board',
+  };
+  const groupSections = GROUPS.map((group) => ({
+    title: translate(`setup.picker.group.${group}`),
+    boards: boards.filter((board) => getGroup(board) === group),
+    testIdPrefix: 'sport',
+  }));
+  const sections = [recentSection, ...groupSections].filter((section) => section.boards.length > 0);
 
   return (
     <Screen title={translate('setup.home.newMatch')} testID="new-match-screen">
@@ -101,16 +89,22 @@ export function NewMatchScreen({ navigation }: ScreenProps<'NewMatch'>): ReactEl
           ))}
         </ChipRow>
       )}
-      {!isSearching &&
-        chosenGroup === null &&
-        renderSection(translate('setup.picker.recent'), recentSports, 'recent-board')}
-      {GROUPS.map((group) =>
-        renderSection(
-          translate(`setup.picker.group.${group}`),
-          boards.filter((board) => getGroup(board) === group),
-          'sport',
-        ),
-      )}
+      {sections.map((section) => (
+        <View key={section.title} style={styles.section}>
+          <SectionTitle title={section.title} />
+          <View style={styles.grid}>
+            {section.boards.map((board) => (
+              <BoardTile
+                key={board.id}
+                board={board}
+                columnCount={columnCount}
+                onPress={() => openBoard(board.id)}
+                testID={`${section.testIdPrefix}-${board.id}`}
+              />
+            ))}
+          </View>
+        </View>
+      ))}
       {boards.length === 0 && (
         <EmptyState
           icon="magnify"

@@ -1,0 +1,134 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { IconButton } from '../components/IconButton';
+import { sharedStyles } from '../components/sharedStyles';
+import { TeamBadge } from '../components/TeamBadge';
+import { useWindowSize } from '../components/WindowSizeProvider';
+import type { TeamSnapshot } from '../domain/match/match';
+import type { CreditCandidate } from '../domain/teams/creditCandidates';
+import { CandidateTile } from '../listItems/CandidateTile';
+import { CREDIT_COLUMN_COUNT, CREDIT_ROW_HEIGHT, CREDIT_TILE_MARGIN } from '../listItems/CreditTile';
+import { ShirtNumberKeypad } from '../listItems/ShirtNumberKeypad';
+import { colors, radii, sizes, spacing } from '../theme/tokens';
+import { useTranslator } from '../translations/TranslatorContext';
+
+const HANDLE_HEIGHT = 12;
+const HEADER_HEIGHT = sizes.touchTarget + spacing.xs;
+const KEYPAD_ROW_COUNT = 2;
+/** Part of a third row shows that the list scrolls. */
+const MAX_VISIBLE_ROW_COUNT = 2.3;
+
+interface PlayerCreditSheetProps {
+  prompt: string;
+  team: TeamSnapshot;
+  candidates: readonly CreditCandidate[];
+  onPickPlayer: (candidate: CreditCandidate) => void;
+  onPickNumber: (number: number) => void;
+  onSkip: () => void;
+}
+
+/** Low and without a backdrop, so that the clock and the main scoring buttons stay usable. */
+export function PlayerCreditSheet({
+  prompt,
+  team,
+  candidates,
+  onPickPlayer,
+  onPickNumber,
+  onSkip,
+}: PlayerCreditSheetProps): ReactElement {
+  const { translate } = useTranslator();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowSize();
+  /** Null while the roster is shown in place of the keypad. */
+  const [digits, setDigits] = useState(candidates.length === 0 ? '' : null);
+  const rowCount =
+    digits === null
+      ? Math.min(Math.ceil(candidates.length / CREDIT_COLUMN_COUNT), MAX_VISIBLE_ROW_COUNT)
+      : KEYPAD_ROW_COUNT;
+  const paddingBottom = Math.max(insets.bottom, spacing.xs);
+  const sheetHeight = HANDLE_HEIGHT + HEADER_HEIGHT + rowCount * CREDIT_ROW_HEIGHT + paddingBottom;
+  const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
+
+  return (
+    <BottomSheet
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      enablePanDownToClose
+      onClose={onSkip}
+      accessible={false}
+      containerStyle={width > height && [styles.belowPreview, { start: Math.max(insets.left, insets.right) }]}
+      backgroundStyle={styles.background}
+      handleStyle={styles.handle}
+      handleIndicatorStyle={styles.handleIndicator}
+    >
+      <View style={[sharedStyles.row, styles.header]} testID="player-credit-sheet">
+        <TeamBadge team={team} size={32} />
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={[sharedStyles.fill, styles.prompt]}
+        >
+          {digits ? translate('teams.credit.typedNumber', { digits }) : prompt}
+        </AppText>
+        {candidates.length > 0 && (
+          <IconButton
+            icon={digits === null ? 'dialpad' : 'account-group'}
+            color={colors.primary}
+            isOutlined
+            accessibilityLabel={translate(
+              digits === null ? 'teams.credit.addByNumber' : 'teams.credit.showRoster',
+            )}
+            onPress={() => setDigits(digits === null ? '' : null)}
+            testID="credit-keypad-button"
+          />
+        )}
+        <Button
+          variant="secondary"
+          label={translate('teams.credit.skip')}
+          onPress={onSkip}
+          style={styles.skipButton}
+          testID="credit-skip-button"
+        />
+      </View>
+      <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
+        <View style={styles.grid}>
+          {digits === null ? (
+            candidates.map((candidate) => (
+              <CandidateTile
+                key={candidate.playerId}
+                candidate={candidate}
+                onPress={() => onPickPlayer(candidate)}
+              />
+            ))
+          ) : (
+            <ShirtNumberKeypad digits={digits} onChange={setDigits} onConfirm={onPickNumber} />
+          )}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  /** In landscape the panel has the other half of the window. */
+  belowPreview: { end: '50%' },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: 2 * radii.card,
+    borderTopRightRadius: 2 * radii.card,
+    backgroundColor: colors.page,
+  },
+  handle: { height: HANDLE_HEIGHT, padding: 0, justifyContent: 'center' },
+  handleIndicator: { width: 40, backgroundColor: colors.fieldBorder },
+  header: { height: HEADER_HEIGHT, paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  prompt: { lineHeight: 20 },
+  skipButton: { minHeight: sizes.touchTarget, minWidth: 72 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm - CREDIT_TILE_MARGIN },
+});
