@@ -1,0 +1,126 @@
+import { FakeDevice } from '../../test/fakes/FakeDevice';
+import { MatchDriver } from '../../test/support/MatchDriver';
+import { seedStorage } from '../../test/support/seedStorage';
+import { createRange } from '../domain/core/arrays';
+import { createEndAction } from '../domain/match/outcome';
+import { createMatchesStore, RECENT_SUMMARY_COUNT } from './matchesStore';
+import { createServices } from './services';
+
+const BASKET = { type: 'score', sideIndex: 0, value: 2 };
+
+function playMatch(basketCount: number, startEpochMs?: number) {
+  return new MatchDriver('basketball', {}, startEpochMs).recordActions(...Array(basketCount).fill(BASKET));
+}
+
+function playEndedMatch(basketCount: number, startEpochMs?: number) {
+  return playMatch(basketCount, startEpochMs).recordActions(createEndAction()).session;
+}
+
+async function launchStore(device: FakeDevice) {
+  const services = createServices(device.createAdapters());
+  const store = createMatchesStore(services);
+  await store.getState().load();
+  return { ...services, getState: store.getState };
+}
+
+async function createDevice(...matches) {
+  const device = new FakeDevice();
+  await seedStorage(device.storage, { matches });
+  return device;
+}
+
+function corruptRecord(device: FakeDevice, keyPrefix: string) {
+  const key = [...device.storage.items.keys()].find((storedKey) => storedKey.startsWith(keyPrefix))!;
+  device.storage.items.set(key, '{"schemaVersion":1,"data":');
+  return key;
+}
+
+test('launch reads only the newest summaries', async () => {
+  const sessions = createRange(RECENT_SUMMARY_COUNT + 5).map((index) => playEndedMatch(1, 1000 * index));
+  const { getState } = await launchStore(await createDevice(...sessions));
+
+  expect(getState().summaries.map((summary) => summary.id)).toEqual(
+    sessions
+      .slice(5)
+      .reverse()
+      .map((session) => session.match.id),
+  );
+});
+
+test('the older summaries load on demand', async () => {
+  const sessions = createRange(RECENT_SUMMARY_COUNT + 5).map((index) => playEndedMatch(1, 1000 * index));
+  const { getState } = await launchStore(await createDevice(...sessions));
+
+  await getState().loadAllSummaries();
+
+  expect(getState().summaries).toHaveLength(sessions.length);
+});
+
+test('the bytes written for a tap do not grow with the match', async () => {
+  async function measureTapBytes(basketCount: number) {
+    const { session } = playMatch(basketCount);
+    const device = await createDevice(session);
+    const { getState, saveQueue } = await launchStore(device);
+    device.storage.writtenByteCount = 0;
+    getState().recordAction(session.match.id, BASKET);
+    await saveQueue.flush();
+    return device.storage.writtenByteCount;
+  }
+
+  expect(await measureTapBytes(2020)).toBeLessThan((await measureTapBytes(120)) * 1.05);
+});
+
+test('an unreadable match is reported and left untouched while the others load', async () => {
+  const [damaged, intact] = [playMatch(1).session, playMatch(2).session];
+  const device = await createDevice(damaged, intact);
+  const key = corruptRecord(device, `match:${damaged.match.id}`);
+  const itemsBefore = new Map(device.storage.items);
+
+  const { getState, storageStatus, saveQueue } = await launchStore(device);
+  await saveQueue.flush();
+
+  expect(Object.keys(getState().sessions)).toEqual([intact.match.id]);
+  expect(storageStatus.getState().unreadableKeys).toEqual([key]);
+  expect(device.storage.items).toEqual(itemsBefore);
+});
+
+test('a match with an unreadable page is not opened with a wrong score', async () => {
+  const session = playEndedMatch(120);
+  const device = await createDevice(session);
+  corruptRecord(device, 'events:');
+  const { getState } = await launchStore(device);
+
+  expect(await getState().openMatch(session.match.id)).toBeNull();
+});
+
+test('a match with an unreadable summary is still listed', async () => {
+  const device = await createDevice(playEndedMatch(3));
+  corruptRecord(device, 'summary:');
+  const { getState } = await launchStore(device);
+
+  expect(getState().summaries[0].scores).toEqual([6, 0]);
+});
+
+test('deleting a match removes all its records', async () => {
+  const session = playEndedMatch(120);
+  const device = await createDevice(session);
+  const { getState, saveQueue } = await launchStore(device);
+
+  getState().deleteMatch(session.match.id);
+  await saveQueue.flush();
+
+  expect([...device.storage.items.keys()]).toEqual([]);
+});
+
+test('a player credited after the tap is stored', async () => {
+  const { session } = playMatch(149);
+  const device = await createDevice(session);
+  const { getState, saveQueue } = await launchStore(device);
+
+  getState().recordAction(session.match.id, BASKET);
+  await saveQueue.flush();
+  getState().creditPlayer(session.match.id, 150, { playerId: 'p7', playerSnapshot: { name: 'Guard' } });
+  await saveQueue.flush();
+
+  expect((await launchStore(device)).getState().sessions[session.match.id].events[149].playerId).toBe('p7');
+});
