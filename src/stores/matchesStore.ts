@@ -34,7 +34,7 @@ export interface MatchesState {
   openMatch(matchId: string): Promise<MatchSession | null>;
   /** Returns the id of the new match. */
   startMatch(setup: MatchSetup): string;
-  /** Stores an imported or restored match. Its id must be unused. */
+  /** Stores an imported or restored match. Its id must be unused, or its log must extend the stored one. */
   addMatch(session: MatchSession): void;
   deleteMatch(matchId: string): void;
   abandonMatch(matchId: string): void;
@@ -161,7 +161,7 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
       },
 
       addMatch(session) {
-        if (isInProgress(session.match)) return commitSession(session);
+        if (isInProgress(session.match) || get().sessions[session.match.id]) return commitSession(session);
         unsavedSessions.set(session.match.id, session);
         set({ summaries: mergeSummaries([createMatchSummary(session)], get().summaries) });
         saveSession(session);
