@@ -29,8 +29,8 @@ function getRowLayout(area: Rect, isStacked: boolean): Record<'name' | 'clock' |
     const [name, clock, counters] = splitRows(content, [22, 62, 16], gap / 2);
     return { name, clock, counters };
   }
-  const [details, clock] = splitColumns(content, [31, 69], gap);
-  const [name, counters] = splitRows(details, [58, 42], gap);
+  const [details, clock] = splitColumns(content, [34, 66], gap);
+  const [name, counters] = splitRows(insetRect(details, 0, gap / 2), [56, 44], gap);
   return { name, clock, counters };
 }
 
@@ -53,12 +53,7 @@ export function ChessPlayerRow({ session, area, sideIndex, isStacked }: ChessPla
         radius={area.height * 0.08}
         borderColor={isActive ? theme.digit : theme.unlitDigit}
       />
-      <NameBand
-        team={getItem(match.sides, sideIndex).teamSnapshot}
-        rect={layout.name}
-        markerIcon={isActive ? 'play' : undefined}
-        markerTestID={`board-marker-${sideIndex}`}
-      />
+      <NameBand team={getItem(match.sides, sideIndex).teamSnapshot} rect={layout.name} />
       <BoardText
         text={translate('chessClock.board.moveCount', { count: getItem(state.moveCounts, sideIndex) })}
         rect={movesRect}

@@ -33,7 +33,7 @@ export function PetanqueBoard({ session, area }: BoardProps<PetanqueRules, Petan
         layout={layout}
         sides={match.sides}
         scorecard={state}
-        marker={{ sideIndex: resultText === null ? state.firstSideIndex : null, icon: 'circle-medium' }}
+        marker={{ sideIndex: resultText === null ? state.firstSideIndex : null, icon: 'record-circle' }}
       />
     </>
   );

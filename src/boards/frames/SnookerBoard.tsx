@@ -61,7 +61,7 @@ export function SnookerBoard({ session, area }: BoardProps<SnookerRules, Snooker
         layout={layout}
         sides={match.sides}
         scoreTexts={frame.points.map(String)}
-        marker={{ sideIndex: isInPlay ? frame.strikerIndex : null, icon: 'billiards' }}
+        marker={{ sideIndex: isInPlay ? frame.strikerIndex : null, icon: 'play' }}
       />
       {isInPlay &&
         (ballOnValue === null ? (

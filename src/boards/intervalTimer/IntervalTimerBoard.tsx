@@ -51,8 +51,8 @@ export function IntervalTimerBoard({ session, area }: IntervalBoardProps): React
   const { rules, state, clock } = session;
   const isTimeLow = useIsTimeLow(clock, getWarningMs(state, rules));
   const content = alignRect(area, area.width, Math.min(area.height, area.width / MIN_ASPECT_RATIO));
-  const [header, clockRect, footer] = splitRows(content, [18, 70, 12], content.height * 0.04);
   const hasRounds = rules.roundCount > 1;
+  const [header, clockRect, footer] = splitRows(content, [18, 70, hasRounds ? 12 : 0], content.height * 0.04);
   const isAlert = isTimeLow || isTimeUp(state);
   const phaseColor = state.phase === 'round' ? theme.digit : theme.accent;
   const roundText = translate('intervalTimer.board.round', {

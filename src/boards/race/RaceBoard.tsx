@@ -1,47 +1,15 @@
 import type { ReactElement } from 'react';
 import { getItem } from '../../domain/core/arrays';
 import type { RaceRules } from '../../domain/engines/race/raceRules';
-import { formatEntrantTime, getStandings, type Standing } from '../../domain/engines/race/raceStandings';
+import { getStandings } from '../../domain/engines/race/raceStandings';
 import { getLapCount, isRaceOver, type RaceState } from '../../domain/engines/race/raceState';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { BoardProps } from '../boardProps';
-import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardText } from '../parts/BoardText';
-import { ClockDigits } from '../parts/ClockDigits';
-import { Digits } from '../parts/Digits';
 import { splitColumns, splitRows, type Rect } from '../parts/rect';
+import { RaceClock } from './RaceClock';
 import { RaceStandings } from './RaceStandings';
 import { StopwatchLaps } from './StopwatchLaps';
-
-type RaceBoardProps = BoardProps<RaceRules, RaceState>;
-
-/** The running time, and the winning time once everybody is in. */
-function RaceClock({
-  session: { rules, state, clock },
-  area,
-  leader,
-}: RaceBoardProps & { leader: Standing }): ReactElement {
-  const { theme } = useBoardAppearance();
-  if (isRaceOver(state) && leader.rank !== null) {
-    return (
-      <Digits
-        text={formatEntrantTime(leader.entrant, rules)}
-        rect={area}
-        color={theme.digit}
-        testID="board-clock"
-      />
-    );
-  }
-  const showHundredths = rules.precision !== 'seconds';
-  return (
-    <ClockDigits
-      timer={clock}
-      format={{ showHundredths, showHours: true }}
-      rect={area}
-      testID="board-clock"
-    />
-  );
-}
 
 function getRaceLayout(area: Rect): Record<'title' | 'clock' | 'table', Rect> {
   const gap = area.height * 0.025;
@@ -55,7 +23,7 @@ function getRaceLayout(area: Rect): Record<'title' | 'clock' | 'table', Rect> {
 }
 
 /** The race clock above the standings, or above the latest laps of a single entrant. */
-export function RaceBoard({ session, area }: RaceBoardProps): ReactElement {
+export function RaceBoard({ session, area }: BoardProps<RaceRules, RaceState>): ReactElement {
   const { translate } = useTranslator();
   const { rules, state } = session;
   const standings = getStandings(state);

@@ -12,9 +12,11 @@ import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardText } from '../parts/BoardText';
 import { NameBand } from '../parts/NameBand';
-import { insetRect, splitColumns, splitRows } from '../parts/rect';
+import { alignRect, splitColumns, splitRows } from '../parts/rect';
 
 const PAGE_DURATION_MS = 6 * SECOND_MS;
+/** The height of a row's text, at most, as a fraction of the row's width. */
+const MAX_TEXT_HEIGHT_SCALE = 0.062;
 const MIN_ROW_COUNT = 4;
 const WIDE_PAGE_SIZE = 8;
 const TALL_PAGE_SIZE = 16;
@@ -31,7 +33,11 @@ function StandingRow({
   const { translate } = useTranslator();
   const { sideIndex, entrant, rank, gap } = standing;
   const hasLaps = rules.lapCount !== 1;
-  const content = insetRect(area, area.width * 0.01, 0);
+  const content = alignRect(
+    area,
+    area.width * 0.98,
+    Math.min(area.height, area.width * MAX_TEXT_HEIGHT_SCALE),
+  );
   const [rankRect, nameRect, lapsRect, timeRect, gapRect] = splitColumns(
     content,
     [7, hasLaps ? 38 : 50, hasLaps ? 12 : 0, 25, 18],
@@ -62,7 +68,10 @@ function StandingRow({
           testID={`board-rank-${sideIndex}`}
         />
       )}
-      <NameBand team={getItem(match.sides, sideIndex).teamSnapshot} rect={nameRect} />
+      <NameBand
+        team={getItem(match.sides, sideIndex).teamSnapshot}
+        rect={{ ...nameRect, y: area.y, height: area.height }}
+      />
       {hasLaps && <BoardText text={lapsText} rect={lapsRect} isLeftToRight />}
       <BoardText
         text={formatEntrantTime(entrant, rules)}

@@ -104,7 +104,7 @@ export function ChessHalf({ session, sideIndex, isUpsideDown }: ChessHalfProps):
         testID={`chess-half-${sideIndex}`}
       >
         <View style={[styles.face, isUpsideDown && styles.upsideDown]}>
-          <View style={sharedStyles.row}>
+          <View style={[sharedStyles.row, styles.line]}>
             <TeamBadge team={team} size={24} />
             <AppText
               variant="title"
@@ -115,7 +115,7 @@ export function ChessHalf({ session, sideIndex, isUpsideDown }: ChessHalfProps):
             >
               {team.name}
             </AppText>
-            <AppText variant="large" color={color} allowFontScaling={false}>
+            <AppText variant="large" color={color} allowFontScaling={false} style={styles.moveCount}>
               {translate('chessClock.board.moveCount', { count: getItem(state.moveCounts, sideIndex) })}
             </AppText>
           </View>
@@ -140,5 +140,7 @@ export function ChessHalf({ session, sideIndex, isUpsideDown }: ChessHalfProps):
 
 const styles = StyleSheet.create({
   face: { maxWidth: '100%', alignItems: 'center', paddingHorizontal: spacing.sm },
+  line: { maxWidth: '100%' },
+  moveCount: { flexShrink: 0 },
   upsideDown: { transform: [{ rotate: '180deg' }] },
 });

@@ -53,7 +53,7 @@ export function PetanquePanel({
     <>
       <ControlToolbar>
         <ToolButton
-          icon="circle-medium"
+          icon="record-circle"
           label={translate('frames.control.jack')}
           onPress={() =>
             dispatchAction({ type: 'first_side', sideIndex: getOpponentIndex(state.firstSideIndex) })
@@ -74,7 +74,7 @@ export function PetanquePanel({
       </ButtonRow>
       <SideColumns
         renderColumn={renderColumn}
-        marker={{ sideIndex: state.firstSideIndex, icon: 'circle-medium' }}
+        marker={{ sideIndex: state.firstSideIndex, icon: 'record-circle' }}
       />
     </>
   );

@@ -29,7 +29,11 @@ export function SnookerFoulButtons({
     detail: { isFreeBall: true },
   };
   const options = [
-    { action: freeBallAction, label: translate('frames.snooker.freeBall'), testID: 'free-ball-button' },
+    {
+      action: freeBallAction,
+      label: translate('frames.control.freeBall', { value: freeBallAction.value }),
+      testID: 'free-ball-button',
+    },
     {
       action: { type: 'play_again' },
       label: translate('frames.event.playAgain'),

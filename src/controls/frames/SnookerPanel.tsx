@@ -42,7 +42,7 @@ export function SnookerPanel({ session }: PanelProps<SnookerRules, SnookerState>
     <>
       <ControlToolbar>
         <ActionMenuTool
-          icon="billiards"
+          icon="play"
           label={translate('frames.control.first')}
           title={translate('frames.control.firstTitle')}
           choices={listSideChoices('first_side', 'first-side-button')}

@@ -38,6 +38,7 @@ export const chessClockEngine: Engine<ChessRules, ChessState> = {
   getMatchResult: getChessResult,
   getRunningScore: (state, rules) => ({ scoreTexts: getChessResult(state, rules).scoreTexts, lead: null }),
   getPeriodLabel: () => createChessLabel('period'),
+  getResultColumnIndex: () => -1,
   getEventLabel: describeChessEvent,
   getRulesSummary: getChessRulesSummary,
   getCorrectionChoices: () => [],

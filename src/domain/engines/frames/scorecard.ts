@@ -4,7 +4,7 @@ import type { MatchResult, RunningScore, ScoreFormRow } from '../engine';
 import { createFramesLabel } from './framesLabel';
 
 /** Bounds the state, since ends without a score can repeat for ever. */
-const MAX_ROUND_HISTORY_LENGTH = 50;
+const MAX_ROUND_HISTORY_LENGTH = 200;
 
 /** The score of a game in which one side scores in each round: a pétanque end or a backgammon game. */
 export interface Scorecard {

@@ -150,6 +150,15 @@ describe('end of a frame', () => {
     expect(driver.state.frame.strikerIndex).toBe(0);
   });
 
+  test('a frame that Set Score skipped has an empty column in the result', () => {
+    const detail = { framesWon: [1, 0], points: [12, 30], redCount: [9], lowestColor: [2], striker: [0] };
+    const { periods } = createMatch().recordActions({ type: 'set_score', detail }).outcome;
+    expect(periods.map(({ scores }) => scores)).toEqual([
+      [null, null],
+      [12, 30],
+    ]);
+  });
+
   test('the match is won on the required frames', () => {
     const concession = { type: 'frame_conceded', sideIndex: 0 };
     expect(createMatch().recordActions(concession, concession).outcome).toMatchObject({

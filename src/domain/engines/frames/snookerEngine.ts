@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { createRange } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import { getLeaderIndex } from '../../core/sides';
 import { setScoreActionSchema, twoSidedIndexSchema } from '../commonActions';
-import type { Engine, MatchResult, Transition } from '../engine';
+import type { Engine, MatchResult, PeriodResult, Transition } from '../engine';
 import { createFramesLabel } from './framesLabel';
 import { getPointsRunningScore } from './scorecard';
 import { applySnookerEvent, getSnookerForm, validateSnookerEvent } from './snookerEvents';
@@ -19,21 +20,36 @@ import {
 
 const CENTURY_POINTS = 100;
 
+/** One column for each frame up to the current one. A frame that Set Score skipped has no points. */
+function getFrameColumns(state: SnookerState, rules: SnookerRules): PeriodResult[] {
+  const currentIndex = getFrameIndex(state, rules);
+  return createRange(currentIndex + 1).map((frameIndex) => {
+    const frame =
+      frameIndex === currentIndex
+        ? state.frame
+        : state.completedFrames.find((completed) => completed.frameIndex === frameIndex);
+    return {
+      label: createFramesLabel('period.number', { number: frameIndex + 1 }),
+      scores: frame?.points ?? [null, null],
+    };
+  });
+}
+
 function getMatchResult(state: SnookerState, rules: SnookerRules): MatchResult {
-  const { frame, framesWon, completedFrames, highestBreaks } = state;
-  const isDecided = isMatchWon(state, rules);
-  const isFrameOpen = !isDecided && Math.max(...frame.points) > 0;
-  const openFrames = isFrameOpen ? [{ frameIndex: getFrameIndex(state, rules), points: frame.points }] : [];
-  const frameColumns = [...completedFrames, ...openFrames].map(({ frameIndex, points }) => ({
-    label: createFramesLabel('period.number', { number: frameIndex + 1 }),
-    scores: points,
-  }));
+  const { framesWon, highestBreaks } = state;
+  const highestBreak = Math.max(...highestBreaks);
+  const note = createFramesLabel(
+    'snooker.highestBreak',
+    { points: highestBreak },
+    highestBreaks.indexOf(highestBreak),
+  );
   return {
     scores: framesWon,
     scoreTexts: framesWon.map(String),
-    periods: [...frameColumns, { label: createFramesLabel('snooker.highestBreak'), scores: highestBreaks }],
-    isDecided,
+    periods: getFrameColumns(state, rules),
+    isDecided: isMatchWon(state, rules),
     leaderSideIndex: getLeaderIndex(framesWon),
+    note: highestBreak > 0 ? note : undefined,
   };
 }
 

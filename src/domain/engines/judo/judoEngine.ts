@@ -73,6 +73,7 @@ export const judoEngine: Engine<JudoRules, JudoState> = {
   },
   getPeriodLabel: (periodIndex) =>
     createJudoLabel(periodIndex === 0 ? 'period.regular' : 'period.goldenScore'),
+  getResultColumnIndex: () => -1,
   getEventLabel: describeJudoEvent,
   getRulesSummary: getJudoRulesSummary,
   getCorrectionChoices: getJudoCorrectionChoices,

@@ -34,6 +34,7 @@ export const raceEngine: Engine<RaceRules, RaceState> = {
     lead: null,
   }),
   getPeriodLabel: () => createRaceLabel('period'),
+  getResultColumnIndex: () => -1,
   getEventLabel: describeRaceEvent,
   getRulesSummary: getRaceRulesSummary,
   getCorrectionChoices: getRaceCorrectionChoices,
