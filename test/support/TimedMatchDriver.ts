@@ -5,7 +5,7 @@ import { getBreakCountdown } from '../../src/domain/engines/timedPeriods/gameClo
 import type { TimedPeriodsRules } from '../../src/domain/engines/timedPeriods/rules';
 import type { TimedPeriodsContext, TimedPeriodsState } from '../../src/domain/engines/timedPeriods/state';
 import { getSport } from '../../src/domain/sports/catalog';
-import { MatchDriver } from './MatchDriver';
+import { createSides, MatchDriver } from './MatchDriver';
 
 export function getPreset(sportId: SportId, presetId: string) {
   return getSport(sportId).presets.find(({ id }) => id === presetId)!.rules;
@@ -13,8 +13,8 @@ export function getPreset(sportId: SportId, presetId: string) {
 
 /** A `MatchDriver` with the actions and readings of the timed-periods engine. */
 export class TimedMatchDriver extends MatchDriver<TimedPeriodsState> {
-  constructor(sportId: SportId, rules: Partial<TimedPeriodsRules> = {}) {
-    super(sportId, { rules });
+  constructor(sportId: SportId, rules: Partial<TimedPeriodsRules> = {}, sides = createSides(2)) {
+    super(sportId, { rules, sides });
   }
 
   get context() {

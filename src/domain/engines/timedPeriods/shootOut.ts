@@ -1,8 +1,13 @@
 import { getOpponentIndex } from '../../core/sides';
+import { getStage } from './periods';
 import type { TimedPeriodsRules } from './rules';
-import { getSide, SIDE_INDEXES, type TimedPeriodsState } from './state';
+import { getSide, SIDE_INDEXES, type TimedPeriodsContext, type TimedPeriodsState } from './state';
 
 export const MAX_SHOOT_OUT_ATTEMPT_COUNT = 99;
+
+export function isShootOut({ state, rules }: TimedPeriodsContext): boolean {
+  return getStage(state.periodIndex, rules) === 'shootOut';
+}
 
 export function getShootOutScore(state: TimedPeriodsState, sideIndex: number): number {
   return getSide(state, sideIndex).shootOutAttempts.filter((hasScored) => hasScored).length;
