@@ -105,3 +105,8 @@ export async function readStoredMatches(device: FakeDevice): Promise<MatchSessio
   const sessions = await Promise.all(matchIds.map(createMatchRepository(records).readMatch));
   return sessions.filter((session) => session !== null);
 }
+
+/** Every non-empty text inside `container`, in tree order. */
+export function readRenderedTexts(container: ReturnType<typeof within>): unknown[] {
+  return container.queryAllByText(/./).map((element) => element.props.children);
+}

@@ -77,6 +77,8 @@ export function applyRandomStep(driver: MatchDriver, step: RandomStep) {
   if (action) driver.recordActions(action);
   const correction = step.kind === 'correction' && pickCorrection(driver.session, step);
   if (correction) driver.correctEvent(correction);
+  // The step itself can make an expiry due, as an adjust to zero does.
+  driver.advanceTime(0);
 }
 
 export function pickPresetSetup(sport: SportDef, presetPick: number): Partial<MatchSetup> {
