@@ -11,6 +11,7 @@ import { ClockToggleButton } from '../parts/ClockToggleButton';
 import { ConfirmedActionTool } from '../parts/ConfirmedActionTool';
 import { AdjustClockTool, ControlToolbar } from '../parts/ControlToolbar';
 
+const TOGGLE_FONT_SIZE = 32;
 const ADDED_TIMES_MS = [10 * SECOND_MS, MINUTE_MS];
 
 export function IntervalTimerPanel({
@@ -35,7 +36,7 @@ export function IntervalTimerPanel({
         />
       </ControlToolbar>
       <ButtonRow isInset flex={2} minHeight={sizes.scoringTarget}>
-        <ClockToggleButton />
+        <ClockToggleButton fontSize={TOGGLE_FONT_SIZE} />
       </ButtonRow>
       <ButtonRow isInset flex={1} minHeight={sizes.scoringTarget}>
         {ADDED_TIMES_MS.map((durationMs) => (

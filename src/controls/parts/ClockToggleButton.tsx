@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useControlSession } from '../ControlContext';
-import { ActionButton } from './ActionButton';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
 
 /** Starts or stops the game clock. */
-export function ClockToggleButton({ flex }: { flex?: number }): ReactElement {
+export function ClockToggleButton(sizeProps: Pick<ActionButtonProps, 'flex' | 'fontSize'>): ReactElement {
   const { translate } = useTranslator();
   const { running } = useControlSession().clock;
   const label = translate(running ? 'control.stopClock' : 'control.startClock');
@@ -15,7 +15,7 @@ export function ClockToggleButton({ flex }: { flex?: number }): ReactElement {
       icon={running ? 'pause' : 'play'}
       label={label}
       accessibilityLabel={label}
-      flex={flex}
+      {...sizeProps}
       testID="clock-toggle-button"
     />
   );
