@@ -1,5 +1,4 @@
 import { MINUTE_MS, SECOND_MS } from '../domain/core/durations';
-import type { PlayerSnapshot } from '../domain/core/events';
 import { getSideNames } from '../domain/match/match';
 import { getUncountedSeqs } from '../domain/match/replay';
 import type { MatchSession } from '../domain/match/session';
@@ -15,10 +14,6 @@ function formatGameClock(gameClockMs: number): string {
   return `${minutes}:${seconds}.${Math.floor((readingMs % SECOND_MS) / 100)}`;
 }
 
-function formatPlayer({ name, number }: PlayerSnapshot): string {
-  return number === undefined || name.includes(`#${number}`) ? name : `#${number} ${name}`;
-}
-
 /** One row for each event of the log. The content does not depend on the language. */
 export function formatEventCsv(session: MatchSession): string {
   const sideNames = getSideNames(session.match);
@@ -30,7 +25,7 @@ export function formatEventCsv(session: MatchSession): string {
     event.periodIndex + 1,
     event.type,
     event.sideIndex === undefined ? undefined : sideNames[event.sideIndex],
-    event.playerSnapshot && formatPlayer(event.playerSnapshot),
+    event.playerSnapshot?.name,
     event.value,
     uncountedSeqs.has(event.seq),
   ]);

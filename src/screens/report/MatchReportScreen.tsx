@@ -1,7 +1,167 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { HeaderButton } from '../../components/HeaderButton';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { sharedStyles } from '../../components/sharedStyles';
+import { isInProgress } from '../../domain/match/match';
+import type { MatchSession } from '../../domain/match/session';
+import { createMatchReport } from '../../fileFormats/matchReport';
+import { EventLogList } from '../../listItems/EventLogList';
+import { useStores } from '../../stores/StoresContext';
+import { useTranslator } from '../../translations/TranslatorContext';
+import { useLinkedResultGuard } from '../competitions/useLinkedResultGuard';
+import { MatchUnavailable } from '../MatchUnavailable';
 import type { ScreenProps } from '../navigation';
+import { useMatchSession } from '../useMatchSession';
+import { LocalMatchActions } from './LocalMatchActions';
+import { PlayersTab } from './PlayersTab';
+import { ReportDialogs, type ReportDialog } from './ReportDialogs';
+import { ReportHero } from './ReportHero';
+import { RulesTab } from './RulesTab';
+import { SummaryTab } from './SummaryTab';
 
-export function MatchReportScreen(_props: ScreenProps<'MatchReport'>): ReactElement {
-  return <Screen title="">{null}</Screen>;
+const TABS = ['summary', 'players', 'log', 'rules'] as const;
+
+interface LoadedReportProps {
+  session: MatchSession;
+  navigation: ScreenProps<'MatchReport'>['navigation'];
+  onDelete: () => void;
+}
+
+function LoadedReport({ session, navigation, onDelete }: LoadedReportProps): ReactElement {
+  const { match } = session;
+  const matchId = match.id;
+  const { matches } = useStores();
+  const translator = useTranslator();
+  const { translate } = translator;
+  const { guardResultChange, guardDialog } = useLinkedResultGuard();
+  const report = useMemo(() => createMatchReport(session, translator), [session, translator]);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('summary');
+  const [dialog, setDialog] = useState<ReportDialog | null>(null);
+  const isLocal = match.source === 'local';
+  const hasPlayersTab =
+    report.playerGroups.length > 0 ||
+    (isLocal && session.sport.sides.kind === 'team' && report.sides.length > 0);
+  const openShare = (): void => navigation.navigate('Share', { matchId });
+
+  async function reopenMatch(): Promise<void> {
+    await matches.getState().reopenMatch(matchId);
+    navigation.replace('Control', { matchId });
+  }
+
+  function saveVideoStart(videoStartEpochMs: number | undefined): void {
+    matches.getState().setVideoStart(matchId, videoStartEpochMs);
+    if (videoStartEpochMs !== undefined) setTab('log');
+  }
+
+  const header = (
+    <>
+      <ReportHero report={report} />
+      <SegmentedTabs
+        options={TABS.filter((name) => name !== 'players' || hasPlayersTab).map((name) => ({
+          value: name,
+          label: translate(`report.tab.${name}`),
+        }))}
+        value={tab}
+        onChange={setTab}
+        testID="report-tab"
+      />
+    </>
+  );
+  const playButton = isInProgress(match) ? (
+    <Button
+      variant="secondary"
+      icon="play"
+      label={translate('report.resume')}
+      onPress={() => navigation.replace('Control', { matchId })}
+      style={sharedStyles.fill}
+      testID="report-resume-button"
+    />
+  ) : (
+    <Button
+      variant="secondary"
+      icon="replay"
+      label={translate('report.playAgain')}
+      onPress={() => navigation.navigate('MatchSetup', { sportId: match.sportId, fromMatchId: matchId })}
+      style={sharedStyles.fill}
+      testID="play-again-button"
+    />
+  );
+
+  return (
+    <Screen
+      title={translate('report.title')}
+      actions={
+        <HeaderButton
+          icon="share-variant"
+          accessibilityLabel={translate('common.share')}
+          onPress={openShare}
+        />
+      }
+      isScrollable={tab !== 'log'}
+      footer={
+        <>
+          {isLocal && playButton}
+          <Button
+            icon="share-variant"
+            label={translate('common.share')}
+            onPress={openShare}
+            style={sharedStyles.fill}
+            testID="share-button"
+          />
+        </>
+      }
+      testID="match-report-screen"
+    >
+      {tab === 'log' ? (
+        <EventLogList
+          session={session}
+          header={header}
+          onSelectEntry={(entry) => setDialog({ kind: 'entry', entry })}
+        />
+      ) : (
+        header
+      )}
+      {tab === 'summary' && (
+        <>
+          {!isLocal && <Notice message={translate('report.importedNote')} testID="read-only-notice" />}
+          <SummaryTab session={session} report={report} />
+          {isLocal && <LocalMatchActions session={session} onOpenDialog={setDialog} />}
+        </>
+      )}
+      {tab === 'players' && <PlayersTab report={report} />}
+      {tab === 'rules' && <RulesTab session={session} />}
+      {dialog && (
+        <ReportDialogs
+          session={session}
+          dialog={dialog}
+          onChange={setDialog}
+          onSaveVideoStart={saveVideoStart}
+          onReopen={() => guardResultChange(matchId, () => void reopenMatch())}
+          onDelete={() => guardResultChange(matchId, onDelete)}
+        />
+      )}
+      {guardDialog}
+    </Screen>
+  );
+}
+
+export function MatchReportScreen({ route, navigation }: ScreenProps<'MatchReport'>): ReactElement {
+  const { matchId } = route.params;
+  const { matches } = useStores();
+  const { translate } = useTranslator();
+  const { session, isMissing } = useMatchSession(matchId);
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  function deleteMatch(): void {
+    setIsLeaving(true);
+    navigation.goBack();
+    matches.getState().deleteMatch(matchId);
+  }
+
+  if (!session)
+    return <MatchUnavailable title={translate('report.title')} isMissing={isMissing && !isLeaving} />;
+  return <LoadedReport key={matchId} session={session} navigation={navigation} onDelete={deleteMatch} />;
 }

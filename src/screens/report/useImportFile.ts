@@ -1,4 +1,9 @@
-/** Returns the handler of Home's import button. */
+import { useCallback } from 'react';
+import { MATCH_FILE_LIMITS } from '../../fileFormats/fileLimits';
+import { useStores } from '../../stores/StoresContext';
+
+/** Returns a handler that opens the file picker. `ImportHost` shows what comes of the chosen file. */
 export function useImportFile(): () => void {
-  return () => {};
+  const { transfer } = useStores();
+  return useCallback(() => void transfer.getState().pickFile(MATCH_FILE_LIMITS), [transfer]);
 }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { FileError } from '../../fileFormats/fileError';
 import { useStores } from '../../stores/StoresContext';
-import { yieldToRenderer } from '../../stores/yieldToRenderer';
+import { yieldToRenderer } from '../../stores/transfer/yieldToRenderer';
 import { useTranslator } from '../../translations/TranslatorContext';
 
 export interface ShareTask<TaskId> {
