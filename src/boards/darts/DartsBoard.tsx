@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import type { BoardProps } from '../boardProps';
+import type { DartsRules } from '../../domain/engines/darts/dartsRules';
+import type { DartsState } from '../../domain/engines/darts/dartsState';
+import { HeadToHeadBoard } from './HeadToHeadBoard';
+import { PlayerGridBoard } from './PlayerGridBoard';
 
-export function DartsBoard(_props: BoardProps): ReactElement | null {
-  return null;
+export function DartsBoard(props: BoardProps<DartsRules, DartsState>): ReactElement {
+  return props.session.state.players.length === 2 ? (
+    <HeadToHeadBoard {...props} />
+  ) : (
+    <PlayerGridBoard {...props} />
+  );
 }

@@ -1,3 +1,4 @@
 import { defineControls } from '../controlDef';
+import { BaseballPanel } from './BaseballPanel';
 
-export const baseballControls = defineControls({ Panel: () => null, minHeight: 320 });
+export const baseballControls = defineControls({ Panel: BaseballPanel, minHeight: 382 });

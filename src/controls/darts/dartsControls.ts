@@ -1,3 +1,4 @@
 import { defineControls } from '../controlDef';
+import { DartsPanel } from './DartsPanel';
 
-export const dartsControls = defineControls({ Panel: () => null, minHeight: 320 });
+export const dartsControls = defineControls({ Panel: DartsPanel, minHeight: 394 });

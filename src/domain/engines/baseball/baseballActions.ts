@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { scoreFormDetailSchema } from '../scoreFormRows';
+import { setScoreActionSchema } from '../commonActions';
 import type { BaseballRules } from './baseballRules';
 import { getBattingSideIndex, type BaseballState } from './baseballState';
 import { getRunsToEndHalf } from './halfInnings';
@@ -27,7 +27,7 @@ export const baseballActionSchema = z.discriminatedUnion('type', [
     type: z.literal('base'),
     detail: z.object({ baseIndex: z.int().min(0).max(2), isOccupied: z.boolean() }),
   }),
-  z.object({ type: z.literal('set_score'), detail: scoreFormDetailSchema }),
+  setScoreActionSchema,
 ]);
 
 /** The runs that `play` usually brings in. None scores on the last out, and only a home run scores past a walk-off. */

@@ -12,12 +12,10 @@ import {
   getBattingSideIndex,
   getInningNumber,
   getLineScore,
+  UNPLAYED_HALF_MARK,
   type BaseballState,
 } from './baseballState';
 import { getPlayDefinition } from './plays';
-
-/** The line score's mark for a bottom half that the home side did not need. */
-export const UNPLAYED_HALF_MARK = 'X';
 
 function getMatchResult(state: BaseballState): MatchResult {
   const { runs, ending } = state;

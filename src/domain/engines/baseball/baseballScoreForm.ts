@@ -1,8 +1,9 @@
 import { createRange, sumItems } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
+import { areFormValuesValid, getFormPair, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
-import { createRowFactory, matchesScoreForm, readFormValue } from '../scoreFormRows';
+import { createRowFactory } from '../scoreFormRows';
 import type { BaseballRules } from './baseballRules';
 import {
   getBattingSideIndex,
@@ -40,12 +41,13 @@ export function getScoreForm(state: BaseballState, rules: BaseballRules): ScoreF
 }
 
 function readHalfIndex(event: MatchEvent): number {
-  return getHalfIndex(readFormValue(event, 'inning') - 1, readFormValue(event, 'battingSide'));
+  return getHalfIndex(getFormValue(event, 'inning') - 1, getFormValue(event, 'battingSide'));
 }
 
-function readHalfInningRuns(event: MatchEvent, halfCount: number): number[] {
-  return createRange(halfCount).map((halfIndex) =>
-    readFormValue(event, `runs${getInningNumber(halfIndex) - 1}`, getBattingSideIndex(halfIndex)),
+/** The runs of each half-inning that the form lists. */
+function readListedRuns(state: BaseballState, event: MatchEvent, rules: BaseballRules): number[] {
+  return createRange(getListedInningCount(state, rules) * 2).map((halfIndex) =>
+    getFormValue(event, `runs${getInningNumber(halfIndex) - 1}`, getBattingSideIndex(halfIndex)),
   );
 }
 
@@ -54,14 +56,16 @@ export function validateSetScore(
   event: MatchEvent,
   rules: BaseballRules,
 ): Label | null {
-  if (!matchesScoreForm(event, getScoreForm(state, rules))) return { key: 'baseball.rejection.invalidScore' };
-  const laterRuns = readHalfInningRuns(event, MAX_INNING_COUNT * 2).slice(readHalfIndex(event) + 1);
+  if (!areFormValuesValid(event, getScoreForm(state, rules)))
+    return { key: 'baseball.rejection.invalidScore' };
+  const laterRuns = readListedRuns(state, event, rules).slice(readHalfIndex(event) + 1);
   return laterRuns.some((runs) => runs > 0) ? { key: 'baseball.rejection.runsInLaterInning' } : null;
 }
 
 export function applySetScore(state: BaseballState, event: MatchEvent, rules: BaseballRules): BaseballState {
   const halfIndex = readHalfIndex(event);
-  const halfInningRuns = readHalfInningRuns(event, halfIndex + 1);
+  const listedRuns = readListedRuns(state, event, rules);
+  const halfInningRuns = createRange(halfIndex + 1).map((index) => listedRuns[index] ?? 0);
   const sumRuns = (sideIndex: number): number =>
     sumItems(halfInningRuns.filter((_, index) => getBattingSideIndex(index) === sideIndex));
   return resolveHalfInning(
@@ -69,11 +73,11 @@ export function applySetScore(state: BaseballState, event: MatchEvent, rules: Ba
       halfIndex,
       halfInningRuns,
       runs: [sumRuns(0), sumRuns(1)],
-      hits: [readFormValue(event, 'hits', 0), readFormValue(event, 'hits', 1)],
-      errors: [readFormValue(event, 'errors', 0), readFormValue(event, 'errors', 1)],
-      ballCount: readFormValue(event, 'balls'),
-      strikeCount: readFormValue(event, 'strikes'),
-      outCount: readFormValue(event, 'outs'),
+      hits: getFormPair(event, 'hits'),
+      errors: getFormPair(event, 'errors'),
+      ballCount: getFormValue(event, 'balls'),
+      strikeCount: getFormValue(event, 'strikes'),
+      outCount: getFormValue(event, 'outs'),
       bases: halfIndex === state.halfIndex ? state.bases : EMPTY_BASES,
       ending: null,
     },

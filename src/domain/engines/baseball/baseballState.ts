@@ -6,6 +6,8 @@ export const HOME_SIDE_INDEX = 0;
 export const AWAY_SIDE_INDEX = 1;
 /** A game that is level after this many innings is a draw. */
 export const MAX_INNING_COUNT = 50;
+/** The line score's mark for a bottom half that the home side did not need. */
+export const UNPLAYED_HALF_MARK = 'X';
 
 export type GameEnding = 'final' | 'walkOff' | 'mercy';
 

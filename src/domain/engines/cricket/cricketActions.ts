@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { scoreFormDetailSchema } from '../scoreFormRows';
+import { setScoreActionSchema } from '../commonActions';
 import { BYE_KINDS, CALLS, DISMISSALS } from './delivery';
 
 export const PENALTY_RUNS = 5;
@@ -23,7 +23,7 @@ export const cricketActionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal(['bat_first', 'retired_out', 'retired_not_out', 'period_start', 'period_end']),
   }),
-  z.object({ type: z.literal('set_score'), detail: scoreFormDetailSchema }),
+  setScoreActionSchema,
 ]);
 
 /** Penalty runs to `sideIndex`, which can be the fielding side. They are not a delivery. */

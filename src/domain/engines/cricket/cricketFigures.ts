@@ -33,6 +33,24 @@ export function getRunRate(innings: Innings, rules: CricketRules): number | null
   return innings.ballCount === 0 ? null : (innings.runs / innings.ballCount) * rules.ballsPerOver;
 }
 
+/** The total at the current run rate. Null until a whole over has been bowled. */
+export function getProjectedRuns(innings: Innings, rules: CricketRules): number | null {
+  if (innings.ballCount < rules.ballsPerOver) return null;
+  return Math.round((innings.runs / innings.ballCount) * rules.ballsPerOver * innings.overLimit);
+}
+
+/** "Lions 154/6 after 20.0 overs". */
+export function getInningsSummary(innings: Innings, rules: CricketRules): Label {
+  return {
+    key: 'cricket.caption.score',
+    params: {
+      score: { scores: [formatInningsScore(innings)] },
+      overs: formatOvers(innings.ballCount, rules),
+    },
+    sideIndex: innings.sideIndex,
+  };
+}
+
 /** What the side batting second still needs. Null outside a chase in progress. */
 export function getChase(state: CricketState, rules: CricketRules): Chase | null {
   if (!isChasing(state) || isInningsComplete(state, rules)) return null;
@@ -57,7 +75,7 @@ export function getMarginLabel(state: CricketState, rules: CricketRules): Label 
 }
 
 /** "Lions won by 5 wickets" or "Match tied". Null until both sides have batted. */
-export function getResultLabel(state: CricketState, rules: CricketRules): Label | null {
+export function getResultSummary(state: CricketState, rules: CricketRules): Label | null {
   const result = getPairResult(state, rules);
   const margin = getMarginLabel(state, rules);
   if (!result || !margin || result.kind === 'tie') return margin;

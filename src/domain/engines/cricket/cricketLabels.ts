@@ -2,7 +2,7 @@ import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
 import type { CorrectionChoice, EventDescription, Transition } from '../engine';
 import { createPenaltyAction } from './cricketActions';
-import { formatInningsScore, formatOvers, getResultLabel } from './cricketFigures';
+import { getInningsSummary, getResultSummary } from './cricketFigures';
 import type { CricketRules } from './cricketRules';
 import { getCurrentInnings, isInningsComplete, isSuperOver, type CricketState } from './cricketState';
 import {
@@ -46,13 +46,11 @@ export function getDeliveryLabel(delivery: Delivery): Label {
 
 function getCaption({ after }: Transition<CricketState>, rules: CricketRules): Label {
   const innings = getCurrentInnings(after);
-  const params = {
-    score: { scores: [formatInningsScore(innings)] },
-    overs: formatOvers(innings.ballCount, rules),
-  };
-  if (isInningsComplete(after, rules))
-    return getResultLabel(after, rules) ?? { key: 'cricket.caption.inningsComplete', params };
-  return { key: innings.isFreeHit ? 'cricket.caption.freeHit' : 'cricket.caption.score', params };
+  const summary = getInningsSummary(innings, rules);
+  if (isInningsComplete(after, rules)) {
+    return getResultSummary(after, rules) ?? { key: 'cricket.caption.inningsComplete', params: { summary } };
+  }
+  return innings.isFreeHit ? { key: 'cricket.caption.freeHit', params: { summary } } : summary;
 }
 
 export function getEventLabel(

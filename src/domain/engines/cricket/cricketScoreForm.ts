@@ -2,8 +2,9 @@ import { getItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
 import { getOpponentIndex } from '../../core/sides';
+import { areFormValuesValid, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
-import { createRowFactory, matchesScoreForm, readFormValue } from '../scoreFormRows';
+import { createRowFactory } from '../scoreFormRows';
 import type { CricketRules } from './cricketRules';
 import {
   getCurrentInnings,
@@ -40,29 +41,29 @@ export function getScoreForm(state: CricketState, rules: CricketRules): ScoreFor
     createSideRow('balls', 0, ballsPerOver - 1, (innings) => innings.ballCount % ballsPerOver),
     createSideRow('overLimit', 1, maxOverCount, (innings) => innings.overLimit),
     {
-      ...createRow('revisedTarget', 'number', 1, MAX_RUNS, [state.innings.at(-1)?.revisedTarget ?? null]),
+      ...createRow('revisedTarget', 'number', 0, MAX_RUNS, [state.innings.at(-1)?.revisedTarget ?? null]),
       isOptional: true,
     },
   ];
 }
 
 export function applySetScore(state: CricketState, event: MatchEvent, rules: CricketRules): CricketState {
-  const indexInPair = readFormValue(event, 'innings');
-  const battingSideIndex = readFormValue(event, 'battingSide');
+  const indexInPair = getFormValue(event, 'innings');
+  const battingSideIndex = getFormValue(event, 'battingSide');
   const firstSideIndex = indexInPair === 0 ? battingSideIndex : getOpponentIndex(battingSideIndex);
   const pair = [firstSideIndex, getOpponentIndex(firstSideIndex)].map((sideIndex): Innings => {
     const previous = getItem(state.innings, getSideInningsIndex(state, sideIndex));
-    const overIndex = readFormValue(event, 'overs', sideIndex);
-    const ballCount = overIndex * rules.ballsPerOver + readFormValue(event, 'balls', sideIndex);
+    const overIndex = getFormValue(event, 'overs', sideIndex);
+    const ballCount = overIndex * rules.ballsPerOver + getFormValue(event, 'balls', sideIndex);
     const isSameBall = ballCount === previous.ballCount;
     return {
       ...previous,
-      runs: readFormValue(event, 'runs', sideIndex),
-      wickets: readFormValue(event, 'wickets', sideIndex),
+      runs: getFormValue(event, 'runs', sideIndex),
+      wickets: getFormValue(event, 'wickets', sideIndex),
       ballCount,
       over: isSameBall ? previous.over : { index: overIndex, runs: 0, deliveries: [] },
-      overLimit: readFormValue(event, 'overLimit', sideIndex),
-      revisedTarget: sideIndex === firstSideIndex ? null : readFormValue(event, 'revisedTarget') || null,
+      overLimit: getFormValue(event, 'overLimit', sideIndex),
+      revisedTarget: sideIndex === firstSideIndex ? null : getFormValue(event, 'revisedTarget') || null,
       isFreeHit: isSameBall && previous.isFreeHit,
       isClosed: false,
     };
@@ -76,7 +77,7 @@ export function applySetScore(state: CricketState, event: MatchEvent, rules: Cri
 }
 
 export function validateSetScore(state: CricketState, event: MatchEvent, rules: CricketRules): Label | null {
-  if (!matchesScoreForm(event, getScoreForm(state, rules))) {
+  if (!areFormValuesValid(event, getScoreForm(state, rules))) {
     return { key: 'cricket.rejection.invalidScore' };
   }
   const { innings, inningsIndex } = applySetScore(state, event, rules);

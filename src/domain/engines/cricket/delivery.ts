@@ -44,6 +44,15 @@ export function isBowlerDismissal(dismissal: Dismissal): boolean {
   return dismissal !== 'runOut' && dismissal !== 'obstruction';
 }
 
+const CALL_SYMBOLS: Record<Call, string> = { wide: 'wd', noBall: 'nb' };
+const BYE_SYMBOLS: Record<ByeKind, string> = { bye: 'b', legBye: 'lb' };
+
+/** The scorebook's notation: "•", "4", "W", "2lb", "wd", "nb+4" or "1+W". */
+export function formatDelivery({ runs, call, byeKind, dismissal }: Delivery): string {
+  const runsSymbol = runs > 0 && `${runs}${byeKind ? BYE_SYMBOLS[byeKind] : ''}`;
+  return [call && CALL_SYMBOLS[call], runsSymbol, dismissal && 'W'].filter(Boolean).join('+') || '•';
+}
+
 /** `value` is every run of the delivery. The type is `wicket` for a dismissal that scores nothing. */
 export function createDeliveryAction(
   sideIndex: number,

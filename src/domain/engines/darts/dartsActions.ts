@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { scoreFormDetailSchema } from '../scoreFormRows';
+import { setScoreActionSchema } from '../commonActions';
 import { DARTS_PER_VISIT, MAX_VISIT_TOTAL, RINGS, type Dart } from './dartboard';
 
 /** A `score` with `detail.ring` is one dart; without it, a whole visit. `value` is the points in both cases. */
@@ -13,7 +13,7 @@ export const dartsActionSchema = z.discriminatedUnion('type', [
       .optional(),
   }),
   z.object({ type: z.literal(['bust', 'first_thrower']) }),
-  z.object({ type: z.literal('set_score'), detail: scoreFormDetailSchema }),
+  setScoreActionSchema,
 ]);
 
 export function createDartAction(sideIndex: number, dart: Dart): MatchAction {

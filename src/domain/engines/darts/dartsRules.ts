@@ -26,13 +26,17 @@ export function getLowestCheckout(rules: DartsRules): number {
   return rules.outRule === 'straight' ? 1 : 2;
 }
 
+export function getMatchLengthLabel(rules: DartsRules): Label {
+  return hasSets(rules)
+    ? { key: 'darts.summary.sets', params: { count: rules.setsToWin } }
+    : { key: 'darts.summary.legs', params: { count: rules.legsToWin } };
+}
+
 export function getRulesSummary(rules: DartsRules): Label[] {
   const outRule = { key: `darts.choice.outRule.${rules.outRule}` };
   return [
     { key: 'darts.summary.startScore', params: { score: rules.startScore } },
-    hasSets(rules)
-      ? { key: 'darts.summary.sets', params: { count: rules.setsToWin } }
-      : { key: 'darts.summary.legs', params: { count: rules.legsToWin } },
+    getMatchLengthLabel(rules),
     rules.hasDoubleIn ? { key: 'darts.summary.doubleIn', params: { outRule } } : outRule,
   ];
 }

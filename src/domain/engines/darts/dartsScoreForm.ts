@@ -1,8 +1,9 @@
 import { sumItems } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
+import { areFormValuesValid, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
-import { createRowFactory, matchesScoreForm, readFormValue } from '../scoreFormRows';
+import { createRowFactory } from '../scoreFormRows';
 import { getLowestCheckout, hasSets, type DartsRules } from './dartsRules';
 import { EMPTY_VISIT, getPeriodIndex, type DartsState } from './dartsState';
 
@@ -23,26 +24,26 @@ export function getScoreForm(state: DartsState, rules: DartsRules): ScoreFormRow
 }
 
 export function validateSetScore(state: DartsState, event: MatchEvent, rules: DartsRules): Label | null {
-  const isValid = matchesScoreForm(event, getScoreForm(state, rules));
+  const isValid = areFormValuesValid(event, getScoreForm(state, rules));
   return isValid ? null : { key: 'darts.rejection.invalidScore' };
 }
 
 export function applySetScore(state: DartsState, event: MatchEvent, rules: DartsRules): DartsState {
   const sideCount = state.players.length;
-  const legStarterIndex = readFormValue(event, 'legStarter');
+  const legStarterIndex = getFormValue(event, 'legStarter');
   const playedLegCount = sumItems(
-    state.players.map((_, sideIndex) => readFormValue(event, 'legs', sideIndex)),
+    state.players.map((_, sideIndex) => getFormValue(event, 'legs', sideIndex)),
   );
   const nextState: DartsState = {
     ...state,
     players: state.players.map((player, sideIndex) => ({
       ...player,
-      remaining: readFormValue(event, 'remaining', sideIndex),
-      legCount: readFormValue(event, 'legs', sideIndex),
-      setCount: readFormValue(event, 'sets', sideIndex),
+      remaining: getFormValue(event, 'remaining', sideIndex),
+      legCount: getFormValue(event, 'legs', sideIndex),
+      setCount: hasSets(rules) ? getFormValue(event, 'sets', sideIndex) : 0,
       lastVisit: null,
     })),
-    throwerIndex: readFormValue(event, 'thrower'),
+    throwerIndex: getFormValue(event, 'thrower'),
     legStarterIndex,
     setStarterIndex: (legStarterIndex + sideCount - (playedLegCount % sideCount)) % sideCount,
     visit: EMPTY_VISIT,

@@ -88,6 +88,11 @@ export function getThreeDartAverage(player: DartsPlayer): number | null {
   return player.totalDartCount === 0 ? null : (player.totalPoints / player.totalDartCount) * DARTS_PER_VISIT;
 }
 
+/** The three-dart average to one decimal, or a dash before the first visit. */
+export function formatAverage(player: DartsPlayer): string {
+  return getThreeDartAverage(player)?.toFixed(1) ?? '–';
+}
+
 /** The suggested finish for `sideIndex`, with the darts left in the visit when that side is throwing. */
 export function getCheckoutHint(state: DartsState, sideIndex: number, rules: DartsRules): Dart[] | null {
   const { remaining } = getItem(state.players, sideIndex);
