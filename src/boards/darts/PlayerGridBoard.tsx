@@ -34,6 +34,7 @@ export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsS
   const [header, grid] = splitRows(area, [10, 80], gap);
   const [headlineRect, detailRect] = (isUpright ? splitRows : splitColumns)(header, [1, 1], gap);
   const cells = getCells(grid, state.players.length, isUpright, gap);
+  const markerIcon = state.winnerIndex === null ? 'bullseye-arrow' : 'trophy';
   return (
     <>
       <VisitStatus session={session} headlineRect={headlineRect} detailRect={detailRect} />
@@ -42,7 +43,6 @@ export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsS
         const isThrower = sideIndex === state.throwerIndex;
         const [nameRect, scoreRow, figuresRect] = splitRows(insetRect(cell, gap), [8, 21, 6], gap / 2);
         const [scoreRect, legsRect] = splitColumns(scoreRow, [78, 20], gap);
-        const markerIcon = state.winnerIndex === null ? 'bullseye-arrow' : 'trophy';
         return (
           <Fragment key={sideIndex}>
             <BoardBox

@@ -32,67 +32,84 @@ const BASES = [
   { baseIndex: 0, name: 'first' },
 ] as const;
 
-interface PlayButtonsProps extends PanelProps<BaseballRules, BaseballState> {
-  onShowOtherPlays: () => void;
+type SessionProps = PanelProps<BaseballRules, BaseballState>;
+
+/** Names the batting side after `play`. */
+function useAccessibilityLabel(session: SessionProps['session'], play: string): string {
+  const side = getItem(getSideNames(session.match), getBattingSideIndex(session.state.halfIndex));
+  return useTranslator().translate('baseball.control.playFor', { play, side });
+}
+
+function PitchButton({ session, pitch, flex }: SessionProps & { pitch: Pitch; flex?: number }): ReactElement {
+  const { translate } = useTranslator();
+  const label = translate(`baseball.pitch.${pitch}`);
+  const completedPlay = findPitchPlay(session.state, pitch, session.rules);
+  return (
+    <ActionButton
+      variant="scoring"
+      action={createPitchAction(session.state, pitch, session.rules)}
+      label={label}
+      caption={completedPlay ? translate(`baseball.play.${completedPlay}`) : undefined}
+      accessibilityLabel={useAccessibilityLabel(session, label)}
+      flex={flex}
+      testID={`pitch-button-${pitch}`}
+    />
+  );
+}
+
+function PlayButton({
+  session,
+  play,
+  ...overrides
+}: SessionProps & { play: Play } & Partial<ActionButtonProps>): ReactElement {
+  const label = useTranslator().translate(`baseball.play.${play}`);
+  return (
+    <ActionButton
+      variant="scoring"
+      action={createPlayAction(session.state, play, session.rules)}
+      label={label}
+      fontSize={fontSizes.display}
+      accessibilityLabel={useAccessibilityLabel(session, label)}
+      testID={`play-button-${play}`}
+      {...overrides}
+    />
+  );
 }
 
 /** The pitches, the frequent plays and the bases. */
-export function PlayButtons({ session, onShowOtherPlays }: PlayButtonsProps): ReactElement {
+export function PlayButtons({
+  session,
+  onShowOtherPlays,
+}: SessionProps & { onShowOtherPlays: () => void }): ReactElement {
   const { translate } = useTranslator();
-  const { state, rules } = session;
+  const { state } = session;
   const sideIndex = getBattingSideIndex(state.halfIndex);
-  const side = getItem(getSideNames(session.match), sideIndex);
-
-  function renderPitch(pitch: Pitch, flex: number): ReactElement {
-    const label = translate(`baseball.pitch.${pitch}`);
-    const completedPlay = findPitchPlay(state, pitch, rules);
-    return (
-      <ActionButton
-        variant="scoring"
-        action={createPitchAction(state, pitch, rules)}
-        label={label}
-        caption={completedPlay ? translate(`baseball.play.${completedPlay}`) : undefined}
-        accessibilityLabel={translate('baseball.control.playFor', { play: label, side })}
-        flex={flex}
-        testID={`pitch-button-${pitch}`}
-      />
-    );
-  }
-
-  function renderPlay(play: Play, overrides?: Partial<ActionButtonProps>): ReactElement {
-    const label = translate(`baseball.play.${play}`);
-    return (
-      <ActionButton
-        key={play}
-        variant="scoring"
-        action={createPlayAction(state, play, rules)}
-        label={label}
-        fontSize={fontSizes.display}
-        accessibilityLabel={translate('baseball.control.playFor', { play: label, side })}
-        testID={`play-button-${play}`}
-        {...overrides}
-      />
-    );
-  }
-
   return (
     <>
       <ButtonRow flex={1.7} minHeight={sizes.scoringTarget} isLeftToRight>
-        {renderPitch('ball', 1.4)}
-        {renderPitch('strike', 1.4)}
-        {renderPitch('foul_ball', 1)}
+        <PitchButton session={session} pitch="ball" flex={1.4} />
+        <PitchButton session={session} pitch="strike" flex={1.4} />
+        <PitchButton session={session} pitch="foul_ball" />
       </ButtonRow>
       <ButtonRow flex={1.1} minHeight={sizes.scoringTarget} isLeftToRight>
-        {renderPlay('out')}
-        {renderPlay('run', {
-          label: translate('baseball.control.addRun', { value: 1 }),
-          testID: `score-button-${sideIndex}-1`,
-        })}
+        <PlayButton session={session} play="out" />
+        <PlayButton
+          session={session}
+          play="run"
+          label={translate('baseball.control.addRun', { value: 1 })}
+          testID={`score-button-${sideIndex}-1`}
+        />
       </ButtonRow>
       <ButtonRow flex={1} minHeight={sizes.scoringTarget} isLeftToRight>
-        {HITS.map(([play, label]) =>
-          renderPlay(play, { label, caption: translate(`baseball.play.${play}`) }),
-        )}
+        {HITS.map(([play, label]) => (
+          <PlayButton
+            key={play}
+            session={session}
+            play={play}
+            label={label}
+            caption={translate(`baseball.play.${play}`)}
+          />
+        ))}
       </ButtonRow>
       <ButtonRow flex={0.8} minHeight={sizes.scoringTarget} isLeftToRight>
         {BASES.map(({ baseIndex, name }) => (
@@ -106,7 +123,7 @@ export function PlayButtons({ session, onShowOtherPlays }: PlayButtonsProps): Re
             testID={`base-button-${name}`}
           />
         ))}
-        {renderPlay('runnerOut', { variant: 'flat', fontSize: fontSizes.body, flex: 1.3 })}
+        <PlayButton session={session} play="runnerOut" variant="flat" fontSize={fontSizes.body} flex={1.3} />
         <ControlButton
           label={translate('baseball.control.otherPlays')}
           accessibilityLabel={translate('baseball.control.otherPlays')}

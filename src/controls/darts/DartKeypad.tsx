@@ -26,6 +26,7 @@ const SEGMENT_ROWS = [
   [11, 12, 13, 14, 15],
   [16, 17, 18, 19, 20],
 ];
+const MULTIPLYING_RINGS = ['double', 'treble'] as const;
 
 /** One tap for a single. Double and Treble apply to the next dart only. */
 export function DartKeypad({ session }: PanelProps<DartsRules, DartsState>): ReactElement {
@@ -54,6 +55,7 @@ export function DartKeypad({ session }: PanelProps<DartsRules, DartsState>): Rea
     const label = translate(`darts.control.${buttonRing}`);
     return (
       <ControlButton
+        key={buttonRing}
         label={label}
         accessibilityLabel={label}
         isSelected={ring === buttonRing}
@@ -74,8 +76,7 @@ export function DartKeypad({ session }: PanelProps<DartsRules, DartsState>): Rea
         {renderDart(MISS, MISS.points, fontSizes.body)}
         {renderDart(OUTER_BULL, OUTER_BULL.points, fontSizes.display)}
         {renderDart(BULL, BULL.points, fontSizes.heading)}
-        {renderRing('double')}
-        {renderRing('treble')}
+        {MULTIPLYING_RINGS.map(renderRing)}
       </ButtonRow>
     </>
   );
