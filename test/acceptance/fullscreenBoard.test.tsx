@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { FakeDevice } from '../fakes/FakeDevice';
 import {
@@ -14,7 +15,9 @@ import { MatchDriver } from '../support/MatchDriver';
 const turnToLandscape = () => resizeWindow(844, 390);
 const turnUpright = () => resizeWindow(390, 844);
 const tapRightHalf = () =>
-  act(async () => fireGestureHandler(getByGestureTestId('fullscreen-tap'), [{ x: 700, y: 200 }]));
+  act(async () =>
+    fireGestureHandler(getByGestureTestId('fullscreen-tap'), [{ state: State.ACTIVE, x: 700, y: 200 }]),
+  );
 const pressAndHold = () => act(async () => fireGestureHandler(getByGestureTestId('fullscreen-long-press')));
 
 test('turning the phone fills it with the board', async () => {

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButtons, readBoardScores, readStoredMatches, resumeMatch } from '../support/appHarness';
+import { createBasket } from '../support/createBasket';
 import { MatchDriver } from '../support/MatchDriver';
 
-const createScore = (sideIndex: number, value: number) => ({ type: 'score', sideIndex, value });
 const playFiveThree = () =>
-  new MatchDriver('basketball').recordActions(createScore(0, 2), createScore(0, 3), createScore(1, 3));
+  new MatchDriver('basketball').recordActions(createBasket(0, 2), createBasket(0, 3), createBasket(1, 3));
 
 test('an undone basket is struck through, together with its undo entry', async () => {
   await resumeMatch(playFiveThree());
@@ -20,7 +20,7 @@ test('an undone basket is struck through, together with its undo entry', async (
 test('an event shows the game clock and the time of day', async () => {
   const driver = new MatchDriver('basketball', {}, new Date(2027, 0, 10, 19, 41, 0).getTime());
   await resumeMatch(
-    driver.recordActions({ type: 'clock_start' }).advanceTime(7000).recordActions(createScore(0, 2)),
+    driver.recordActions({ type: 'clock_start' }).advanceTime(7000).recordActions(createBasket(0, 2)),
   );
   await pressButtons('log-button');
   expect(screen.getByTestId('log-entry-2')).toHaveTextContent(/9:53.*19:41:07/);

@@ -1,27 +1,26 @@
 import { SECOND_MS } from '../../../src/domain/core/durations';
 import type { MatchSide } from '../../../src/domain/match/match';
 import { clickButtons, findVisible } from '../../browser/previewBrowser';
+import { createBasket } from '../../support/createBasket';
 import { MatchDriver } from '../../support/MatchDriver';
 import { createControlScene, type Scene } from '../scene';
-
-const createScore = (sideIndex: number, value: number) => ({ type: 'score', sideIndex, value });
 
 function playBasketball(sides: MatchSide[]) {
   const driver = new MatchDriver('basketball', { sides });
   const plays = [
     { type: 'clock_start' },
-    createScore(0, 2),
-    createScore(1, 3),
+    createBasket(0, 2),
+    createBasket(1, 3),
     { type: 'period_end' },
     { type: 'period_start' },
-    createScore(0, 3),
+    createBasket(0, 3),
     { type: 'foul', sideIndex: 1 },
-    createScore(0, 1),
-    createScore(1, 3),
+    createBasket(0, 1),
+    createBasket(1, 3),
   ];
   for (const action of plays) driver.advanceTime(17 * SECOND_MS).recordActions(action);
   driver.advanceTime(2 * SECOND_MS).undoEvent();
-  driver.advanceTime(9 * SECOND_MS).correctEvent({ kind: 'replace', seq: 6, action: createScore(0, 2) });
+  driver.advanceTime(9 * SECOND_MS).correctEvent({ kind: 'replace', seq: 6, action: createBasket(0, 2) });
   return driver;
 }
 
