@@ -21,13 +21,13 @@ export const rallySetsActions: ActionGenerator = {
     return [
       ...sideActions,
       ...['let', 'deciding_point', 'warm_up', 'break_end'].map((type) => ({ type })),
-      createSetScoreAction([[target - 1, target - 1]], { server: [1] }),
+      createSetScoreAction([[target - 1, target - 1]], { server: [1], serverNumber: [1] }),
       createSetScoreAction(
         [
           [target, 0],
           [target - 1, 3],
         ],
-        { server: [0], usedTimeouts: [1, 0] },
+        { server: [0], serverNumber: [2], usedTimeouts: [1, 0] },
       ),
     ];
   },

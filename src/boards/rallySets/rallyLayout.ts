@@ -40,8 +40,8 @@ export function getRallyLayout(area: Rect, hasTimeouts: boolean): RallyLayout {
   }
   const [homeLabel, homeCount, status, awayCount, awayLabel] = splitColumns(
     header,
-    [11, 9, 56, 9, 11],
-    header.width * 0.01,
+    [12, 8, 54, 8, 12],
+    header.width * 0.018,
   );
   const [homeTimeouts, history, awayTimeouts] = splitColumns(footer, [13, 74, 13]);
   const createSide = (

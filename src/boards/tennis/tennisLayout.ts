@@ -28,8 +28,9 @@ export interface TennisColumns {
   hasGames: boolean;
 }
 
-/** Below this ratio a row has no room for the name beside the sets, so the name goes above them. */
+/** Below this ratio, or with more finished sets, a row has no room for the name beside the sets. It goes above them. */
 const MIN_WIDE_ASPECT_RATIO = 1.5;
+const MAX_SET_COUNT_BESIDE_NAME = 2;
 
 /** Splits `rect` into `setCount` cells of at most `maxCellWidth` at its right edge, and the rest. */
 function splitSetCells(
@@ -59,31 +60,35 @@ function getPanelContent(panel: Rect): Rect {
 function getRowLayout(area: Rect, { setCount, hasGames }: TennisColumns): TennisLayout {
   const [header, ...panels] = splitRows(area, [10, 44, 44], area.height * 0.015);
   const rowHeight = panels[0].height;
-  const isWide = area.width / area.height >= MIN_WIDE_ASPECT_RATIO;
+  const isNameBesideSets =
+    area.width / area.height >= MIN_WIDE_ASPECT_RATIO && setCount <= MAX_SET_COUNT_BESIDE_NAME;
   const content = getPanelContent(panels[0]);
-  const pointsWidth = Math.min(rowHeight * 1.3, content.width * 0.42);
-  const gamesWidth = hasGames ? pointsWidth * 0.46 : 0;
-  const [details, games, points] = splitColumns(content, [
-    content.width - gamesWidth - pointsWidth,
-    gamesWidth,
-    pointsWidth,
-  ]);
-  const [beforeSets, sets] = splitSetCells(details, setCount, rowHeight * 0.42, isWide ? 0.52 : 0.66);
+  const pointsWidth = Math.min(rowHeight * 1.26, content.width * 0.415);
+  const gamesWidth = hasGames ? pointsWidth * 0.42 : 0;
+  const gapWidth = content.width * 0.03;
+  const detailsWidth = content.width - gamesWidth - gapWidth - pointsWidth;
+  const [details, games, , points] = splitColumns(content, [detailsWidth, gamesWidth, gapWidth, pointsWidth]);
+  const [beforeSets, sets] = splitSetCells(
+    details,
+    setCount,
+    rowHeight * 0.46,
+    isNameBesideSets ? 0.5 : 0.66,
+  );
   const placeCell = (column: Rect, row: Rect, heightShare: number): Rect =>
     alignRect({ ...column, y: row.y, height: row.height }, column.width, row.height * heightShare);
 
   const sides = panels.map((panel): TennisSideLayout => {
     const [upperRow, lowerRow] = splitRows(insetRect(panel, 0, rowHeight * 0.06), [42, 58]);
-    const [, nameRow, serveRow] = splitRows(panel, [24, 46, 22, 8]);
+    const [, nameRow, serveRow] = splitRows(panel, [31, 38, 20, 11]);
     return {
       panel,
       stripe: getStripe(panel),
-      name: isWide ? placeCell(beforeSets, nameRow, 1) : placeCell(details, upperRow, 1),
-      serve: isWide ? placeCell(beforeSets, serveRow, 1) : placeCell(beforeSets, lowerRow, 0.5),
+      name: isNameBesideSets ? placeCell(beforeSets, nameRow, 1) : placeCell(details, upperRow, 0.9),
+      serve: isNameBesideSets ? placeCell(beforeSets, serveRow, 1) : placeCell(beforeSets, lowerRow, 0.4),
       sets: sets.map((column) =>
-        isWide ? placeCell(column, panel, 0.52) : placeCell(column, lowerRow, 0.85),
+        isNameBesideSets ? placeCell(column, panel, 0.52) : placeCell(column, lowerRow, 0.85),
       ),
-      games: placeCell(games, panel, 0.64),
+      games: placeCell(games, panel, 0.58),
       points: placeCell(points, panel, 0.82),
     };
   });
@@ -91,7 +96,7 @@ function getRowLayout(area: Rect, { setCount, hasGames }: TennisColumns): Tennis
     banner: { ...header, width: beforeSets.x + beforeSets.width - header.x },
     headings: {
       sets: sets.map((column) => placeCell(column, header, 0.62)),
-      games: placeCell(games, header, 0.62),
+      games: placeCell(insetRect(games, games.width * 0.05, 0), header, 0.62),
       points: placeCell(points, header, 0.62),
     },
     sides,

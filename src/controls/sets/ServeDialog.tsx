@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
+import { ChoiceChips } from '../../components/ChoiceChips';
 import { Dialog } from '../../components/Dialog';
 import { DialogActions } from '../../components/DialogActions';
 import type { MatchAction } from '../../domain/core/events';
-import { spacing } from '../../theme/tokens';
 import type { TranslationKey } from '../../translations/translator';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useControlCommands } from '../ControlContext';
@@ -45,26 +42,15 @@ export function ServeDialog({ choices, action, onClose }: ServeDialogProps): Rea
       testID="serve-dialog"
     >
       {choices.map(({ id, titleKey, options, selectedIndex, onSelect }) => (
-        <View key={id} style={styles.choice}>
-          <AppText variant="label">{translate(titleKey)}</AppText>
-          <View role="radiogroup" aria-label={translate(titleKey)} style={styles.options}>
-            {options.map((label, index) => (
-              <Chip
-                key={index}
-                label={label}
-                isSelected={index === selectedIndex}
-                onPress={() => onSelect(index)}
-                testID={`serve-${id}-${index}`}
-              />
-            ))}
-          </View>
-        </View>
+        <ChoiceChips
+          key={id}
+          label={translate(titleKey)}
+          options={options.map((label, value) => ({ label, value }))}
+          value={selectedIndex}
+          onChange={onSelect}
+          testID={`serve-${id}`}
+        />
       ))}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  choice: { gap: spacing.xs },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -10,7 +10,7 @@ import { applyRally } from './applyRally';
 import { applyServeChange, readServeChange } from './changeServe';
 import { getEventLabel, getRulesSummary } from './describe';
 import { getSetLabel, rallyRulesSchema, type RallyRules } from './rules';
-import { applySetScore, getScoreForm, readMatchScore } from './setScore';
+import { applySetScore, getScoreForm, validateSetScore } from './setScore';
 import {
   canChooseDecidingPoint,
   canScore,
@@ -28,10 +28,7 @@ function rejectUnless(isAllowed: boolean, reason: string): Label | null {
 }
 
 function validateEvent(state: RallyState, event: MatchEvent, rules: RallyRules): Label | null {
-  if (event.type === 'set_score') {
-    const score = readMatchScore(event, rules);
-    return 'key' in score ? score : null;
-  }
+  if (event.type === 'set_score') return validateSetScore(state, event, rules);
   if (isMatchDecided(state.setWinCounts, rules)) return { key: 'rallySets.rejection.matchDecided' };
   switch (event.type) {
     case 'score':

@@ -105,7 +105,7 @@ describe('set point and match point', () => {
   });
 
   it('gives no set point to a receiver who cannot score', () => {
-    const driver = setScore(new MatchDriver('pickleball'), [[10, 3]], { server: [1] });
+    const driver = setScore(new MatchDriver('pickleball'), [[10, 3]], { server: [1], serverNumber: [1] });
     expect(getStakes(driver)).toEqual([null, null]);
   });
 });

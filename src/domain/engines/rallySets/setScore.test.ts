@@ -107,3 +107,8 @@ it.each([
     `rallySets.rejection.${reason}`,
   );
 });
+
+it('refuses more timeouts than the allowance', () => {
+  const action = createSetScoreAction([[3, 1]], { usedTimeouts: [3, 0] });
+  expect(new MatchDriver('volleyball').tryAction(action)?.key).toBe('rallySets.rejection.outOfRange');
+});

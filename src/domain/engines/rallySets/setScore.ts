@@ -1,13 +1,12 @@
 import { sumItems } from '../../core/arrays';
 import type { MatchAction } from '../../core/events';
 import type { Label } from '../../core/label';
+import { areFormValuesValid, getFormPair, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
 import { ZERO_PAIR, type ScorePair } from '../sets/scorePairs';
 import {
   createSetRows,
   createSideRow,
-  readFormPair,
-  readFormValue,
   readSetProgress,
   createPairRow,
   type SetProgress,
@@ -50,7 +49,7 @@ export function getScoreForm(state: RallyState, rules: RallyRules): ScoreFormRow
 }
 
 /** The score in the form, or why no match can reach it. */
-export function readMatchScore(action: MatchAction, rules: RallyRules): SetProgress | Label {
+function readMatchScore(action: MatchAction, rules: RallyRules): SetProgress | Label {
   return readSetProgress(action, {
     engineId: 'rallySets',
     maxSetCount: getMaxSetCount(rules),
@@ -62,10 +61,9 @@ export function readMatchScore(action: MatchAction, rules: RallyRules): SetProgr
 }
 
 function readServe(state: RallyState, action: MatchAction, points: ScorePair, rules: RallyRules): Serve {
-  const sideIndex = readFormValue(action, 'server', 1) ?? state.serve.sideIndex;
+  const sideIndex = getFormValue(action, 'server');
   const serve = sideIndex === state.serve.sideIndex ? state.serve : createFirstServe(sideIndex, rules);
-  const serverNumber =
-    (hasTwoServers(rules) && readFormValue(action, 'serverNumber', 2)) || serve.serverNumber;
+  const serverNumber = hasTwoServers(rules) ? getFormValue(action, 'serverNumber') : 1;
   const court = canChooseCourt(rules) ? serve.court : getOpeningCourt(points, sideIndex, rules);
   return { ...serve, serverNumber, court };
 }
@@ -77,9 +75,17 @@ function readFirstServerIndex(
   rules: RallyRules,
 ): number {
   if (sumItems(score.currentSet) === 0) return serverIndex;
-  if (rules.servesPerTurn === 0) return readFormValue(action, 'firstServer', 1) ?? serverIndex;
+  if (needsFirstServer(rules)) return getFormValue(action, 'firstServer');
+  if (rules.servesPerTurn === 0) return serverIndex;
   const { target } = getSetCondition(score.completedSets.length, rules);
   return (serverIndex + countServeTurns(score.currentSet, target, rules)) % 2;
+}
+
+export function validateSetScore(state: RallyState, action: MatchAction, rules: RallyRules): Label | null {
+  if (!areFormValuesValid(action, getScoreForm(state, rules)))
+    return { key: 'rallySets.rejection.outOfRange' };
+  const score = readMatchScore(action, rules);
+  return 'key' in score ? score : null;
 }
 
 export function applySetScore(state: RallyState, action: MatchAction, rules: RallyRules): RallyState {
@@ -95,7 +101,7 @@ export function applySetScore(state: RallyState, action: MatchAction, rules: Ral
     firstServe: createFirstServe(readFirstServerIndex(action, score, serve.sideIndex, rules), rules),
     hasSetStarted: sumItems(score.currentSet) > 0,
     hasDecidingPoint: false,
-    usedTimeoutCounts: readFormPair(action, 'usedTimeouts', rules.timeoutCount) ?? ZERO_PAIR,
+    usedTimeoutCounts: rules.timeoutCount > 0 ? getFormPair(action, 'usedTimeouts') : ZERO_PAIR,
     cue: null,
     playBreak: null,
   };

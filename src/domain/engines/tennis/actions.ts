@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { setScoreActionSchema } from '../sets/setScoreForm';
+import { setScoreActionSchema } from '../commonActions';
 
 const POINT_TYPES = ['ace', 'doubleFault'] as const;
 export type PointType = (typeof POINT_TYPES)[number];

@@ -1,6 +1,7 @@
 import { sumItems } from '../../core/arrays';
 import type { MatchAction } from '../../core/events';
 import type { Label } from '../../core/label';
+import { areFormValuesValid, getFormPair, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
 import { isOpenScore, isSameScore, ZERO_PAIR, type ScorePair } from '../sets/scorePairs';
 import {
@@ -8,8 +9,6 @@ import {
   createSetRows,
   createSideRow,
   MAX_FORM_VALUE,
-  readFormPair,
-  readFormValue,
   readSetProgress,
 } from '../sets/setScoreForm';
 import {
@@ -75,8 +74,8 @@ function readPoints(
   score: MatchScore,
   rules: TennisRules,
 ): ScorePair | Label {
-  const gamePoints = readFormPair(action, 'gamePoints', MAX_CALL_INDEX) ?? ZERO_PAIR;
-  const tiebreakPoints = readFormPair(action, 'tiebreakPoints') ?? ZERO_PAIR;
+  const gamePoints = getFormPair(action, 'gamePoints');
+  const tiebreakPoints = getFormPair(action, 'tiebreakPoints');
   if (isMatchDecided(score, rules)) return ZERO_PAIR;
   const tiebreak = getActiveTiebreak(score, rules);
   if (tiebreak && sumItems(gamePoints) > 0) return { key: 'tennis.rejection.gamePointsInTiebreak' };
@@ -92,13 +91,9 @@ function readPoints(
 }
 
 /** The score in the form, or why no match can reach it. An unchanged set keeps its tie-break score from `state`. */
-export function readMatchScore(
-  state: TennisState,
-  action: MatchAction,
-  rules: TennisRules,
-): MatchScore | Label {
+function readMatchScore(state: TennisState, action: MatchAction, rules: TennisRules): MatchScore | Label {
   if (isAmericano(rules)) {
-    const points = readFormPair(action, 'points') ?? ZERO_PAIR;
+    const points = getFormPair(action, 'points');
     if (sumItems(points) > rules.americanoPoints) return { key: 'tennis.rejection.impossiblePoints' };
     return { points, games: ZERO_PAIR, completedSets: [], setWinCounts: ZERO_PAIR };
   }
@@ -124,9 +119,15 @@ export function readMatchScore(
   return 'key' in points ? points : { ...score, points };
 }
 
+export function validateSetScore(state: TennisState, action: MatchAction, rules: TennisRules): Label | null {
+  if (!areFormValuesValid(action, getScoreForm(state, rules))) return { key: 'tennis.rejection.outOfRange' };
+  const score = readMatchScore(state, action, rules);
+  return 'key' in score ? score : null;
+}
+
 export function applySetScore(state: TennisState, action: MatchAction, rules: TennisRules): TennisState {
   const score = readMatchScore(state, action, rules);
   if ('key' in score) return state;
-  const serverIndex = readFormValue(action, 'server', 1) ?? getServe(state, rules).sideIndex;
+  const serverIndex = getFormValue(action, 'server');
   return assignServe({ ...state, ...score, cue: null, playBreak: null }, serverIndex, undefined, rules);
 }

@@ -10,7 +10,7 @@ import { applyPoint } from './applyPoint';
 import { describeSet, getEventLabel, getRulesSummary, isGameWon, isServeBreak } from './describe';
 import { getSetLabel, isAmericano, tennisRulesSchema, type TennisRules } from './rules';
 import { assignServe } from './serve';
-import { applySetScore, getScoreForm, readMatchScore } from './setScore';
+import { applySetScore, getScoreForm, validateSetScore } from './setScore';
 import {
   createInitialState,
   getActiveTiebreak,
@@ -26,10 +26,7 @@ function rejectUnless(isAllowed: boolean, reason: string): Label | null {
 }
 
 function validateEvent(state: TennisState, event: MatchEvent, rules: TennisRules): Label | null {
-  if (event.type === 'set_score') {
-    const score = readMatchScore(state, event, rules);
-    return 'key' in score ? score : null;
-  }
+  if (event.type === 'set_score') return validateSetScore(state, event, rules);
   if (isMatchDecided(state, rules)) return { key: 'tennis.rejection.matchDecided' };
   switch (event.type) {
     case 'score':
