@@ -1,10 +1,12 @@
 import { createRallyAction } from '../../src/domain/engines/rallySets/actions';
 import { createServeAction } from '../../src/domain/engines/rallySets/changeServe';
-import { createSetScoreAction } from '../support/playRallies';
+import { createSetScoreAction } from '../support/createSetScoreAction';
+import { createSetRowValues } from '../support/playRallies';
 import type { ActionGenerator } from './actionGenerator';
 
 export const rallySetsActions: ActionGenerator = {
-  listActions({ state, rules }) {
+  listActions(session) {
+    const { state, rules } = session;
     const target = rules.pointsToWinSet;
     const sideActions = [0, 1].flatMap((sideIndex) => [
       ...Array(10).fill(createRallyAction(state, sideIndex, rules)),
@@ -21,14 +23,20 @@ export const rallySetsActions: ActionGenerator = {
     return [
       ...sideActions,
       ...['let', 'deciding_point', 'warm_up', 'break_end'].map((type) => ({ type })),
-      createSetScoreAction([[target - 1, target - 1]], { server: [1], serverNumber: [1] }),
-      createSetScoreAction(
-        [
+      createSetScoreAction(session, {
+        ...createSetRowValues([[target - 1, target - 1]]),
+        server: [1],
+        serverNumber: [1],
+      }),
+      createSetScoreAction(session, {
+        ...createSetRowValues([
           [target, 0],
           [target - 1, 3],
-        ],
-        { server: [0], serverNumber: [2], usedTimeouts: [1, 0] },
-      ),
+        ]),
+        server: [0],
+        serverNumber: [2],
+        usedTimeouts: [1, 0],
+      }),
     ];
   },
   longMatch: { sportId: 'volleyball' },

@@ -1,7 +1,5 @@
 import { MatchDriver } from '../../../../test/support/MatchDriver';
-import { createSetScoreAction, playRallies, setScore } from '../../../../test/support/playRallies';
-import type { RallyRules } from './rules';
-import { getScoreForm } from './setScore';
+import { playRallies, setScore, trySetScore } from '../../../../test/support/playRallies';
 
 it('sets earlier sets, points, server and timeouts in one event', () => {
   const driver = setScore(
@@ -65,11 +63,7 @@ it.each(['volleyball', 'badminton', 'tableTennis', 'squash', 'pickleball'] as co
   (sportId) => {
     const driver = playRallies(new MatchDriver(sportId), `${'0'.repeat(14)}11010`);
     const { points, completedSets, serve } = driver.state;
-    const rows = getScoreForm(driver.state, driver.session.rules as RallyRules);
-    driver.recordActions({
-      type: 'set_score',
-      detail: Object.fromEntries(rows.map((row) => [row.id, row.values])),
-    });
+    setScore(driver, []);
     expect(driver.state).toMatchObject({ points, completedSets, serve });
   },
 );
@@ -103,12 +97,11 @@ it.each([
     ],
   ],
 ])('refuses %s', (_description, reason, setScores) => {
-  expect(new MatchDriver('badminton').tryAction(createSetScoreAction(setScores))?.key).toBe(
-    `rallySets.rejection.${reason}`,
-  );
+  expect(trySetScore(new MatchDriver('badminton'), setScores)?.key).toBe(`rallySets.rejection.${reason}`);
 });
 
 it('refuses more timeouts than the allowance', () => {
-  const action = createSetScoreAction([[3, 1]], { usedTimeouts: [3, 0] });
-  expect(new MatchDriver('volleyball').tryAction(action)?.key).toBe('rallySets.rejection.outOfRange');
+  expect(trySetScore(new MatchDriver('volleyball'), [[3, 1]], { usedTimeouts: [3, 0] })?.key).toBe(
+    'rallySets.rejection.outOfRange',
+  );
 });

@@ -1,16 +1,6 @@
 import { MatchDriver } from '../../../../test/support/MatchDriver';
 import { playToTiebreak } from '../../../../test/support/playGames';
-import { createSetScoreAction, playRallies, setScore } from '../../../../test/support/playRallies';
-import type { TennisRules } from './rules';
-import { getScoreForm } from './setScore';
-
-function saveUnchangedForm(driver: MatchDriver) {
-  const rows = getScoreForm(driver.state, driver.session.rules as TennisRules);
-  return driver.recordActions({
-    type: 'set_score',
-    detail: Object.fromEntries(rows.map((row) => [row.id, row.values])),
-  });
-}
+import { playRallies, setScore, trySetScore } from '../../../../test/support/playRallies';
 
 it('sets earlier sets, games, points and the server in one event', () => {
   const driver = setScore(
@@ -36,12 +26,12 @@ it('derives who opened a tie-break from its current server', () => {
 
 it('keeps the tie-break score of an unchanged set', () => {
   const driver = playRallies(playToTiebreak(new MatchDriver('tennis')), '0'.repeat(9));
-  expect(saveUnchangedForm(driver).state.completedSets).toEqual([{ games: [7, 6], tiebreak: [7, 0] }]);
+  expect(setScore(driver, []).state.completedSets).toEqual([{ games: [7, 6], tiebreak: [7, 0] }]);
 });
 
 it('keeps the deuce number when the form is saved unchanged', () => {
   const driver = playRallies(new MatchDriver('padel'), '01'.repeat(5));
-  expect(saveUnchangedForm(driver).state.points).toEqual([5, 5]);
+  expect(setScore(driver, []).state.points).toEqual([5, 5]);
 });
 
 it('sets the points of an Americano match', () => {
@@ -68,7 +58,7 @@ it.each([
   ['tie-break points outside a tie-break', 'noTiebreak', [[5, 5]], { tiebreakPoints: [1, 0] }],
   ['game points in a tie-break', 'gamePointsInTiebreak', [[6, 6]], { gamePoints: [1, 0] }],
 ])('refuses %s', (_description, reason, setScores, otherRows) => {
-  expect(new MatchDriver('tennis').tryAction(createSetScoreAction(setScores, otherRows))?.key).toBe(
+  expect(trySetScore(new MatchDriver('tennis'), setScores, otherRows)?.key).toBe(
     `tennis.rejection.${reason}`,
   );
 });
