@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { useIsTimeLow } from '../../components/useIsTimeLow';
 import { getItem } from '../../domain/core/arrays';
 import type { ChessRules } from '../../domain/engines/chessClock/chessRules';
-import { isGameOver, type ChessState } from '../../domain/engines/chessClock/chessState';
-import { getDelayTimer, getSideTimer } from '../../domain/engines/chessClock/chessTimers';
+import type { ChessState } from '../../domain/engines/chessClock/chessState';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { BoardProps } from '../boardProps';
 import { BoardBox } from '../parts/BoardBox';
@@ -13,6 +11,7 @@ import { BoardText } from '../parts/BoardText';
 import { ClockDigits, ClockText } from '../parts/ClockDigits';
 import { NameBand } from '../parts/NameBand';
 import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+import { useChessSide } from './useChessSide';
 
 const DELAY_FORMAT = { showSecondsOnly: true };
 
@@ -38,11 +37,8 @@ function getRowLayout(area: Rect, isStacked: boolean): Record<'name' | 'clock' |
 export function ChessPlayerRow({ session, area, sideIndex, isStacked }: ChessPlayerRowProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { translate } = useTranslator();
-  const { rules, state, clock, match } = session;
-  const timer = getSideTimer(clock, sideIndex);
-  const isTimeLow = useIsTimeLow(timer, rules.lowTimeWarningMs);
-  const isActive = state.activeSideIndex === sideIndex && !isGameOver(state);
-  const delayTimer = isActive ? getDelayTimer(session, sideIndex) : null;
+  const { rules, state, match } = session;
+  const { timer, delayTimer, isActive, isTimeLow, isFlagged } = useChessSide(session, sideIndex);
   const layout = getRowLayout(area, isStacked);
   const [movesRect, statusRect] = splitColumns(layout.counters, [76, 24]);
   const turnColor = isActive ? theme.digit : theme.accent;
@@ -69,11 +65,7 @@ export function ChessPlayerRow({ session, area, sideIndex, isStacked }: ChessPla
         />
       )}
       {isTimeLow && !delayTimer && (
-        <BoardIcon
-          icon={state.flaggedSideIndex === sideIndex ? 'flag' : 'alert'}
-          rect={statusRect}
-          color={theme.alert}
-        />
+        <BoardIcon icon={isFlagged ? 'flag' : 'alert'} rect={statusRect} color={theme.alert} />
       )}
       <ClockDigits
         timer={timer}

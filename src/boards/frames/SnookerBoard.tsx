@@ -16,11 +16,23 @@ import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardIcon } from '../parts/BoardIcon';
 import { BoardText } from '../parts/BoardText';
 import { Digits } from '../parts/Digits';
-import { alignRect, splitColumns, splitRows } from '../parts/rect';
+import { alignRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 import { SideScores } from '../parts/SideScores';
 import { getTwoSidedLayout } from '../parts/twoSidedLayout';
 import { useResultText } from '../parts/useResultText';
 import { StatusLines } from './StatusLines';
+
+function FrameCount({ rect, framesWon }: { rect: Rect; framesWon: number }): ReactElement {
+  const { theme } = useBoardAppearance();
+  const { translate } = useTranslator();
+  const [labelRect, countRect] = splitRows(rect, [30, 70], rect.height * 0.04);
+  return (
+    <>
+      <BoardText text={translate('frames.form.framesWon')} rect={labelRect} />
+      <Digits text={String(framesWon)} rect={countRect} color={theme.accent} />
+    </>
+  );
+}
 
 export function SnookerBoard({ session, area }: BoardProps<SnookerRules, SnookerState>): ReactElement {
   const { theme } = useBoardAppearance();
@@ -52,7 +64,7 @@ export function SnookerBoard({ session, area }: BoardProps<SnookerRules, Snooker
   return (
     <>
       <StatusLines
-        rect={status}
+        rect={layout.isStacked ? layout.header : status}
         banner={resultText ?? (frame.isRespottedBlack ? translate('frames.snooker.respottedBlack') : null)}
         title={frameText}
         caption={isInPlay ? remainingText : frameText}
@@ -74,22 +86,26 @@ export function SnookerBoard({ session, area }: BoardProps<SnookerRules, Snooker
             borderColor={theme.label}
           />
         ))}
-      {[homeFrames, awayFrames].map((corner, sideIndex) => {
-        const [labelRect, framesRect] = splitRows(corner, [30, 70], corner.height * 0.04);
+      {layout.sides.map(({ counters }, sideIndex) => {
+        const framesWon = getItem(state.framesWon, sideIndex);
+        const [stackedFramesRect, stackedCounterRect] = splitColumns(counters, [38, 62], area.width * 0.02);
         const counterText = getCounterText(sideIndex);
         return (
           <Fragment key={sideIndex}>
-            <BoardText text={translate('frames.form.framesWon')} rect={labelRect} />
-            <Digits
-              text={String(getItem(state.framesWon, sideIndex))}
-              rect={framesRect}
-              color={theme.accent}
-              testID={`board-frames-${sideIndex}`}
-            />
+            {layout.isStacked ? (
+              <BoardText
+                text={translate('frames.board.framesWon', { framesWon })}
+                rect={stackedFramesRect}
+                alignment="left"
+              />
+            ) : (
+              <FrameCount rect={sideIndex === 0 ? homeFrames : awayFrames} framesWon={framesWon} />
+            )}
             {counterText !== null && (
               <BoardText
                 text={counterText}
-                rect={getItem(layout.sides, sideIndex).counters}
+                rect={layout.isStacked ? stackedCounterRect : counters}
+                alignment={layout.isStacked ? 'right' : 'center'}
                 color={theme.accent}
                 testID={`board-counter-${sideIndex}`}
               />

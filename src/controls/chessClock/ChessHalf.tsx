@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useChessSide } from '../../boards/chessClock/useChessSide';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { sharedStyles } from '../../components/sharedStyles';
 import { TeamBadge } from '../../components/TeamBadge';
 import { useClockReading } from '../../components/useClockReading';
-import { useIsTimeLow } from '../../components/useIsTimeLow';
 import { useWindowSize } from '../../components/WindowSizeProvider';
 import { getItem } from '../../domain/core/arrays';
 import type { Timer } from '../../domain/core/clock';
 import { getChessResult } from '../../domain/engines/chessClock/chessResult';
 import type { ChessRules } from '../../domain/engines/chessClock/chessRules';
-import { isGameOver, type ChessState } from '../../domain/engines/chessClock/chessState';
-import { getDelayTimer, getPressAction, getSideTimer } from '../../domain/engines/chessClock/chessTimers';
+import type { ChessState } from '../../domain/engines/chessClock/chessState';
+import { getPressAction } from '../../domain/engines/chessClock/chessTimers';
 import { getTextColorOn } from '../../theme/contrast';
 import { colors, darkColors, spacing } from '../../theme/tokens';
 import type { TranslationKey } from '../../translations/translator';
@@ -84,13 +84,9 @@ function getStatusKey({ rules, state, clock }: ChessHalfProps['session'], sideIn
 export function ChessHalf({ session, sideIndex, isUpsideDown }: ChessHalfProps): ReactElement {
   const { translate } = useTranslator();
   const { dispatchAction } = useControlCommands();
-  const { rules, state, clock, match } = session;
+  const { rules, state, match } = session;
   const team = getItem(match.sides, sideIndex).teamSnapshot;
-  const timer = getSideTimer(clock, sideIndex);
-  const isTimeLow = useIsTimeLow(timer, rules.lowTimeWarningMs);
-  const isActive = state.activeSideIndex === sideIndex && !isGameOver(state);
-  const isFlagged = state.flaggedSideIndex === sideIndex;
-  const delayTimer = isActive ? getDelayTimer(session, sideIndex) : null;
+  const { timer, delayTimer, isActive, isTimeLow, isFlagged } = useChessSide(session, sideIndex);
   const turnColor = isTimeLow ? colors.danger : darkColors.highlight;
   const backgroundColor = isActive || isFlagged ? turnColor : darkColors.button;
   const color = getTextColorOn(backgroundColor);

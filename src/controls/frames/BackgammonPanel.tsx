@@ -13,6 +13,8 @@ import { ActionButton } from '../parts/ActionButton';
 import { ControlToolbar, SwapColumnsTool } from '../parts/ControlToolbar';
 import { SideColumns } from '../parts/SideColumns';
 
+const PLAYED_WIN_TYPES = ['single', 'gammon', 'backgammon'] as const;
+
 export function BackgammonPanel({
   session: { rules, state },
 }: PanelProps<BackgammonRules, BackgammonState>): ReactElement {
@@ -23,6 +25,7 @@ export function BackgammonPanel({
     const win = translate(`frames.backgammon.${winType}`);
     return (
       <ActionButton
+        key={winType}
         variant="scoring"
         flex={winType === 'single' ? 2 : 1}
         action={createWinAction(state, rules, sideIndex, winType)}
@@ -61,9 +64,7 @@ export function BackgammonPanel({
     if (state.doublerIndex === getOpponentIndex(sideIndex)) return renderAnswerButtons(sideIndex, side);
     return (
       <>
-        {renderWinButton(sideIndex, side, 'single')}
-        {renderWinButton(sideIndex, side, 'gammon')}
-        {renderWinButton(sideIndex, side, 'backgammon')}
+        {PLAYED_WIN_TYPES.map((winType) => renderWinButton(sideIndex, side, winType))}
         {rules.hasCube && (
           <ActionButton
             flex={0}

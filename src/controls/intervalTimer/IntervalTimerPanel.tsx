@@ -38,7 +38,7 @@ export function IntervalTimerPanel({
       <ButtonRow isInset flex={2} minHeight={sizes.scoringTarget}>
         <ClockToggleButton fontSize={TOGGLE_FONT_SIZE} />
       </ButtonRow>
-      <ButtonRow isInset flex={1} minHeight={sizes.scoringTarget}>
+      <ButtonRow isInset isLeftToRight flex={1} minHeight={sizes.scoringTarget}>
         {ADDED_TIMES_MS.map((durationMs) => (
           <ActionButton
             key={durationMs}

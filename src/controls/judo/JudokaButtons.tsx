@@ -44,34 +44,38 @@ function HoldButton({
   );
 }
 
+function ScoreButton({
+  score,
+  sideIndex,
+  sideName: side,
+}: JudokaButtonsProps & { score: JudoScore }): ReactElement {
+  const { translate } = useTranslator();
+  const term = translate(`judo.term.${score}`);
+  const value = SCORE_VALUES[score];
+  return (
+    <ActionButton
+      variant="scoring"
+      action={{ type: 'score', sideIndex, value }}
+      label={term}
+      fontSize={fontSizes.label}
+      accessibilityLabel={translate('judo.event.call', { term, side })}
+      testID={`score-button-${sideIndex}-${value}`}
+    />
+  );
+}
+
 export function JudokaButtons(props: JudokaButtonsProps): ReactElement {
   const { translate } = useTranslator();
   const { session, sideIndex, sideName: side } = props;
-
-  function renderScoreButton(score: JudoScore): ReactElement {
-    const term = translate(`judo.term.${score}`);
-    const value = SCORE_VALUES[score];
-    return (
-      <ActionButton
-        variant="scoring"
-        action={{ type: 'score', sideIndex, value }}
-        label={term}
-        fontSize={fontSizes.label}
-        accessibilityLabel={translate('judo.event.call', { term, side })}
-        testID={`score-button-${sideIndex}-${value}`}
-      />
-    );
-  }
-
   const shidoTerm = translate('judo.term.shido');
   return (
     <>
       <ButtonRow flex={3} minHeight={sizes.scoringTarget}>
-        {renderScoreButton('wazaAri')}
-        {session.rules.hasYuko && renderScoreButton('yuko')}
+        <ScoreButton {...props} score="wazaAri" />
+        {session.rules.hasYuko && <ScoreButton {...props} score="yuko" />}
       </ButtonRow>
       <ButtonRow flex={2} minHeight={sizes.scoringTarget}>
-        {renderScoreButton('ippon')}
+        <ScoreButton {...props} score="ippon" />
         <ActionButton
           action={{ type: 'foul', sideIndex, detail: { penalty: 'shido' } }}
           label={shidoTerm}

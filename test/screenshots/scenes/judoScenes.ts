@@ -19,7 +19,8 @@ export const scenes: Scene[] = [
       .recordActions({ type: 'score', sideIndex: 0, value: 10 }, { type: 'score', sideIndex: 1, value: 1 })
       .advanceTime(95_000)
       .recordActions({ type: 'hold_start', sideIndex: 1 })
-      .advanceTime(3000),
+      .advanceTime(12_000)
+      .recordActions({ type: 'clock_stop' }),
   ),
   ...createMatchScenes('judo-golden-score', (_sides, language) =>
     startBout(createSides(2, LONG_NAMES[language]))
