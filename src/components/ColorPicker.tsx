@@ -44,9 +44,11 @@ export function ColorPicker({ label, color, onChange, testID }: ColorPickerProps
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs + 2, columnGap: '1.9%' },
   swatch: {
-    width: sizes.touchTarget,
+    // Six to a row, and as wide in the last row as in the others.
+    width: '15%',
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

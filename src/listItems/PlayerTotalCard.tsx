@@ -24,10 +24,12 @@ export function PlayerTotalCard({ total, columns, sortKey }: PlayerTotalCardProp
   const { playerId, playerSnapshot, teamSnapshot, isIndividual } = total;
   const { name, number } = playerSnapshot;
   const teamName = isIndividual ? translate('teams.individuals.caption') : teamSnapshot.name;
+  const mainColumn = columns.find(({ key }) => key === sortKey);
+  const getTestId = (column: TotalColumn): string => `total-${playerId}-${column.key}`;
   return (
-    <Card testID={`player-total-${playerId}`}>
+    <Card style={styles.card} testID={`player-total-${playerId}`}>
       <View style={sharedStyles.row}>
-        <TeamBadge team={teamSnapshot} size={36} />
+        <TeamBadge team={teamSnapshot} />
         <View style={styles.names}>
           <AppText variant="title">{name}</AppText>
           <AppText variant="caption">
@@ -36,40 +38,45 @@ export function PlayerTotalCard({ total, columns, sortKey }: PlayerTotalCardProp
               : translate('teams.stats.teamAndNumber', { team: teamName, number })}
           </AppText>
         </View>
+        {mainColumn && (
+          <View accessible style={styles.mainTotal}>
+            <AppText variant="heading" color={colors.accentText} isLeftToRight testID={getTestId(mainColumn)}>
+              {getTotalValue(total, mainColumn.key)}
+            </AppText>
+            <AppText variant="caption" color={colors.accentText} isCentered>
+              {mainColumn.name}
+            </AppText>
+          </View>
+        )}
       </View>
-      <View style={styles.cells}>
-        {columns.map((column) => {
-          const color = column.key === sortKey ? colors.accentText : undefined;
-          return (
-            <View
-              key={column.key}
-              accessible
-              style={[styles.cell, column.key === sortKey && styles.sortedCell]}
-            >
-              <AppText variant="title" color={color} isLeftToRight testID={`total-${playerId}-${column.key}`}>
+      <View style={styles.otherTotals}>
+        {columns
+          .filter((column) => column !== mainColumn && getTotalValue(total, column.key) !== 0)
+          .map((column) => (
+            <View key={column.key} accessible style={styles.otherTotal}>
+              <AppText variant="caption">{column.name}</AppText>
+              <AppText variant="captionBold" color={colors.title} isLeftToRight testID={getTestId(column)}>
                 {getTotalValue(total, column.key)}
               </AppText>
-              <AppText variant={column.key === sortKey ? 'captionBold' : 'caption'} color={color} isCentered>
-                {column.name}
-              </AppText>
             </View>
-          );
-        })}
+          ))}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
   names: { flex: 1, alignItems: 'flex-start' },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  cell: {
-    flexGrow: 1,
-    minWidth: 56,
+  mainTotal: {
+    minWidth: 64,
+    maxWidth: '40%',
     alignItems: 'center',
-    padding: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: 2,
     borderRadius: radii.card,
-    backgroundColor: colors.page,
+    backgroundColor: colors.accentFill,
   },
-  sortedCell: { backgroundColor: colors.accentFill },
+  otherTotals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  otherTotal: { flexDirection: 'row', gap: spacing.xs },
 });

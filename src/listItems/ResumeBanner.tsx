@@ -16,6 +16,7 @@ import { colors, darkColors, gradients, radii, spacing } from '../theme/tokens';
 import { formatClock } from '../translations/formatClock';
 import { useTranslator } from '../translations/TranslatorContext';
 
+const MAX_LARGE_SCORE_LENGTH = '100–99'.length;
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };
 
@@ -90,7 +91,7 @@ export function ResumeBanner({ session, onResume, onDismiss }: ResumeBannerProps
         <View style={[sharedStyles.row, LEFT_TO_RIGHT]}>
           <SideName team={home.teamSnapshot} />
           <AppText
-            variant={scoreLine.length > 7 ? 'title' : 'display'}
+            variant={scoreLine.length > MAX_LARGE_SCORE_LENGTH ? 'title' : 'display'}
             color={colors.white}
             isLeftToRight
             maxFontSizeMultiplier={1.3}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { LEFT_TO_RIGHT } from '../components/sharedStyles';
-import { parseShirtNumber } from '../domain/teams/roster';
+import { MAX_SHIRT_NUMBER } from '../domain/core/fieldSchemas';
 import { colors } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 import { CreditTile } from './CreditTile';
 
-const MAX_DIGIT_COUNT = 3;
+const MAX_DIGIT_COUNT = String(MAX_SHIRT_NUMBER).length;
 
 interface ShirtNumberKeypadProps {
   digits: string;
@@ -19,7 +19,6 @@ interface ShirtNumberKeypadProps {
 /** Two rows of keys. The system keyboard would cover the clock and the scoring buttons. */
 export function ShirtNumberKeypad({ digits, onChange, onConfirm }: ShirtNumberKeypadProps): ReactElement {
   const { translate } = useTranslator();
-  const number = parseShirtNumber(digits);
   const renderDigit = (digit: string): ReactElement => (
     <CreditTile
       key={digit}
@@ -47,8 +46,8 @@ export function ShirtNumberKeypad({ digits, onChange, onConfirm }: ShirtNumberKe
       {[...'67890'].map(renderDigit)}
       <CreditTile
         accessibilityLabel={translate('teams.credit.confirmNumber')}
-        isDisabled={number === null}
-        onPress={() => number !== null && onConfirm(number)}
+        isDisabled={digits === ''}
+        onPress={() => onConfirm(Number(digits))}
         style={styles.confirmKey}
         testID="credit-number-button"
       >

@@ -26,10 +26,8 @@ export function TeamCard({ team, playerCount, onPress }: TeamCardProps): ReactEl
           {team.name}
         </AppText>
         <View style={sharedStyles.row}>
-          <View style={styles.kit}>
-            <View style={[sharedStyles.fill, { backgroundColor: team.colorPrimary }]} />
-            <View style={[sharedStyles.fill, { backgroundColor: team.colorSecondary }]} />
-          </View>
+          <View style={[styles.colorDot, { backgroundColor: team.colorPrimary }]} />
+          <View style={[styles.colorDot, styles.secondDot, { backgroundColor: team.colorSecondary }]} />
           {playerCount > 0 ? (
             <Pill label={translate('teams.playerCount', { count: playerCount })} />
           ) : (
@@ -45,13 +43,12 @@ export function TeamCard({ team, playerCount, onPress }: TeamCardProps): ReactEl
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-  kit: {
-    width: 32,
-    height: 18,
-    flexDirection: 'row',
-    overflow: 'hidden',
+  colorDot: {
+    width: 16,
+    height: 16,
     borderWidth: 1,
-    borderRadius: radii.pill,
+    borderRadius: radii.card / 2,
     borderColor: colors.fieldBorder,
   },
+  secondDot: { marginStart: -spacing.xs },
 });

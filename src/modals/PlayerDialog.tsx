@@ -6,8 +6,8 @@ import { NameField } from '../components/NameField';
 import { TextField } from '../components/TextField';
 import type { PlayerSnapshot } from '../domain/core/events';
 import { MAX_SHIRT_NUMBER } from '../domain/core/fieldSchemas';
-import { parseShirtNumber } from '../domain/teams/roster';
 import { getNameError } from '../translations/nameError';
+import { parseWholeNumber } from '../translations/parseNumbers';
 import { useTranslator } from '../translations/TranslatorContext';
 
 interface PlayerDialogProps {
@@ -32,7 +32,7 @@ export function PlayerDialog({
   const [name, setName] = useState(player?.name ?? '');
   const [numberText, setNumberText] = useState(String(player?.number ?? ''));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const number = numberText.trim() === '' ? undefined : parseShirtNumber(numberText);
+  const number = numberText.trim() === '' ? undefined : parseWholeNumber(numberText, 0, MAX_SHIRT_NUMBER);
   const nameError = getNameError(name, translator);
   const numberOwner =
     number === undefined ? undefined : otherPlayers.find((other) => other.number === number);

@@ -18,10 +18,10 @@ export interface RuleNames {
 
 export function getRuleNames(sport: SportDef, rule: string, { translateLabel }: Translator): RuleNames {
   const engineId = sport.engine.id;
-  const createNames = (nameKey: string, path: string): RuleNames => ({
+  const createNames = (nameKey: string, field: string): RuleNames => ({
     name: translateLabel({ key: nameKey }),
-    formatChoice: (choice) => translateLabel({ key: `${engineId}.choice.${path}.${choice}` }),
-    getColumnNames: (column) => createNames(`${engineId}.column.${path}.${column}`, `${path}.${column}`),
+    formatChoice: (choice) => translateLabel({ key: `${engineId}.choice.${field}.${choice}` }),
+    getColumnNames: (column) => createNames(`${engineId}.column.${rule}.${column}`, column),
   });
   return createNames(`${engineId}.rule.${rule}`, rule);
 }

@@ -81,6 +81,13 @@ test.each(['0', '11', '', '2.5', 'x', '1e1'])('states the limits for the period 
   });
 });
 
+test('states the limits of a duration in whole units', () => {
+  expect(getNumberError(typeTexts('periodMs', '100', '0')).params).toEqual({
+    min: { key: 'setup.rules.amount.seconds', params: { amount: 1 } },
+    max: { key: 'setup.rules.amount.minutes', params: { amount: 99 } },
+  });
+});
+
 test('gives no rules while a visible field is invalid', () => {
   expect(validateChanges({ periodMs: typeTexts('periodMs', '99', '1') }).rules).toBeNull();
 });

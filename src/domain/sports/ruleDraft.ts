@@ -144,9 +144,17 @@ function parseRuleDraft(draft: RuleDraft): unknown {
   }
 }
 
+/** `durationMs` in the largest of `units` that gives a whole number: "99 min". */
+function getDurationLabel(durationMs: number, units: NumberUnit[]): Label {
+  const unit = units.find((name) => durationMs > 0 && durationMs % UNIT_SIZES[name] === 0) ?? 'seconds';
+  return { key: `setup.rules.amount.${unit}`, params: { amount: durationMs / UNIT_SIZES[unit] } };
+}
+
 /** The parameters `min` and `max` of a label that states the limits of `draft`. */
-export function getLimitParameters({ kind, min, max }: NumberDraft): Record<string, LabelParameter> {
-  return kind === 'duration' ? { min: { durationMs: min }, max: { durationMs: max } } : { min, max };
+export function getLimitParameters(draft: NumberDraft): Record<string, LabelParameter> {
+  const { min, max } = draft;
+  if (draft.kind === 'integer') return { min, max };
+  return { min: getDurationLabel(min, getUnits(draft)), max: getDurationLabel(max, getUnits(draft)) };
 }
 
 export function getNumberError(draft: NumberDraft): Label | null {

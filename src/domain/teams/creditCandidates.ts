@@ -64,5 +64,8 @@ export function findPendingCredit(session: MatchSession): PendingCredit | null {
   const step = findStep(session, event.seq);
   const credit = step && getStepCredit(session, step);
   const side = credit && session.match.sides[credit.sideIndex];
-  return step && credit && side && side.playerId === undefined ? { step, credit, side } : null;
+  if (!step || !credit || !side) return null;
+  const isIndividual =
+    side.playerId !== undefined || (session.sport.sides.kind !== 'team' && side.teamId === undefined);
+  return isIndividual ? null : { step, credit, side };
 }

@@ -1,5 +1,5 @@
 import type { PlayerSnapshot } from '../core/events';
-import { MAX_SHIRT_NUMBER, shirtNumberSchema } from '../core/fieldSchemas';
+import { MAX_SHIRT_NUMBER } from '../core/fieldSchemas';
 import type { Player } from './team';
 
 const NO_NUMBER_POSITION = MAX_SHIRT_NUMBER + 1;
@@ -24,9 +24,4 @@ export function groupPlayersByTeam(players: readonly Player[]): Map<string | und
     roster.push(player);
   }
   return rosters;
-}
-
-/** Null unless `text` is a valid shirt number. */
-export function parseShirtNumber(text: string): number | null {
-  return /^\d+$/.test(text.trim()) ? (shirtNumberSchema.safeParse(Number(text)).data ?? null) : null;
 }

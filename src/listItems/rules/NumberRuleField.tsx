@@ -67,29 +67,28 @@ export function NumberRuleField({ name, draft, onChange, testID }: NumberRuleFie
         <View style={styles.inputs}>
           {renderStepButton(-1)}
           {draft.parts.map(({ unit, text }, index) => (
-            <TextField
-              key={unit}
-              label={unit === 'count' ? name : `${name}, ${translate(`setup.rules.unit.${unit}`)}`}
-              isLabelHidden
-              isCentered
-              value={text}
-              onChangeText={(newText) =>
-                onChange({ ...draft, parts: replaceItem(draft.parts, index, { unit, text: newText }) })
-              }
-              keyboardType={draft.min < 0 ? 'numbers-and-punctuation' : 'number-pad'}
-              maxLength={6}
-              maxFontSizeMultiplier={1.3}
-              selectTextOnFocus
-              trailing={
-                unit !== 'count' && (
-                  <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-                    {translate(`setup.rules.unitShort.${unit}`)}
-                  </AppText>
-                )
-              }
-              style={unit === 'count' ? styles.countInput : styles.unitInput}
-              testID={unit === 'count' ? testID : `${testID}-${unit}`}
-            />
+            <View key={unit}>
+              <TextField
+                label={unit === 'count' ? name : `${name}, ${translate(`setup.rules.unit.${unit}`)}`}
+                isLabelHidden
+                isCentered
+                value={text}
+                onChangeText={(newText) =>
+                  onChange({ ...draft, parts: replaceItem(draft.parts, index, { unit, text: newText }) })
+                }
+                keyboardType={draft.min < 0 ? 'numbers-and-punctuation' : 'number-pad'}
+                maxLength={6}
+                maxFontSizeMultiplier={1.3}
+                selectTextOnFocus
+                style={styles.input}
+                testID={unit === 'count' ? testID : `${testID}-${unit}`}
+              />
+              {unit !== 'count' && (
+                <AppText aria-hidden variant="caption" isCentered maxFontSizeMultiplier={1.2}>
+                  {translate(`setup.rules.unit.${unit}`)}
+                </AppText>
+              )}
+            </View>
           ))}
           {renderStepButton(1)}
         </View>
@@ -101,8 +100,7 @@ export function NumberRuleField({ name, draft, onChange, testID }: NumberRuleFie
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  name: { flexGrow: 1, flexBasis: 110 },
-  inputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  countInput: { width: 72 },
-  unitInput: { width: 82 },
+  name: { flexGrow: 1, flexBasis: 100 },
+  inputs: { marginStart: 'auto', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  input: { width: 72 },
 });

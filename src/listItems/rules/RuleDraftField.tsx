@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { sharedStyles } from '../../components/sharedStyles';
 import { SwitchRow } from '../../components/SwitchRow';
 import { replaceItem } from '../../domain/core/arrays';
 import { appendListItem, appendTableRow, type RuleDraft } from '../../domain/sports/ruleDraft';
-import { spacing } from '../../theme/tokens';
 import type { RuleNames } from '../../translations/ruleRows';
 import { useTranslator } from '../../translations/TranslatorContext';
+import { ChoiceRuleField } from './ChoiceRuleField';
 import { NumberRuleField } from './NumberRuleField';
 import { RuleFieldGroup } from './RuleFieldGroup';
 
@@ -38,20 +34,13 @@ export function RuleDraftField({ names, draft, onChange, testID }: RuleDraftFiel
       );
     case 'choice':
       return (
-        <View role="radiogroup" aria-label={name} style={styles.choices}>
-          <AppText variant="title">{name}</AppText>
-          <View style={sharedStyles.wrappingRow}>
-            {draft.choices.map((value) => (
-              <Chip
-                key={value}
-                label={names.formatChoice(value)}
-                isSelected={value === draft.value}
-                onPress={() => onChange({ ...draft, value })}
-                testID={`${testID}-${value}`}
-              />
-            ))}
-          </View>
-        </View>
+        <ChoiceRuleField
+          names={names}
+          choices={draft.choices}
+          value={draft.value}
+          onChange={(value) => onChange({ ...draft, value })}
+          testID={testID}
+        />
       );
     case 'list':
       return (
@@ -98,5 +87,3 @@ export function RuleDraftField({ names, draft, onChange, testID }: RuleDraftFiel
       );
   }
 }
-
-const styles = StyleSheet.create({ choices: { gap: spacing.sm } });

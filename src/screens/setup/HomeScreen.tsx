@@ -14,6 +14,7 @@ import { MatchCard } from '../../listItems/MatchCard';
 import { NoMatchesCard } from '../../listItems/NoMatchesCard';
 import { ResumeBanner } from '../../listItems/ResumeBanner';
 import { useAppStore, useStores } from '../../stores/StoresContext';
+import { spacing } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useLiveSessions } from './useMatchSummaries';
 import { useRecentSports } from './useRecentSports';
@@ -40,6 +41,15 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     toast.getState().showToast(translate('setup.home.dismissed'));
   }
 
+  // Only one banner stands above New Match, which must stay on the first screenful.
+  const [newestBanner, ...olderBanners] = liveSessions.map((session) => (
+    <ResumeBanner
+      key={session.match.id}
+      session={session}
+      onResume={() => navigation.navigate('Control', { matchId: session.match.id })}
+      onDismiss={() => dismissMatch(session.match.id)}
+    />
+  ));
   const newMatchButton = (
     <Button
       icon="plus"
@@ -71,14 +81,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       actions={headerActions}
       testID="home-screen"
     >
-      {liveSessions.map((session) => (
-        <ResumeBanner
-          key={session.match.id}
-          session={session}
-          onResume={() => navigation.navigate('Control', { matchId: session.match.id })}
-          onDismiss={() => dismissMatch(session.match.id)}
-        />
-      ))}
+      {newestBanner}
       {summaries.length === 0 ? <NoMatchesCard action={newMatchButton} /> : newMatchButton}
       {recentSports.length > 0 && (
         <ChipRow>
@@ -111,6 +114,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           testID="competitions-button"
         />
       </View>
+      {olderBanners}
       {recentSummaries.length > 0 && (
         <SectionTitle
           title={translate('setup.home.recent')}
@@ -119,6 +123,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               variant="text"
               label={translate('setup.home.seeAll')}
               onPress={() => navigation.navigate('History')}
+              style={styles.seeAllButton}
               testID="history-button"
             />
           }
@@ -131,4 +136,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ sectionButton: { flexGrow: 1, minWidth: '48%' } });
+const styles = StyleSheet.create({
+  sectionButton: { flexGrow: 1, minWidth: '48%' },
+  seeAllButton: { marginVertical: -spacing.sm },
+});

@@ -62,6 +62,10 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
     });
   }
 
+  const presetSetsSideCount = sport.presets.some(({ sideCount }) => sideCount !== undefined);
+  const sidesSection = sport.sides.maxCount > 0 && (
+    <SidesSection setup={sport.sides} choices={choices} onChange={setChoices} />
+  );
   const startButton = (
     <Button
       icon="play"
@@ -73,9 +77,7 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
   );
   return (
     <Screen title={translateLabel({ key: sport.nameKey })} footer={startButton} testID="match-setup-screen">
-      {sport.sides.maxCount > 0 && (
-        <SidesSection setup={sport.sides} choices={choices} onChange={setChoices} />
-      )}
+      {!presetSetsSideCount && sidesSection}
       <RulesSection
         sport={sport}
         rules={rules}
@@ -85,13 +87,18 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
           if (sideCount !== undefined) setChoices(resizeChoices(choices, sideCount));
         }}
       />
+      {presetSetsSideCount && sidesSection}
       <SectionTitle title={translate('setup.match.theme')} />
       <ThemePicker themeId={themeId} isSevenSegment={settings.sevenSegment} onChange={setThemeId} />
       {sport.engine.getPlayerCredit && (
         <Card>
           <SwitchRow
             title={translate('setup.match.credit')}
-            caption={translate('setup.match.creditCaption')}
+            caption={translate(
+              sport.sides.kind === 'team'
+                ? 'setup.match.creditCaption'
+                : 'setup.match.individualCreditCaption',
+            )}
             value={playerCreditOn}
             onChange={setPlayerCreditOn}
             testID="player-credit-switch"

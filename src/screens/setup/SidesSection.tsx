@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../components/AdaptersContext';
 import { Button } from '../../components/Button';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -14,6 +14,7 @@ import { SideCard } from '../../listItems/SideCard';
 import { NameListDialog } from '../../modals/NameListDialog';
 import { SideDialog, type SavedSide } from '../../modals/SideDialog';
 import { useAppStore, useStores } from '../../stores/StoresContext';
+import { spacing } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
 import {
   createDefaultSide,
@@ -113,6 +114,7 @@ export function SidesSection({ setup, choices, onChange }: SidesSectionProps): R
       icon="swap-vertical"
       label={translate('setup.match.swap')}
       onPress={() => onChange(swapChoices(setup, choices, translator))}
+      style={styles.swapButton}
       testID="swap-sides-button"
     />
   );
@@ -180,3 +182,5 @@ export function SidesSection({ setup, choices, onChange }: SidesSectionProps): R
     </>
   );
 }
+
+const styles = StyleSheet.create({ swapButton: { marginVertical: -spacing.sm - 2 } });
