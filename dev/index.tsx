@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createApp } from '../src/App';
+import { storeSampleData } from './sampleData';
 import { createBrowserAdapters } from './standIns/browserAdapters';
 import { TvStage } from './TvStage';
 
@@ -21,4 +22,5 @@ function Preview(): ReactElement {
   return parameters.has('tv') ? <TvStage>{phone}</TvStage> : phone;
 }
 
-registerRootComponent(Preview);
+if (parameters.has('sampleData')) void storeSampleData(adapters).then(() => registerRootComponent(Preview));
+else registerRootComponent(Preview);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { ChoiceChips } from '../components/ChoiceChips';
@@ -16,6 +16,30 @@ interface ScoreFormItemProps {
   texts: readonly string[];
   isInvalid: boolean;
   onChange: (texts: string[]) => void;
+}
+
+function ScoreFormLine({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={sharedStyles.row}>
+      <AppText variant="label" style={sharedStyles.fill}>
+        {label}
+      </AppText>
+      <View style={[sharedStyles.row, styles.fields, LEFT_TO_RIGHT]}>{children}</View>
+    </View>
+  );
+}
+
+/** The names of two sides, above their columns of fields. */
+export function ScoreFormHeading({ sideNames }: { sideNames: readonly string[] }): ReactElement {
+  return (
+    <ScoreFormLine label="">
+      {sideNames.map((sideName, sideIndex) => (
+        <AppText key={sideIndex} variant="captionBold" isCentered numberOfLines={1} style={sharedStyles.fill}>
+          {sideName}
+        </AppText>
+      ))}
+    </ScoreFormLine>
+  );
 }
 
 /** One row of the Set Score form. Its fields are `set-score-<row id>-<index>`. */
@@ -60,39 +84,41 @@ export function ScoreFormItem({
   const formatLimit = (limit: number): number | { durationMs: number } =>
     row.kind === 'duration' ? { durationMs: limit } : limit;
   const [minutes = '', seconds = ''] = texts;
+  const fields = texts.map((text, index) => (
+    <TextField
+      key={index}
+      label={getFieldLabel(index)}
+      isLabelHidden
+      value={text}
+      onChangeText={(value) => onChange(replaceItem(texts, index, value))}
+      inputMode="numeric"
+      maxLength={6}
+      selectTextOnFocus
+      isCentered
+      style={sharedStyles.fill}
+      testID={`${testID}-${index}`}
+    />
+  ));
   return (
     <View style={styles.item}>
-      <AppText variant="label">{label}</AppText>
-      {row.kind === 'duration' ? (
-        <DurationFields
-          draft={{ minutes, seconds }}
-          onChange={(draft) => onChange([draft.minutes, draft.seconds])}
-          testID={testID}
-        />
-      ) : (
-        <View style={[sharedStyles.wrappingRow, LEFT_TO_RIGHT]}>
-          {texts.map((text, index) => (
-            <View key={index} style={styles.field}>
-              <TextField
-                label={getFieldLabel(index)}
-                isLabelHidden
-                value={text}
-                onChangeText={(value) => onChange(replaceItem(texts, index, value))}
-                inputMode="numeric"
-                maxLength={6}
-                selectTextOnFocus
-                isCentered
-                testID={`${testID}-${index}`}
-              />
-              {row.kind === 'perSide' && (
-                <AppText variant="caption" isCentered numberOfLines={1}>
-                  {sideNames[index]}
-                </AppText>
-              )}
-            </View>
-          ))}
-        </View>
+      {row.kind === 'duration' && (
+        <>
+          <AppText variant="label">{label}</AppText>
+          <DurationFields
+            draft={{ minutes, seconds }}
+            onChange={(draft) => onChange([draft.minutes, draft.seconds])}
+            testID={testID}
+          />
+        </>
       )}
+      {row.kind !== 'duration' && fields.length <= 2 && <ScoreFormLine label={label}>{fields}</ScoreFormLine>}
+      {row.kind !== 'duration' &&
+        fields.length > 2 &&
+        fields.map((field, index) => (
+          <ScoreFormLine key={index} label={getFieldLabel(index)}>
+            {field}
+          </ScoreFormLine>
+        ))}
       {isInvalid && (
         <AppText role="alert" variant="caption" color={colors.danger}>
           {translate('common.outOfRange', { min: formatLimit(row.min), max: formatLimit(row.max) })}
@@ -104,5 +130,5 @@ export function ScoreFormItem({
 
 const styles = StyleSheet.create({
   item: { gap: spacing.xs },
-  field: { flexGrow: 1, flexBasis: '40%' },
+  fields: { flex: 1.5 },
 });

@@ -102,11 +102,18 @@ export function AdjustClockDialog({
     else if (adjustClock(readingMs)) onClose();
   }
 
-  const actions = (
+  const actions = typedDraft ? (
     <DialogActions
-      confirmLabel={translate(typedDraft ? 'control.clock.set' : 'common.done')}
+      confirmLabel={translate('control.clock.set')}
       onCancel={onClose}
-      onConfirm={() => (typedDraft ? applyReading(parseDurationDraft(typedDraft)) : onClose())}
+      onConfirm={() => applyReading(parseDurationDraft(typedDraft))}
+    />
+  ) : (
+    <Button
+      label={translate('common.done')}
+      onPress={onClose}
+      style={sharedStyles.fill}
+      testID="confirm-button"
     />
   );
   return (

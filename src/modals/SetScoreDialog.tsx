@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../components/AdaptersContext';
 import { AppText } from '../components/AppText';
@@ -7,10 +7,11 @@ import { DialogActions } from '../components/DialogActions';
 import { Notice } from '../components/Notice';
 import { getItem, replaceItem } from '../domain/core/arrays';
 import type { MatchAction } from '../domain/core/events';
+import type { ScoreFormRow } from '../domain/engines/engine';
 import { getSideNames } from '../domain/match/match';
 import { validateAction } from '../domain/match/recordAction';
 import type { MatchSession } from '../domain/match/session';
-import { ScoreFormItem } from '../listItems/ScoreFormItem';
+import { ScoreFormHeading, ScoreFormItem } from '../listItems/ScoreFormItem';
 import { spacing } from '../theme/tokens';
 import { createRowDraft, parseRowDraft } from '../translations/scoreFormDraft';
 import { useTranslator } from '../translations/TranslatorContext';
@@ -19,6 +20,10 @@ interface SetScoreDialogProps {
   session: MatchSession;
   onAction: (action: MatchAction) => boolean;
   onClose: () => void;
+}
+
+function hasSideColumns(row: ScoreFormRow | undefined): boolean {
+  return row?.kind === 'perSide' && row.values.length === 2 && row.valueLabels === undefined;
 }
 
 /** Sets the whole score as one event, for an operator who arrives late or takes over from paper. */
@@ -62,14 +67,18 @@ export function SetScoreDialog({ session, onAction, onClose }: SetScoreDialogPro
     >
       <AppText>{translate('control.setScore.message')}</AppText>
       {rows.map((row, index) => (
-        <ScoreFormItem
-          key={row.id}
-          row={row}
-          sideNames={sideNames}
-          texts={getItem(drafts, index)}
-          isInvalid={error !== null && parsedRows[index] === null}
-          onChange={(texts) => setDrafts(replaceItem(drafts, index, texts))}
-        />
+        <Fragment key={row.id}>
+          {hasSideColumns(row) && !hasSideColumns(rows[index - 1]) && (
+            <ScoreFormHeading sideNames={sideNames} />
+          )}
+          <ScoreFormItem
+            row={row}
+            sideNames={sideNames}
+            texts={getItem(drafts, index)}
+            isInvalid={error !== null && parsedRows[index] === null}
+            onChange={(texts) => setDrafts(replaceItem(drafts, index, texts))}
+          />
+        </Fragment>
       ))}
     </Dialog>
   );

@@ -1,5 +1,4 @@
 import { readdirSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import type { Page } from 'playwright-core';
 import type { Language } from '../../src/translations/translator';
@@ -16,10 +15,9 @@ const SCENE_DIRECTORY = resolve('test/screenshots/scenes');
 const SETTLE_MS = 300;
 
 export function listScenes(): Scene[] {
-  const requireModule = createRequire(`${SCENE_DIRECTORY}/`);
   return readdirSync(SCENE_DIRECTORY)
     .filter((fileName) => fileName.endsWith('Scenes.ts'))
-    .flatMap((fileName) => requireModule(`./${fileName}`).scenes);
+    .flatMap((fileName) => module.require(`${SCENE_DIRECTORY}/${fileName}`).scenes);
 }
 
 /** Opens `scene`, calls `inspect` at each of `sizes`, and returns the problems that it and the console report. */
