@@ -26,10 +26,7 @@ function sortNewestFirst(competitions: Competition[]): Competition[] {
   return competitions.sort((first, second) => second.createdAt - first.createdAt);
 }
 
-export function createCompetitionsStore(
-  { records, saveQueue }: Services,
-  _matches?: unknown,
-): CompetitionsStore {
+export function createCompetitionsStore({ records, saveQueue }: Services): CompetitionsStore {
   const repository = createCompetitionRepository(records);
 
   return createStore<CompetitionsState>((set, get) => {

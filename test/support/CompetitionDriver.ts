@@ -135,3 +135,9 @@ export class CompetitionDriver {
     return this.recordEntry(findRedoStep(this.competition)!.action);
   }
 }
+
+/** Stores the competitions of `drivers` before launch. */
+export function createCompetitionSeed(...drivers: CompetitionDriver[]) {
+  const records = drivers.map(({ competition }) => [`competition:${competition.id}`, competition]);
+  return { records: Object.fromEntries(records) as Record<string, unknown> };
+}

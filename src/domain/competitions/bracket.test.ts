@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { CompetitionDriver } from '../../../test/support/CompetitionDriver';
 import { createRange } from '../core/arrays';
-import { getFinal, getPodium } from './bracket';
+import { getFinal, getPodium, splitBracket } from './bracket';
 import { createRandomDraw, createSeededDraw, isValidDraw } from './draw';
 import { findNextFixture } from './tournament';
 
@@ -46,6 +46,13 @@ describe('the draw', () => {
   it('is invalid with two byes in one pair', () => {
     expect(isValidDraw([0, 1, 2, 3, 4, null, null, null], 5)).toBe(false);
   });
+});
+
+it('splits a large bracket into subtrees', () => {
+  const sections = splitBracket(new CompetitionDriver('knockout', 32).tournament.bracket!, 0, 3);
+  expect(sections.map((rounds) => rounds.map((round) => round.fixtures.length))).toEqual(
+    Array(4).fill([4, 2, 1]),
+  );
 });
 
 describe('advancing', () => {

@@ -53,6 +53,19 @@ export function resolveBracket(
   return { rounds, thirdPlaceFixture: createFixture('third', thirdPlaceLabel, losers, records) };
 }
 
+/** The subtrees that start at `firstRoundIndex`, from top to bottom, each at most `depth` rounds deep. */
+export function splitBracket({ rounds }: Bracket, firstRoundIndex: number, depth: number): Round[][] {
+  const sectionRounds = rounds.slice(firstRoundIndex, firstRoundIndex + depth);
+  const sectionCount = getItem(sectionRounds, sectionRounds.length - 1).fixtures.length;
+  return createRange(sectionCount).map((sectionIndex) =>
+    sectionRounds.map((round) => {
+      const fixtureCount = round.fixtures.length / sectionCount;
+      const start = sectionIndex * fixtureCount;
+      return { ...round, fixtures: round.fixtures.slice(start, start + fixtureCount) };
+    }),
+  );
+}
+
 export function getFinal(bracket: Bracket): Fixture {
   return getItem(getItem(bracket.rounds, bracket.rounds.length - 1).fixtures, 0);
 }

@@ -1,9 +1,12 @@
 import * as z from 'zod';
+import { getItem } from '../core/arrays';
 import { SPORT_IDS, type CompetitionBoardId } from '../core/boardIds';
 import { epochMsSchema, idSchema, nameSchema } from '../core/fieldSchemas';
 import { matchSideSchema } from '../match/match';
-import { getSport } from '../sports/catalog';
+import { COMPETITION_BOARDS, getSport } from '../sports/catalog';
+import type { BoardDef } from '../sports/sportDef';
 import {
+  getMaxGroupCount,
   leaderboardRulesSchema,
   leagueFormatSchema,
   leagueScoringSchema,
@@ -67,12 +70,19 @@ export type Tournament = League | Knockout;
 /** A competition of values by participant and round. */
 export type GridCompetition = Leaderboard | ScoreSheet;
 
-export const BOARD_ID_BY_KIND: Record<CompetitionKind, CompetitionBoardId> = {
-  league: 'league',
-  knockout: 'knockout',
-  leaderboard: 'leaderboard',
-  sheet: 'scoreSheet',
-};
+export function getKind(boardId: CompetitionBoardId): CompetitionKind {
+  return boardId === 'scoreSheet' ? 'sheet' : boardId;
+}
+
+export function getBoardId(kind: CompetitionKind): CompetitionBoardId {
+  return kind === 'sheet' ? 'scoreSheet' : kind;
+}
+
+/** The picker entry of `kind`, with its name and icon. */
+export function getCompetitionBoard(kind: CompetitionKind): BoardDef {
+  const boardIndex = COMPETITION_BOARDS.findIndex(({ id }) => id === getBoardId(kind));
+  return getItem(COMPETITION_BOARDS, boardIndex);
+}
 
 export function isTournament(competition: Competition): competition is Tournament {
   return competition.kind === 'league' || competition.kind === 'knockout';
@@ -83,7 +93,7 @@ export function getMinParticipantCount(competition: Competition): number {
 }
 
 /** The name of the first field that contradicts another field, or null. */
-export function findInconsistentField(competition: Competition): string | null {
+function findInconsistentField(competition: Competition): string | null {
   const participantCount = competition.participants.length;
   if (participantCount < getMinParticipantCount(competition)) return 'participants';
   if (!isTournament(competition)) return null;
@@ -91,7 +101,7 @@ export function findInconsistentField(competition: Competition): string | null {
   if (sides.minCount > 2 || sides.maxCount < 2) return 'sportId';
   if (!engine.rulesSchema.safeParse(competition.matchRules).success) return 'matchRules';
   if (competition.kind === 'knockout') return isValidDraw(competition.draw, participantCount) ? null : 'draw';
-  if (competition.format.groupCount * 2 > participantCount) return 'groupCount';
+  if (competition.format.groupCount > getMaxGroupCount(participantCount)) return 'groupCount';
   return competition.format.qualifierCount > participantCount ? 'qualifierCount' : null;
 }
 

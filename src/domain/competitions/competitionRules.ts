@@ -1,15 +1,9 @@
 import * as z from 'zod';
-import { DAY_MS, MINUTE_MS } from '../core/durations';
 import { epochMsSchema } from '../core/fieldSchemas';
-import {
-  createBooleanRule,
-  createChoiceRule,
-  createDurationRule,
-  createIntegerRule,
-} from '../engines/ruleFields';
+import { createBooleanRule, createChoiceRule, createIntegerRule } from '../engines/ruleFields';
 
 export const MAX_PARTICIPANT_COUNT = 128;
-export const MAX_GROUP_COUNT = 26;
+const MAX_GROUP_COUNT = 26;
 /** The number of rounds on a score sheet, and of attempts on a leaderboard. */
 export const MAX_ROUND_COUNT = 500;
 export const QUALIFIER_COUNTS = [0, 2, 4, 8, 16, 32, 64] as const;
@@ -53,7 +47,7 @@ export const leagueFormatSchema = z.object({
 export const scheduleSchema = z.object({
   courtCount: createIntegerRule({ min: 1, max: MAX_PARTICIPANT_COUNT / 2 }),
   startEpochMs: epochMsSchema,
-  slotDurationMs: createDurationRule({ min: MINUTE_MS, max: DAY_MS }),
+  slotMinutes: createIntegerRule({ min: 1, max: 24 * 60 }),
 });
 
 export const leaderboardRulesSchema = z.object({
@@ -69,6 +63,11 @@ export const sheetRulesSchema = z.object({
   /** The game ends when this many rounds are complete; 0 for no limit. */
   roundLimit: createIntegerRule({ min: 1, max: MAX_ROUND_COUNT, canBeOff: true }),
 });
+
+/** Each group needs two participants. */
+export function getMaxGroupCount(participantCount: number): number {
+  return Math.max(1, Math.min(MAX_GROUP_COUNT, Math.floor(participantCount / 2)));
+}
 
 export type TieBreak = (typeof TIE_BREAKS)[number];
 export type LeagueScoring = z.infer<typeof leagueScoringSchema>;

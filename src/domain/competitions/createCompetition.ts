@@ -2,7 +2,7 @@ import { createRange } from '../core/arrays';
 import type { SportId } from '../core/boardIds';
 import { getSport, SPORTS } from '../sports/catalog';
 import type { SportDef } from '../sports/sportDef';
-import type { Competition, CompetitionKind, Participant, Tournament } from './competition';
+import type { Competition, CompetitionKind, Leaderboard, Participant, Tournament } from './competition';
 import { createRandomDraw, createSeededDraw, type Draw } from './draw';
 import { getDefaultScoring, hasSameRules, SHEET_PRESETS } from './presets';
 
@@ -70,4 +70,10 @@ export function changeParticipants(
     participants,
     draw: createDraw(competition.drawMethod, participants.length, getRandom),
   };
+}
+
+/** A switch to times ranks the lowest first, and a switch to points the highest. */
+export function changeLeaderboardRules(leaderboard: Leaderboard, rules: Leaderboard['rules']): Leaderboard {
+  if (rules.valueKind === leaderboard.rules.valueKind) return { ...leaderboard, rules };
+  return { ...leaderboard, rules: { ...rules, order: rules.valueKind === 'time' ? 'lowest' : 'highest' } };
 }

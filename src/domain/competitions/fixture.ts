@@ -28,6 +28,8 @@ export interface Fixture {
   result: FixtureResult | null;
   /** The linked match that is in progress or gave `result`. */
   matchId?: string;
+  /** The score of the linked match while it is in progress. */
+  liveScores?: readonly number[];
 }
 
 export interface Round {
@@ -43,6 +45,21 @@ export function getGroupLabel(groupIndex: number): Label {
 
 export function isSettled(fixture: Fixture): boolean {
   return fixture.status === 'played' || fixture.status === 'bye';
+}
+
+export function canEnterResult(fixture: Fixture): boolean {
+  return fixture.status !== 'bye' && fixture.status !== 'waiting';
+}
+
+/** True for level scores with a winner, as after a shoot-out. */
+export function hasDecider({ scores, winnerSideIndex }: FixtureResult): boolean {
+  return scores !== null && scores[0] === scores[1] && winnerSideIndex !== null;
+}
+
+/** The status, with a forfeit and a win on a decider told apart from other results. */
+export function getDisplayStatus({ status, result }: Fixture): FixtureStatus | 'forfeit' | 'decided' {
+  if (result?.isForfeit) return 'forfeit';
+  return result && hasDecider(result) ? 'decided' : status;
 }
 
 /** The slot that `fixture` sends onward as its winner or its loser. */

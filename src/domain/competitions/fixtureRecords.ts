@@ -47,7 +47,7 @@ export function collectFixtureRecords(
   return records;
 }
 
-type Pairing = Omit<Fixture, 'status' | 'result' | 'matchId'>;
+type Pairing = Omit<Fixture, 'status' | 'result' | 'matchId' | 'liveScores'>;
 
 function findLastEnded(summaries: readonly MatchSummary[]): MatchSummary | undefined {
   return summaries
@@ -58,9 +58,10 @@ function findLastEnded(summaries: readonly MatchSummary[]): MatchSummary | undef
 
 function getLinkedResult(summary: MatchSummary, records: FixtureRecords): FixtureResult {
   const isForfeit = summary.endReason === 'forfeit';
+  const isLevel = !isForfeit && summary.scores[0] === summary.scores[1];
   return {
     scores: isForfeit ? null : summary.scores,
-    winnerSideIndex: summary.winnerSideIndex ?? records.deciders.get(summary.id) ?? null,
+    winnerSideIndex: (isLevel ? records.deciders.get(summary.id) : undefined) ?? summary.winnerSideIndex,
     isForfeit,
   };
 }
@@ -89,5 +90,6 @@ export function resolveFixture(pairing: Pairing, records: FixtureRecords): Fixtu
     status: getStatus(pairing, result, liveMatch !== undefined),
     result,
     matchId: (endedMatch ?? liveMatch)?.id,
+    liveScores: liveMatch?.scores,
   };
 }

@@ -1,6 +1,8 @@
 import { createRange, getItem } from '../core/arrays';
 import { rankItems } from '../core/ranking';
 import type { GridCompetition } from './competition';
+import { MAX_ROUND_COUNT } from './competitionRules';
+import type { Cell } from './entry';
 import { getLiveEntries } from './entryLog';
 
 /** Values have at most three decimal places. */
@@ -113,4 +115,31 @@ export function resolveGrid(competition: GridCompetition): GridState {
 
 export function getValueKind(competition: GridCompetition): 'points' | 'time' {
   return competition.kind === 'leaderboard' ? competition.rules.valueKind : 'points';
+}
+
+/** The round to enter next: a new one or, at the round limit, the first with an empty cell. Null when none is left. */
+export function getNextRoundIndex({ competition, roundCount, values }: GridState): number | null {
+  const roundLimit = (competition.kind === 'sheet' && competition.rules.roundLimit) || MAX_ROUND_COUNT;
+  if (roundCount < roundLimit) return roundCount;
+  return (
+    createRange(roundCount).find((roundIndex) => values.some((cells) => cells[roundIndex] === null)) ?? null
+  );
+}
+
+/** Every participant's cell in one round. */
+export function listRoundCells({ values }: GridState, roundIndex: number): Cell[] {
+  return values.map((cells, participantIndex) => ({
+    participantIndex,
+    roundIndex,
+    value: cells[roundIndex] ?? null,
+  }));
+}
+
+/** An empty cell for the participant's next attempt, then the earlier attempts, newest first. */
+export function listAttemptCells({ values }: GridState, participantIndex: number): Cell[] {
+  const cells = getItem(values, participantIndex);
+  const attemptCount = cells.findLastIndex((value) => value !== null) + 1;
+  return createRange(Math.min(attemptCount + 1, MAX_ROUND_COUNT))
+    .reverse()
+    .map((roundIndex) => ({ participantIndex, roundIndex, value: cells[roundIndex] ?? null }));
 }

@@ -12,8 +12,8 @@ export interface ResultColumn {
   heading: Label;
   /** The full name, for screen readers and CSV. */
   name: Label;
-  /** The `main` column decides the rank. Where width is short, `detail` columns go first, from the start. */
-  role: 'main' | 'summary' | 'detail';
+  /** The `main` column decides the rank. Where width is short, `detail` and early `round` columns are left out. */
+  role: 'main' | 'summary' | 'detail' | 'round';
   isSigned?: boolean;
 }
 
@@ -60,7 +60,8 @@ function createLeagueTables({ tables, bracket, qualifiedIndexes }: TournamentSta
       title: tables.length > 1 ? getGroupLabel(groupIndex) : null,
       columns: LEAGUE_COLUMNS,
       rows: rows.map((row) => {
-        const { participantIndex, played, won, drawn, lost, scored, conceded, points, form, adjustment } = row;
+        const { participantIndex, played, won, drawn, lost, scored, conceded, points, form, adjustment } =
+          row;
         return {
           participantIndex,
           rank: hasResults ? row.rank : null,
@@ -84,7 +85,7 @@ function createGridTable({ competition, rows, values, roundCount }: GridState): 
     title: null,
     columns: [
       ...Array.from({ length: roundCount }, (_, index) =>
-        createColumn(roundColumnId, 'detail', { number: index + 1 }),
+        createColumn(roundColumnId, 'round', { number: index + 1 }),
       ),
       createColumn(mainColumnId, 'main'),
     ],

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { CompetitionDriver } from '../../../test/support/CompetitionDriver';
 import { MINUTE_MS } from '../core/durations';
+import { parseStartTime } from './schedule';
 
 function createSchedule(courtCount: number) {
-  return { courtCount, startEpochMs: 0, slotDurationMs: MINUTE_MS };
+  return { courtCount, startEpochMs: 0, slotMinutes: 1 };
 }
 
 function listStartMinutes({ tournament }: CompetitionDriver) {
@@ -43,4 +44,14 @@ it('books no court and no participant twice at one time', () => {
     }),
     { seed: 1, numRuns: 40 },
   );
+});
+
+it.each(['9:30', '09.30', '0930', '930'])('reads the start time "%s"', (text) => {
+  expect(parseStartTime(text, new Date(2027, 0, 10, 17).getTime())).toBe(
+    new Date(2027, 0, 10, 9, 30).getTime(),
+  );
+});
+
+it.each(['', '24:00', '9:60', 'noon'])('refuses the start time "%s"', (text) => {
+  expect(parseStartTime(text, 0)).toBeNaN();
 });

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../core/durations';
 import type { Schedule } from './competitionRules';
 import type { Round } from './fixture';
 
@@ -32,9 +33,27 @@ export function createBookings(rounds: readonly Round[], schedule: Schedule): Ma
       while (isFull(firstOpenTimeSlot)) firstOpenTimeSlot += 1;
       for (const participantIndex of participantIndexes)
         nextFreeTimeSlots.set(participantIndex, timeSlot + 1);
-      const startEpochMs = schedule.startEpochMs + timeSlot * schedule.slotDurationMs;
+      const startEpochMs = schedule.startEpochMs + timeSlot * schedule.slotMinutes * MINUTE_MS;
       bookings.set(fixture.id, { courtIndex, startEpochMs });
     }
   }
   return bookings;
+}
+
+/** Two courts and 20-minute slots, from the next half hour. */
+export function createDefaultSchedule(nowMs: number): Schedule {
+  const halfHourMs = 30 * MINUTE_MS;
+  return { courtCount: 2, slotMinutes: 20, startEpochMs: Math.ceil(nowMs / halfHourMs) * halfHourMs };
+}
+
+/** The instant of `text` ("9:30", "09.30", "0930" or "9") on the local day of `dayEpochMs`. NaN when invalid. */
+export function parseStartTime(text: string, dayEpochMs: number): number {
+  const [, hours, minutes = '0'] = /^([01]?\d|2[0-3])(?:[:.]?([0-5]\d))?$/.exec(text.trim()) ?? [];
+  return new Date(dayEpochMs).setHours(Number(hours), Number(minutes), 0, 0);
+}
+
+/** Moves by local calendar days, which are not all 24 hours long. */
+export function addDays(epochMs: number, dayCount: number): number {
+  const date = new Date(epochMs);
+  return date.setDate(date.getDate() + dayCount);
 }

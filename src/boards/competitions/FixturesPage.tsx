@@ -1,0 +1,71 @@
+import { Fragment, type ReactElement } from 'react';
+import type { Fixture } from '../../domain/competitions/fixture';
+import type { TournamentState } from '../../domain/competitions/tournament';
+import { getItem } from '../../domain/core/arrays';
+import { formatBooking, formatSideScore, formatSlot } from '../../translations/competitionText';
+import { useTranslator } from '../../translations/TranslatorContext';
+import { BoardBox } from '../parts/BoardBox';
+import { useBoardAppearance } from '../parts/BoardCanvas';
+import { insetRect, splitColumns } from '../parts/rect';
+import { getRowRects, type PageLayout } from './pageLayout';
+import { getRowColors } from './rowColors';
+import { SizedText } from './SizedText';
+
+interface FixturesPageProps {
+  state: TournamentState;
+  fixtures: readonly Fixture[];
+  layout: PageLayout;
+}
+
+/** One row for each fixture: its time and court, or its round, then the two sides and their score. */
+export function FixturesPage({ state, fixtures, layout }: FixturesPageProps): ReactElement {
+  const translator = useTranslator();
+  const { theme } = useBoardAppearance();
+  const { row, highlightedRow } = getRowColors(theme);
+  const rowRects = getRowRects(layout, fixtures.length);
+  const fontSize = layout.fontSize * 0.85;
+
+  function renderRow(fixture: Fixture, rowIndex: number): ReactElement {
+    const rect = getItem(rowRects, rowIndex);
+    const [captionRect, homeRect, scoreRect, awayRect] = splitColumns(
+      insetRect(rect, fontSize * 0.4, 0),
+      [25, 31, 13, 31],
+    );
+    const scores = [0, 1].map((sideIndex) => formatSideScore(fixture, sideIndex, translator));
+    return (
+      <Fragment key={fixture.id}>
+        <BoardBox
+          rect={rect}
+          color={fixture.status === 'live' ? highlightedRow : row}
+          radius={fontSize * 0.2}
+        />
+        <SizedText
+          text={formatBooking(state, fixture, translator) ?? translator.translateLabel(fixture.roundLabel)}
+          rect={captionRect}
+          fontSize={fontSize * 0.75}
+          alignment="left"
+        />
+        {fixture.slots.map((slot, sideIndex) => (
+          <SizedText
+            key={sideIndex}
+            text={formatSlot(state.competition, slot, translator)}
+            rect={sideIndex === 0 ? homeRect : awayRect}
+            fontSize={fontSize}
+            color={typeof slot === 'number' ? theme.accent : theme.label}
+            alignment={sideIndex === 0 ? 'right' : 'left'}
+            isRegular={typeof slot !== 'number' || fixture.result?.winnerSideIndex === 1 - sideIndex}
+          />
+        ))}
+        <SizedText
+          text={scores.join('–')}
+          rect={insetRect(scoreRect, fontSize * 0.2, 0)}
+          fontSize={fontSize}
+          color={theme.digit}
+          isLeftToRight
+        />
+      </Fragment>
+    );
+  }
+
+  return <>{fixtures.map(renderRow)}</>;
+}

@@ -1,0 +1,85 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { BracketSection } from '../../boards/competitions/boardPages';
+import { getBracketRowCount, layOutBracket } from '../../boards/competitions/bracketLayout';
+import { BracketTree } from '../../boards/competitions/BracketTree';
+import { BoardCanvas } from '../../boards/parts/BoardCanvas';
+import { getRectStyle } from '../../boards/parts/rect';
+import { LEFT_TO_RIGHT } from '../../components/sharedStyles';
+import type { Competition } from '../../domain/competitions/competition';
+import { canEnterResult, type Fixture } from '../../domain/competitions/fixture';
+import { DEFAULT_THEME } from '../../theme/boardThemes';
+import { competitionColors, darkColors, radii, spacing } from '../../theme/tokens';
+import { formatFixture } from '../../translations/competitionText';
+import { useTranslator } from '../../translations/TranslatorContext';
+
+const FONT_SIZE = 14;
+const ROW_HEIGHT = 76;
+const HEADING_HEIGHT = 28;
+/** A round's boxes and the connectors after them. On a phone the third round shows in part, which invites a swipe. */
+const MIN_ROUND_WIDTH = 146;
+
+interface BracketCardProps {
+  competition: Competition;
+  section: BracketSection;
+  /** The card's own width. A wider tree scrolls sideways. */
+  width: number;
+  onOpen: (fixture: Fixture) => void;
+}
+
+/** One section of a bracket as a tree whose matches can be tapped. */
+export const BracketCard = memo(function BracketCard({
+  competition,
+  section,
+  width,
+  onOpen,
+}: BracketCardProps): ReactElement {
+  const translator = useTranslator();
+  const area = {
+    x: spacing.md,
+    y: spacing.xs + HEADING_HEIGHT,
+    width: Math.max(width - 2 * spacing.md, section.rounds.length * MIN_ROUND_WIDTH),
+    height: getBracketRowCount(section) * ROW_HEIGHT,
+  };
+  const layout = layOutBracket(section, area, FONT_SIZE);
+  return (
+    <View style={[styles.card, LEFT_TO_RIGHT]}>
+      <ScrollView horizontal testID="bracket-section">
+        <View>
+          <View aria-hidden>
+            <BoardCanvas
+              width={area.width + 2 * spacing.md}
+              height={area.y + area.height + spacing.sm}
+              theme={DEFAULT_THEME}
+              isSevenSegment={false}
+              isAnimated={false}
+            >
+              <BracketTree
+                competition={competition}
+                section={section}
+                layout={layout}
+                headings={{ ...area, y: spacing.xs, height: HEADING_HEIGHT }}
+              />
+            </BoardCanvas>
+          </View>
+          {layout.boxes.map(({ fixture, rect }) => (
+            <Pressable
+              key={fixture.id}
+              role="button"
+              accessibilityLabel={`${translator.translateLabel(fixture.roundLabel)}, ${formatFixture(competition, fixture, translator)}`}
+              disabled={!canEnterResult(fixture)}
+              onPress={() => onOpen(fixture)}
+              style={({ pressed }) => [getRectStyle(rect), pressed && styles.pressed]}
+              testID={`fixture-${fixture.id}`}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', borderRadius: radii.scoring, backgroundColor: competitionColors.page },
+  pressed: { backgroundColor: darkColors.headerButton },
+});
