@@ -68,8 +68,10 @@ function HeaderTitle({ session, rect }: HeaderProps): ReactElement {
       </>
     );
   }
-  if (isShootOut(session))
-    return <BoardText text={translate('timedPeriods.period.shootOut.name')} rect={lineRect} />;
+  if (isShootOut(session)) {
+    const number = Math.min(...session.state.sides.map((side) => side.shootOutAttempts.length)) + 1;
+    return <BoardText text={translate('timedPeriods.board.attempt', { number })} rect={lineRect} />;
+  }
   const title =
     rules.targetScore > 0
       ? { key: 'timedPeriods.board.targetTitle', params: { score: rules.targetScore } }
@@ -93,7 +95,13 @@ function ShootOutHeader({ session, rect }: HeaderProps): ReactElement {
         />
       ))}
       {attemptCountdown ? (
-        <ClockDigits timer={attemptCountdown.timer} rect={centerRect} testID="board-break" />
+        <ClockDigits
+          timer={attemptCountdown.timer}
+          format={{ showTenths: true }}
+          minDigitCount={2}
+          rect={centerRect}
+          testID="board-break"
+        />
       ) : (
         <HeaderTitle session={session} rect={centerRect} />
       )}

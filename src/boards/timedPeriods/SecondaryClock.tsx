@@ -4,6 +4,7 @@ import { useTimedValue } from '../../components/useClockReading';
 import { getPlayedTimeMs } from '../../domain/core/clock';
 import { SECOND_MS } from '../../domain/core/durations';
 import { getPlayClockTimer, isStoppedClockPhase } from '../../domain/engines/timedPeriods/gameClock';
+import { MAX_SHORT_CLOCK_MS } from '../../domain/engines/timedPeriods/rules';
 import { getShotClockTimer } from '../../domain/engines/timedPeriods/shotClock';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardText } from '../parts/BoardText';

@@ -3,6 +3,7 @@ import type { Suspension } from '../../domain/engines/timedPeriods/state';
 import { getTextColorOn } from '../../theme/contrast';
 import { BoardBanner } from '../parts/BoardBanner';
 import { BoardBox } from '../parts/BoardBox';
+import { BoardIcon } from '../parts/BoardIcon';
 import { BoardText } from '../parts/BoardText';
 import { ClockText } from '../parts/ClockDigits';
 import { CountDots } from '../parts/CountDots';
@@ -96,26 +97,22 @@ export function createSuspensionCounter(
 ): Counter {
   const { seq, kind, playerNumber, startPlayedTimeMs, durationMs } = suspension;
   const tagColor = CARD_COLORS[kind] ?? color;
-  const ratios = [
-    playerNumber === undefined ? 0.18 : 0.9,
-    SPACE_RATIO,
-    estimateTextWidth('0:00') * NUMBER_SCALE,
-  ] as const;
+  const textColor = getTextColorOn(tagColor);
+  const ratios = [0.9, SPACE_RATIO, estimateTextWidth('0:00') * NUMBER_SCALE] as const;
   return {
     key: `suspension-${seq}`,
     aspectRatio: ratios[0] + ratios[1] + ratios[2],
     render(rect) {
       const [tagColumn, , timeRect] = splitColumns(rect, ratios);
       const tagRect = insetRect(tagColumn, 0, rect.height * 0.1);
+      const contentRect = insetRect(tagRect, rect.height * 0.05);
       return (
         <>
           <BoardBox rect={tagRect} color={tagColor} />
-          {playerNumber !== undefined && (
-            <BoardText
-              text={String(playerNumber)}
-              rect={insetRect(tagRect, rect.height * 0.05)}
-              color={getTextColorOn(tagColor)}
-            />
+          {playerNumber === undefined ? (
+            <BoardIcon icon="account-clock" rect={contentRect} color={textColor} />
+          ) : (
+            <BoardText text={String(playerNumber)} rect={contentRect} color={textColor} />
           )}
           <ClockText
             timer={createGameCountdown(clock, startPlayedTimeMs, durationMs)}

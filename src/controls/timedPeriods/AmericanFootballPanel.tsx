@@ -30,18 +30,21 @@ function SnapButton(): ReactElement {
   );
 }
 
-function listPlayClockButtons({ state, rules }: TimedSession): (ReactElement | false)[] {
-  if (rules.playClockMs === 0 || state.isPeriodEnded) return [];
+function listPlayClockButtons(
+  { state, rules }: TimedSession,
+  endBreakButton: ReactElement | false,
+): (ReactElement | false)[] {
+  if (rules.playClockMs === 0 || state.isPeriodEnded) return [endBreakButton];
   return [
     <CountdownButton key="full" type="play_clock" durationMs={rules.playClockMs} />,
     rules.shortPlayClockMs > 0 && (
       <CountdownButton key="short" type="play_clock" durationMs={rules.shortPlayClockMs} />
     ),
-    <SnapButton key="snap" />,
+    endBreakButton || <SnapButton key="snap" />,
   ];
 }
 
-/** Records each play. Without a drive, the first and last buttons give the reason that No gain gives. */
+/** Records each play. Without a drive, Yards and 1st down attempt `NO_GAIN`, whose refusal gives the reason. */
 function DriveRow({ session }: { session: TimedSession }): ReactElement {
   const { translate } = useTranslator();
   const { dispatchAction } = useControlCommands();
@@ -91,7 +94,10 @@ export function AmericanFootballPanel({ session }: { session: TimedSession }): R
   return (
     <>
       <PeriodToolbar session={session} />
-      <ClockRow session={session} listButtons={() => listPlayClockButtons(session)} />
+      <ClockRow
+        session={session}
+        listButtons={(endBreakButton) => listPlayClockButtons(session, endBreakButton)}
+      />
       {hasDowns && <DriveRow session={session} />}
       <SideColumns
         marker={{ sideIndex: state.possessionSideIndex, icon: 'football' }}

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import type { TimedSession } from '../../boards/timedPeriods/session';
 import { useBreakCountdown } from '../../components/useBreakCountdown';
-import type { MatchAction } from '../../domain/core/events';
+
 import { isInterval } from '../../domain/engines/timedPeriods/decision';
 import { getPeriodLabel } from '../../domain/engines/timedPeriods/periodLabels';
+import { getPeriodDurationMs } from '../../domain/engines/timedPeriods/periods';
 import { fontSizes } from '../../theme/tokens';
+import { formatDuration } from '../../translations/formatClock';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { ActionButton } from '../parts/ActionButton';
 import { ButtonRow } from '../parts/ButtonRow';
@@ -14,37 +16,45 @@ export const CLOCK_ROW_HEIGHT = 52;
 /** The main button's width, in small buttons. */
 const MAIN_BUTTON_FLEX = 3.4;
 /** The most small buttons that leave the main button room for its label on a 360-point screen. */
-const MAX_INLINE_BUTTON_COUNT = 4;
+const MAX_BUTTON_COUNT_BESIDE_LABEL = 4;
 
 interface ClockRowProps {
   session: TimedSession;
-  /** The sport's small buttons, each with a `key`, while a break counts down or not. */
-  listButtons(isBreakCounting: boolean): (ReactElement | false)[];
+  /** The sport's small buttons, each with a `key`. `endBreakButton` is given while a break counts down. */
+  listButtons(endBreakButton: ReactElement | false): (ReactElement | false)[];
 }
 
-const START_PERIOD: MatchAction = { type: 'period_start' };
-
 /** The one button that starts play: the clock, or between periods the next period. */
-function MainButton({
-  session: { state, rules, hasGameClock },
-}: {
-  session: TimedSession;
-}): ReactElement | null {
+function MainButton({ session, isCompact }: { session: TimedSession; isCompact: boolean }): ReactElement {
   const { translate } = useTranslator();
-  if (!isInterval(state, rules)) return hasGameClock ? <ClockToggleButton flex={MAIN_BUTTON_FLEX} /> : null;
-  const label = translate('timedPeriods.control.startPeriod', {
-    period: getPeriodLabel(state.periodIndex + 1, rules),
-  });
+  const { state, rules, clock } = session;
+  const flex = isCompact ? 1 : MAIN_BUTTON_FLEX;
+  const commonProps = { variant: 'light', flex, testID: 'clock-toggle-button' } as const;
+  if (isInterval(state, rules)) {
+    const periodIndex = state.periodIndex + 1;
+    const durationMs = getPeriodDurationMs(periodIndex, rules);
+    const label = translate('timedPeriods.control.startPeriod', {
+      period: getPeriodLabel(periodIndex, rules),
+    });
+    return (
+      <ActionButton
+        {...commonProps}
+        icon="play"
+        label={label}
+        caption={durationMs === null ? undefined : formatDuration(durationMs)}
+        accessibilityLabel={label}
+        fontSize={fontSizes.label}
+        action={{ type: 'period_start' }}
+      />
+    );
+  }
+  if (!isCompact) return <ClockToggleButton flex={flex} />;
   return (
     <ActionButton
-      variant="light"
-      icon="play"
-      label={label}
-      accessibilityLabel={label}
-      fontSize={fontSizes.label}
-      action={START_PERIOD}
-      flex={MAIN_BUTTON_FLEX}
-      testID="clock-toggle-button"
+      {...commonProps}
+      icon={clock.running ? 'pause' : 'play'}
+      accessibilityLabel={translate(clock.running ? 'control.stopClock' : 'control.startClock')}
+      action={{ type: clock.running ? 'clock_stop' : 'clock_start' }}
     />
   );
 }
@@ -64,20 +74,17 @@ function EndBreakButton(): ReactElement {
 
 export function ClockRow({ session, listButtons }: ClockRowProps): ReactElement | null {
   const isBreakCounting = useBreakCountdown(session) !== null;
-  const buttons = [
-    ...listButtons(isBreakCounting),
-    isBreakCounting && <EndBreakButton key="endBreak" />,
-  ].filter((button) => button !== false);
+  const buttons = listButtons(isBreakCounting && <EndBreakButton key="endBreak" />).filter(
+    (button) => button !== false,
+  );
   const hasMainButton = session.hasGameClock || isInterval(session.state, session.rules);
   if (!hasMainButton && buttons.length === 0) return null;
-  const isInline = buttons.length <= MAX_INLINE_BUTTON_COUNT;
   return (
-    <>
-      <ButtonRow isInset minHeight={CLOCK_ROW_HEIGHT}>
-        <MainButton session={session} />
-        {isInline && buttons}
-      </ButtonRow>
-      {!isInline && <ButtonRow isInset>{buttons}</ButtonRow>}
-    </>
+    <ButtonRow isInset minHeight={CLOCK_ROW_HEIGHT}>
+      {hasMainButton && (
+        <MainButton session={session} isCompact={buttons.length > MAX_BUTTON_COUNT_BESIDE_LABEL} />
+      )}
+      {buttons}
+    </ButtonRow>
   );
 }

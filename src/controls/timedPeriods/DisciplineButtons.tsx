@@ -9,7 +9,7 @@ import { useTranslator } from '../../translations/TranslatorContext';
 import { ActionButton } from '../parts/ActionButton';
 import { ButtonRow } from '../parts/ButtonRow';
 import { ControlButton } from '../parts/ControlButton';
-import { PenaltyDialog } from './PenaltyDialog';
+import { getPenaltyIcon, PenaltyDialog } from './PenaltyDialog';
 import { MAX_ROW_LENGTH, type SideProps } from './ScoreButtons';
 import { SideActionButton } from './SideActionButton';
 
@@ -27,7 +27,7 @@ function PenaltyButton({
   const showsDuration = !isCard(penaltyType) && durationMs > 0;
   return (
     <ActionButton
-      icon={showsDuration ? undefined : isCard(penaltyType) ? 'cards' : 'whistle'}
+      icon={showsDuration ? undefined : getPenaltyIcon(kind)}
       iconColor={CARD_COLORS[kind]}
       label={showsDuration ? formatDuration(durationMs) : undefined}
       fontSize={fontSizes.label}
@@ -94,13 +94,7 @@ export function DisciplineButtons({ session, sideIndex, sideName }: SideProps): 
   }
   const isFull = actionTypes.length + (hasPenaltyRow ? 0 : penaltyButtons.length) >= MAX_ROW_LENGTH;
   const actionButtons = actionTypes.map((type) => (
-    <SideActionButton
-      key={type}
-      type={type}
-      sideIndex={sideIndex}
-      sideName={sideName}
-      fontSize={isFull ? 10 : undefined}
-    />
+    <SideActionButton key={type} type={type} sideIndex={sideIndex} sideName={sideName} isCompact={isFull} />
   ));
   const rows = hasPenaltyRow ? [penaltyButtons, actionButtons] : [[...penaltyButtons, ...actionButtons]];
 

@@ -8,9 +8,10 @@ import { createRange } from '../../domain/core/arrays';
 import { createDriveAction, getYardLine } from '../../domain/engines/timedPeriods/drive';
 import { getSideNames } from '../../domain/match/match';
 import { spacing } from '../../theme/tokens';
+import { parseWholeNumber } from '../../translations/parseNumbers';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useControlCommands } from '../ControlContext';
-import { parseYards, YardsField } from './YardsField';
+import { YardsField } from './YardsField';
 
 const HALVES = ['ownHalf', 'opponentHalf'] as const;
 
@@ -34,8 +35,8 @@ export function DriveDialog({
   const [distanceText, setDistanceText] = useState(String(drive.distanceYards));
   const [yardLineText, setYardLineText] = useState(String(getYardLine(drive.ballYards, rules)));
   const maxDistanceYards = rules.fieldLengthYards - 1;
-  const distanceYards = parseYards(distanceText, maxDistanceYards);
-  const yardLine = parseYards(yardLineText, midfieldYards);
+  const distanceYards = parseWholeNumber(distanceText, 1, maxDistanceYards);
+  const yardLine = parseWholeNumber(yardLineText, 1, midfieldYards);
 
   function saveDrive(): void {
     if (distanceYards === null || yardLine === null) return;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { CARD_COLORS } from '../../boards/timedPeriods/cardColors';
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
+import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { MenuRow } from '../../components/MenuRow';
 import { getPenaltyTypeLabel } from '../../domain/engines/timedPeriods/eventLabels';
@@ -12,8 +13,12 @@ import { useTranslator } from '../../translations/TranslatorContext';
 import { useControlCommands } from '../ControlContext';
 import type { SideProps } from './ScoreButtons';
 
+export function getPenaltyIcon(kind: PenaltyType['kind']): IconName {
+  return CARD_COLORS[kind] ? 'cards' : 'whistle';
+}
+
 export function PenaltyTile({ kind }: Pick<PenaltyType, 'kind'>): ReactElement {
-  return <IconTile icon={CARD_COLORS[kind] ? 'cards' : 'whistle'} color={CARD_COLORS[kind]} />;
+  return <IconTile icon={getPenaltyIcon(kind)} color={CARD_COLORS[kind]} />;
 }
 
 /** Every card and penalty of the match's rules. A press logs it. */

@@ -5,10 +5,11 @@ import { Dialog } from '../../components/Dialog';
 import { DialogActions } from '../../components/DialogActions';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { sharedStyles } from '../../components/sharedStyles';
+import { parseWholeNumber } from '../../translations/parseNumbers';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useControlCommands } from '../ControlContext';
 import { NumberGrid } from './NumberGrid';
-import { parseYards, YardsField } from './YardsField';
+import { YardsField } from './YardsField';
 
 const PLAY_KINDS = {
   gain: { sign: 1, isPenalty: false },
@@ -32,7 +33,7 @@ export function PlayDialog({
   const [kind, setKind] = useState<PlayKind>('gain');
   const [yardsText, setYardsText] = useState('');
   const maxYards = session.rules.fieldLengthYards - 2;
-  const typedYards = parseYards(yardsText, maxYards);
+  const typedYards = parseWholeNumber(yardsText, 1, maxYards);
 
   function recordPlay(yards: number | null): void {
     const { sign, isPenalty } = PLAY_KINDS[kind];

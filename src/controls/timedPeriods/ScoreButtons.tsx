@@ -14,6 +14,9 @@ export const MAX_ROW_LENGTH = 3;
 const MAIN_FONT_SIZES = [44, 28, fontSizes.heading];
 const OTHER_FONT_SIZES = [28, fontSizes.display, fontSizes.heading];
 
+/** Leaves room for a caption in a main button that shares its column with other scores. */
+const CAPTIONED_FONT_SIZE = 28;
+
 export interface SideProps {
   session: TimedSession;
   sideIndex: number;
@@ -63,7 +66,7 @@ export function ScoreButtons({ session, sideIndex, sideName }: SideProps): React
         variant="scoring"
         label={`+${scoreType.value}`}
         caption={isNamed ? translateLabel(name) : undefined}
-        fontSize={isNamed && isAlone ? 28 : fontSize}
+        fontSize={isNamed && isAlone && otherTypes.length > 0 ? CAPTIONED_FONT_SIZE : fontSize}
         accessibilityLabel={
           isNamed
             ? translate('timedPeriods.control.forSide', {

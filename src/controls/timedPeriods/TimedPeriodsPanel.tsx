@@ -12,7 +12,10 @@ import { ScoreButtons } from './ScoreButtons';
 import { ShootOutPanel } from './ShootOutPanel';
 import { SuspensionsButton } from './SuspensionsButton';
 
-function listClockButtons(session: TimedSession, isBreakCounting: boolean): (ReactElement | false)[] {
+function listClockButtons(
+  session: TimedSession,
+  endBreakButton: ReactElement | false,
+): (ReactElement | false)[] {
   const { state, rules, hasGameClock } = session;
   const showsShotClock = hasShotClock(rules) && !state.isPeriodEnded;
   const hasSuspensions = hasGameClock && rules.penaltyTypes.some(({ durationMs }) => durationMs > 0);
@@ -21,9 +24,8 @@ function listClockButtons(session: TimedSession, isBreakCounting: boolean): (Rea
     showsShotClock && rules.shortShotClockMs > 0 && (
       <CountdownButton key="short" type="shot_clock_reset" durationMs={rules.shortShotClockMs} />
     ),
-    showsShotClock && !isBreakCounting && (
-      <HoldShotClockButton key="hold" isHeld={state.shotClock.heldReadingMs !== null} />
-    ),
+    endBreakButton ||
+      (showsShotClock && <HoldShotClockButton key="hold" isHeld={state.shotClock.heldReadingMs !== null} />),
     hasAddedTime(rules) && !state.isPeriodEnded && (
       <AddedTimeButton key="addedTime" addedMinutes={state.addedMinutes} />
     ),
@@ -39,7 +41,7 @@ export function TimedPeriodsPanel({ session }: { session: TimedSession }): React
       <PeriodToolbar session={session} />
       <ClockRow
         session={session}
-        listButtons={(isBreakCounting) => listClockButtons(session, isBreakCounting)}
+        listButtons={(endBreakButton) => listClockButtons(session, endBreakButton)}
       />
       <SideColumns
         renderColumn={(sideIndex, sideName) => (

@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
 import { sharedStyles } from '../../components/sharedStyles';
 import { TextField } from '../../components/TextField';
+import { parseWholeNumber } from '../../translations/parseNumbers';
 import { useTranslator } from '../../translations/TranslatorContext';
-
-/** The whole number of yards in `text`, or null unless it is from 1 to `maxYards`. */
-export function parseYards(text: string, maxYards: number): number | null {
-  const yards = Number(text);
-  return Number.isInteger(yards) && yards >= 1 && yards <= maxYards ? yards : null;
-}
 
 interface YardsFieldProps {
   label: string;
@@ -28,7 +23,7 @@ export function YardsField({
   testID,
 }: YardsFieldProps): ReactElement {
   const { translate } = useTranslator();
-  const isInvalid = (isRequired || text !== '') && parseYards(text, maxYards) === null;
+  const isInvalid = (isRequired || text !== '') && parseWholeNumber(text, 1, maxYards) === null;
   return (
     <TextField
       label={label}

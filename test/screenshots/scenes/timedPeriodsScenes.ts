@@ -93,12 +93,12 @@ function playWithEveryRule(sides: MatchSide[]) {
 
 export const scenes: Scene[] = [
   ...createMatchScenes('basketball', playBasketball),
-  ...createMatchScenes('basketball-timeout', (sides) =>
+  createControlScene('basketball-timeout', (sides) =>
     playBasketball(sides)
       .recordActions({ type: 'timeout', sideIndex: 1 })
       .advanceTime(12 * SECOND_MS),
   ),
-  ...createMatchScenes('basketball-half-time', (sides) =>
+  createControlScene('basketball-half-time', (sides) =>
     setScore(new TimedMatchDriver('basketball', {}, sides), [
       [24, 22],
       [26, 25],

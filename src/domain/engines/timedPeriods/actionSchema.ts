@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DAY_MS } from '../../core/durations';
+import { CLOCK_ACTION_SCHEMAS } from '../commonActions';
 import {
   MAX_DOWN_COUNT,
   MAX_FIELD_LENGTH_YARDS,
@@ -10,7 +10,7 @@ import {
 } from './rules';
 import { MAX_FORM_VALUE } from './scoreForm';
 
-export const MAX_ADDED_MINUTES = 30;
+const MAX_ADDED_MINUTES = 30;
 
 const yardsSchema = z.int().min(1).max(MAX_FIELD_LENGTH_YARDS);
 
@@ -26,8 +26,7 @@ export const actionSchema = z.discriminatedUnion('type', [
       'shot_clock_hold',
       'shot_clock_resume',
       'shoot_out_timer',
-      'clock_start',
-      'clock_stop',
+
       'period_end',
     ]),
   }),
@@ -39,7 +38,7 @@ export const actionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('penalty'), detail: z.object({ penaltyType: z.literal(PENALTY_KINDS) }) }),
   /** `value` is the `seq` of the suspension. */
   z.object({ type: z.literal('suspension_end'), value: z.int().min(1) }),
-  z.object({ type: z.literal('clock_adjust'), value: z.number().min(0).max(DAY_MS) }),
+  ...CLOCK_ACTION_SCHEMAS,
   z.object({
     type: z.literal('period_start'),
     detail: z.object({ isClockStopped: z.boolean().optional() }).optional(),

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../../core/durations';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
+import { createLabelFactory } from '../commonActions';
 import type { EventCategory, EventDescription, Transition } from '../engine';
 import { isWonOnScore } from './decision';
 import { isGoalToGo } from './drive';
@@ -12,6 +13,8 @@ import { findScoreType } from './scoring';
 import { getShootOutScores } from './shootOut';
 import { getScores, getSide, type Drive, type TimedPeriodsState } from './state';
 import { getRemainingTimeoutCount } from './timeouts';
+
+const createCaption = createLabelFactory('timedPeriods.caption');
 
 const CATEGORIES: Record<string, EventCategory> = {
   score: 'score',
@@ -109,10 +112,7 @@ function getCaption(
   { before, after }: Transition<TimedPeriodsState>,
 ): Label | undefined {
   const sideIndex = event.sideIndex ?? 0;
-  const createCaption = (name: string, params?: Label['params']): Label => ({
-    key: `timedPeriods.caption.${name}`,
-    params,
-  });
+
   switch (event.type) {
     case 'score':
       if (isWonOnScore(after, rules)) return createCaption('winningScore');

@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../core/durations';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
+import { createLabelFactory } from '../commonActions';
 import { isMatchDecided, isWonOnScore } from './decision';
 import { isOnField, parseDrive } from './drive';
 import { findPenaltyType, MAX_CARD_COUNT } from './penalties';
@@ -16,6 +17,8 @@ import { getRemainingTimeoutCount } from './timeouts';
 
 /** The last part of a `timedPeriods.rejection` key, or null when the event is allowed. */
 type Reason = string | null;
+
+const createRejection = createLabelFactory('timedPeriods.rejection');
 
 const SIDE_EVENT_TYPES: ReadonlySet<string> = new Set([
   'score',
@@ -168,10 +171,6 @@ function findReason(state: TimedPeriodsState, event: MatchEvent, rules: TimedPer
     default:
       return 'notInRules';
   }
-}
-
-function createRejection(reason: string): Label {
-  return { key: `timedPeriods.rejection.${reason}` };
 }
 
 export function validateEvent(
