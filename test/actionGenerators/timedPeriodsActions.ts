@@ -12,11 +12,9 @@ function listSideActions({ rules, state }: TimedPeriodsContext, sideIndex: numbe
     ...scoreActions,
     ...scoreActions,
     ...rules.penaltyTypes.map((penaltyType) => createPenaltyAction(penaltyType, sideIndex)),
-    ...state.sides[sideIndex].suspensions.map(({ seq }) => ({
-      type: 'suspension_end',
-      sideIndex,
-      value: seq,
-    })),
+    ...state.sides[sideIndex].suspensions.flatMap(({ seq }) =>
+      ['suspension_end', 'suspension_extend'].map((type) => ({ type, sideIndex, value: seq })),
+    ),
     ...['foul', 'timeout', 'possession', 'penalty_corner', 'conversion_miss'].map((type) => ({
       type,
       sideIndex,

@@ -49,8 +49,15 @@ export function SecondaryClock({ session, rect }: SecondaryClockProps): ReactEle
     // The name band marks the side, so the caption leaves out its name.
     const key =
       label.sideIndex === undefined ? label.key : `timedPeriods.board.break.${state.activeBreak?.kind}`;
+    const format = (timer.durationMs ?? 0) <= MAX_SHORT_CLOCK_MS ? SECONDS_ONLY : undefined;
     return (
-      <HeaderCountdown caption={translateLabel({ key })} timer={timer} rect={rect} testID="board-break" />
+      <HeaderCountdown
+        caption={translateLabel({ key })}
+        timer={timer}
+        format={format}
+        rect={rect}
+        testID="board-break"
+      />
     );
   }
   const shotClock = getShotClockTimer(session);

@@ -11,6 +11,7 @@ import { getItem } from '../../domain/core/arrays';
 import { createGameCountdown } from '../../domain/core/clock';
 import { getPenaltyTypeLabel } from '../../domain/engines/timedPeriods/eventLabels';
 import type { Suspension } from '../../domain/engines/timedPeriods/state';
+import { getExtensionMs } from '../../domain/engines/timedPeriods/suspensions';
 import { getSideNames } from '../../domain/match/match';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useControlCommands } from '../ControlContext';
@@ -31,31 +32,45 @@ function SuspensionRow({ session, sideIndex, suspension }: SuspensionRowProps): 
   const side = getItem(getSideNames(session.match), sideIndex);
   const penaltyName = translateLabel(getPenaltyTypeLabel(suspension));
   return (
-    <View style={sharedStyles.row}>
-      <PenaltyTile kind={kind} />
-      <View style={sharedStyles.fill}>
-        <AppText variant="title" numberOfLines={1}>
-          {side}
-        </AppText>
-        <AppText variant="caption">
-          {playerNumber === undefined ? penaltyName : `${penaltyName} · ${playerNumber}`}
+    <>
+      <View style={sharedStyles.row}>
+        <PenaltyTile kind={kind} />
+        <View style={sharedStyles.fill}>
+          <AppText variant="title" numberOfLines={1}>
+            {side}
+          </AppText>
+          <AppText variant="caption">
+            {playerNumber === undefined ? penaltyName : `${penaltyName} · ${playerNumber}`}
+          </AppText>
+        </View>
+        <AppText variant="heading" isLeftToRight>
+          {reading}
         </AppText>
       </View>
-      <AppText variant="heading" isLeftToRight>
-        {reading}
-      </AppText>
-      <Button
-        variant="secondary"
-        label={translate('timedPeriods.control.endSuspension')}
-        accessibilityLabel={translate('timedPeriods.event.suspension_end', { side })}
-        onPress={() => dispatchAction({ type: 'suspension_end', sideIndex, value: seq })}
-        testID={`end-suspension-button-${seq}`}
-      />
-    </View>
+      <View style={sharedStyles.row}>
+        <Button
+          variant="secondary"
+          label={translate('timedPeriods.control.extendSuspension', {
+            duration: { durationMs: getExtensionMs(suspension, session.rules) },
+          })}
+          onPress={() => dispatchAction({ type: 'suspension_extend', sideIndex, value: seq })}
+          style={sharedStyles.fill}
+          testID={`extend-suspension-button-${seq}`}
+        />
+        <Button
+          variant="secondary"
+          label={translate('timedPeriods.control.endSuspension')}
+          accessibilityLabel={translate('timedPeriods.event.suspension_end', { side })}
+          onPress={() => dispatchAction({ type: 'suspension_end', sideIndex, value: seq })}
+          style={sharedStyles.fill}
+          testID={`end-suspension-button-${seq}`}
+        />
+      </View>
+    </>
   );
 }
 
-/** Shows how many players are suspended, and opens their list, where a suspension can be ended early. */
+/** Shows how many players are suspended, and opens their list, where a suspension can be extended or ended early. */
 export function SuspensionsButton({ session }: { session: TimedSession }): ReactElement {
   const { translate } = useTranslator();
   const [isOpen, setIsOpen] = useState(false);

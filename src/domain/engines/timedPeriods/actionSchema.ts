@@ -37,7 +37,7 @@ export const actionSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('penalty'), detail: z.object({ penaltyType: z.literal(PENALTY_KINDS) }) }),
   /** `value` is the `seq` of the suspension. */
-  z.object({ type: z.literal('suspension_end'), value: z.int().min(1) }),
+  z.object({ type: z.literal(['suspension_end', 'suspension_extend']), value: z.int().min(1) }),
   ...CLOCK_ACTION_SCHEMAS,
   z.object({
     type: z.literal('period_start'),

@@ -7,7 +7,7 @@ import { applySetScore } from './scoreForm';
 import { applyScore } from './scoring';
 import { toggleShotClockHold } from './shotClock';
 import { createShotClock, getSide, updateSide, type Break, type TimedPeriodsState } from './state';
-import { endPossessionSuspensions, removeSuspension } from './suspensions';
+import { endPossessionSuspensions, extendSuspension, removeSuspension } from './suspensions';
 import { applyTimeout } from './timeouts';
 
 function startBreak(
@@ -51,6 +51,8 @@ export function applyEvent(
       return applyPenalty(state, sideIndex, event, rules);
     case 'suspension_end':
       return removeSuspension(state, sideIndex, event.value, event.playedTimeMs, rules);
+    case 'suspension_extend':
+      return extendSuspension(state, sideIndex, event.value, event.playedTimeMs, rules);
     case 'clock_start':
       return { ...state, activeBreak: null, playClock: null };
     case 'clock_adjust':

@@ -137,6 +137,12 @@ describe('cards', () => {
     expect(driver.state.sides[0]).toMatchObject({ yellowCardCount: 2, redCardCount: 1 });
   });
 
+  it('extends a field hockey yellow card to ten minutes', () => {
+    const driver = new TimedMatchDriver('fieldHockey').addPenalty(0, 'yellowCard').runClock(MINUTE_MS);
+    driver.recordActions({ type: 'suspension_extend', sideIndex: 0, value: 1 });
+    expect(listRemainingSeconds(driver)).toEqual([540]);
+  });
+
   it('gives no red for yellows of two players', () => {
     const driver = new TimedMatchDriver('football')
       .addPenalty(0, 'yellowCard', 7)

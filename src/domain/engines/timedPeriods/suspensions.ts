@@ -1,8 +1,10 @@
+import { HOUR_MS } from '../../core/durations';
 import { getOpponentIndex } from '../../core/sides';
 import type { TimedPeriodsRules } from './rules';
 import { getSide, updateSide, type Suspension, type TimedPeriodsState } from './state';
 
 export const MAX_SUSPENSION_COUNT = 10;
+export const MAX_SUSPENSION_MS = HOUR_MS;
 
 export function getSuspensionEndMs(suspension: Suspension): number {
   return suspension.startPlayedTimeMs + suspension.durationMs;
@@ -75,6 +77,26 @@ export function removeSuspension(
 ): TimedPeriodsState {
   const suspensions = getActiveSuspensions(state, sideIndex, playedTimeMs).filter(
     (other) => other.seq !== seq,
+  );
+  return setSuspensions(state, sideIndex, suspensions, playedTimeMs, rules);
+}
+
+/** The length that the rules give the suspension's kind, which each extension adds again. */
+export function getExtensionMs(suspension: Suspension, rules: TimedPeriodsRules): number {
+  return rules.penaltyTypes.find(({ kind }) => kind === suspension.kind)?.durationMs ?? 0;
+}
+
+export function extendSuspension(
+  state: TimedPeriodsState,
+  sideIndex: number,
+  seq: number | undefined,
+  playedTimeMs: number,
+  rules: TimedPeriodsRules,
+): TimedPeriodsState {
+  const suspensions = getActiveSuspensions(state, sideIndex, playedTimeMs).map((suspension) =>
+    suspension.seq === seq
+      ? { ...suspension, durationMs: suspension.durationMs + getExtensionMs(suspension, rules) }
+      : suspension,
   );
   return setSuspensions(state, sideIndex, suspensions, playedTimeMs, rules);
 }

@@ -12,7 +12,7 @@ import { validateSetScore } from './scoreForm';
 import { findScoreType, isScoreAvailable } from './scoring';
 import { canTakeAttempt } from './shootOut';
 import { getSide, type TimedPeriodsState } from './state';
-import { getActiveSuspensions, MAX_SUSPENSION_COUNT } from './suspensions';
+import { getActiveSuspensions, MAX_SUSPENSION_COUNT, MAX_SUSPENSION_MS } from './suspensions';
 import { getRemainingTimeoutCount } from './timeouts';
 
 /** The last part of a `timedPeriods.rejection` key, or null when the event is allowed. */
@@ -26,6 +26,7 @@ const SIDE_EVENT_TYPES: ReadonlySet<string> = new Set([
   'timeout',
   'penalty',
   'suspension_end',
+  'suspension_extend',
   'penalty_corner',
   'possession',
   'shoot_out',
@@ -101,6 +102,16 @@ function checkPenalty(state: TimedPeriodsState, sideIndex: number, event: MatchE
   return isFull ? 'tooManyPenalties' : null;
 }
 
+function checkSuspension(state: TimedPeriodsState, sideIndex: number, event: MatchEvent): Reason {
+  const suspension = getActiveSuspensions(state, sideIndex, event.playedTimeMs).find(
+    ({ seq }) => seq === event.value,
+  );
+  if (!suspension) return 'noSuspension';
+  return event.type === 'suspension_extend' && suspension.durationMs >= MAX_SUSPENSION_MS
+    ? 'suspensionTooLong'
+    : null;
+}
+
 function checkReading(state: TimedPeriodsState, readingMs: number, rules: TimedPeriodsRules): Reason {
   if (getStage(state.periodIndex, rules) === 'shootOut') return 'inShootOut';
   const elapsedMs = getElapsedAtReading(readingMs, state.periodIndex, rules);
@@ -130,10 +141,9 @@ function findReason(state: TimedPeriodsState, event: MatchEvent, rules: TimedPer
       );
     case 'penalty':
       return checkPenalty(state, sideIndex, event);
-    case 'suspension_end': {
-      const suspensions = getActiveSuspensions(state, sideIndex, event.playedTimeMs);
-      return suspensions.some(({ seq }) => seq === event.value) ? null : 'noSuspension';
-    }
+    case 'suspension_end':
+    case 'suspension_extend':
+      return checkSuspension(state, sideIndex, event);
     case 'clock_stop':
       return null;
     case 'clock_adjust':
