@@ -27,3 +27,8 @@ export function sumItems(values: readonly number[]): number {
 export function createRange(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
+
+/** Returns a copy of `items` followed by `item`. Concatenating two arrays is a block copy, unlike a spread. */
+export function appendItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.concat([item]);
+}

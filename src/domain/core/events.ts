@@ -30,7 +30,7 @@ export const matchActionSchema = z.object({
   playerSnapshot: playerSnapshotSchema.optional(),
 });
 
-export const matchEventSchema = matchActionSchema.extend({
+const eventFieldsSchema = matchActionSchema.extend({
   id: idSchema,
   matchId: idSchema,
   /** 1-based position in the log. */
@@ -53,6 +53,9 @@ export const matchEventSchema = matchActionSchema.extend({
   /** True when an expiry produced the event. */
   isAutomatic: z.boolean().optional(),
 });
+
+/** Compiled, since a resume or an import validates every event of a log. */
+export const matchEventSchema = z.compile(eventFieldsSchema);
 
 export type PlayerSnapshot = z.infer<typeof playerSnapshotSchema>;
 export type MatchAction = z.infer<typeof matchActionSchema>;

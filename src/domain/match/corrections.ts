@@ -1,3 +1,4 @@
+import { appendItem } from '../core/arrays';
 import type { MatchAction, MatchEvent } from '../core/events';
 import type { Label } from '../core/label';
 import { findEntry, isLiveEntry } from '../core/undo';
@@ -39,7 +40,7 @@ function recordRetroactiveEvent(
     periodIndex,
     ...position,
   };
-  const corrected = replayMatch(session.match, session.events.concat(event));
+  const corrected = replayMatch(session.match, appendItem(session.events, event));
   const rejection = findStep(corrected, event.seq)?.rejection ?? null;
   return { session: rejection ? session : updateMatchState(corrected, session.clock), rejection };
 }

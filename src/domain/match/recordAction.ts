@@ -1,3 +1,4 @@
+import { appendItem } from '../core/arrays';
 import { createClockSnapshot, stopClock, type ClockState } from '../core/clock';
 import type { MatchAction, MatchEvent } from '../core/events';
 import type { Label } from '../core/label';
@@ -41,8 +42,8 @@ function appendLiveEvent(session: MatchSession, newEvent: MatchEvent): MatchSess
     clock === session.clock
       ? newEvent
       : { ...newEvent, clockBefore: getClockBefore(session.clock, newEvent) };
-  const events = session.events.concat(event);
-  const steps = session.steps.concat({ ...step, event });
+  const events = appendItem(session.events, event);
+  const steps = appendItem(session.steps, { ...step, event });
   return updateMatchState({ ...session, events, steps, state: step.after }, clock);
 }
 

@@ -1,3 +1,4 @@
+import { appendItem } from '../core/arrays';
 import { createClockSnapshot, restoreClockSnapshot, type ClockState } from '../core/clock';
 import type { MatchEvent } from '../core/events';
 import { findEntry, findRedoTarget, findUndoTarget } from '../core/undo';
@@ -18,7 +19,7 @@ export function getRedoTarget(session: MatchSession): MatchEvent | undefined {
 
 /** Equals `replayMatch` with `event` appended, without the replay when only the last step changes. */
 function appendReversal(session: MatchSession, event: MatchEvent): MatchSession {
-  const events = session.events.concat(event);
+  const events = appendItem(session.events, event);
   const target = findEntry(events, event.targetSeq);
   const lastStep = session.steps.at(-1);
   if (event.type === 'undo' && target && lastStep?.event.seq === target.seq && !isRetroactive(target)) {
@@ -30,7 +31,7 @@ function appendReversal(session: MatchSession, event: MatchEvent): MatchSession 
     const undoneBy = new Map(session.undoneBy);
     undoneBy.delete(restored.seq);
     const step = createReplayStep(session.sport.engine, session.state, restored, session.rules);
-    return { ...session, events, undoneBy, steps: session.steps.concat(step), state: step.after };
+    return { ...session, events, undoneBy, steps: appendItem(session.steps, step), state: step.after };
   }
   return replayMatch(session.match, events);
 }
