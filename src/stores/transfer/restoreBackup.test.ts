@@ -1,0 +1,147 @@
+import JSZip from 'jszip';
+import { CompetitionDriver } from '../../../test/support/CompetitionDriver';
+import { MatchDriver } from '../../../test/support/MatchDriver';
+import { createTeam, createTeamRecords, LIONS } from '../../../test/support/savedTeams';
+import {
+  createFullSeed,
+  launchSeededStores,
+  launchStores,
+  readDeviceContent,
+  readRawContent,
+} from '../../../test/support/transferDevice';
+import { createEndAction } from '../../domain/match/outcome';
+
+const HOME_BASKET = { type: 'score', sideIndex: 0, value: 2 };
+const AWAY_BASKET = { type: 'score', sideIndex: 1, value: 2 };
+
+const createBackupOf = async (seed) => (await launchSeededStores(seed)).createBackupBytes();
+
+async function restoreOnto(localSeed, backupSeed) {
+  const app = await launchSeededStores(localSeed);
+  await app.restoreFile(await createBackupOf(backupSeed));
+  return readDeviceContent(app.device);
+}
+
+/** The session after one basket, and two different continuations of it. */
+function playVersions() {
+  const driver = new MatchDriver('basketball').recordActions(HOME_BASKET);
+  const earlier = driver.session;
+  const later = driver.recordActions(HOME_BASKET, createEndAction()).session;
+  driver.session = earlier;
+  return { earlier, later, diverged: driver.recordActions(AWAY_BASKET).session };
+}
+
+describe('a backup', () => {
+  test('holds no installId', async () => {
+    const app = await launchSeededStores(createFullSeed());
+    const zip = await JSZip.loadAsync(await app.createBackupBytes());
+    const texts = await Promise.all(zip.file(/./).map((entry) => entry.async('string')));
+    expect(texts.join()).not.toContain(app.settings.getState().settings.installId);
+  });
+
+  test('leaves out and counts an unreadable match', async () => {
+    const seed = createFullSeed();
+    const app = await launchSeededStores(seed);
+    app.device.storage.items.set(`match:${seed.matches[0].match.id}`, '{');
+    expect((await app.transfer.getState().createBackup()).skippedMatchCount).toBe(1);
+  });
+
+  test('with one damaged match is refused before anything is written', async () => {
+    const zip = await JSZip.loadAsync(await createBackupOf(createFullSeed()));
+    zip.file(zip.file(/^matches/)[0].name, '{"schemaVersion":1}');
+    const app = await launchStores();
+    const contentBefore = readRawContent(app.device);
+    expect(await app.restoreFile(await zip.generateAsync({ type: 'uint8array' }))).toEqual({
+      kind: 'refused',
+      reason: 'damaged',
+    });
+    expect(readRawContent(app.device)).toEqual(contentBefore);
+  });
+});
+
+describe('restore', () => {
+  test('reports what it added', async () => {
+    const status = await (await launchStores()).restoreFile(await createBackupOf(createFullSeed()));
+    expect(status.addedCounts).toEqual({ matches: 1, teams: 2, players: 2, presets: 1, competitions: 1 });
+  });
+
+  test('changes nothing the second time', async () => {
+    const bytes = await createBackupOf(createFullSeed());
+    const app = await launchStores();
+    await app.restoreFile(bytes);
+    const contentBefore = readRawContent(app.device);
+    await app.restoreFile(bytes);
+    expect(readRawContent(app.device)).toEqual(contentBefore);
+  });
+
+  test('keeps local teams, edited ones included', async () => {
+    const localTeams = [createTeam('bears', 'Bears'), { ...LIONS, name: 'Lions B' }];
+    const { teams } = await restoreOnto({ records: createTeamRecords(localTeams) }, createFullSeed());
+    expect(teams.map(({ name }) => name)).toEqual(['Bears', 'Hawks', 'Lions B']);
+  });
+
+  test('takes only the settings that are still at their default', async () => {
+    const { settings } = await restoreOnto(
+      { settings: { usageStatsOn: false } },
+      { settings: { sound: false } },
+    );
+    expect(settings).toMatchObject({ usageStatsOn: false, sound: false });
+  });
+
+  test('keeps a local match that went on after the backup', async () => {
+    const { earlier, later } = playVersions();
+    const { matches } = await restoreOnto({ matches: [later] }, { matches: [earlier] });
+    expect(matches).toEqual([{ match: later.match, events: later.events }]);
+  });
+
+  test('brings a local match up to its later version in the backup', async () => {
+    const { earlier, later } = playVersions();
+    const { matches } = await restoreOnto({ matches: [earlier] }, { matches: [later] });
+    expect(matches).toEqual([{ match: later.match, events: later.events }]);
+  });
+
+  test('keeps both versions of a match that went on differently', async () => {
+    const { later, diverged } = playVersions();
+    const { matches } = await restoreOnto({ matches: [diverged] }, { matches: [later] });
+    expect(matches.map(({ match, events }) => [match.source, events.length])).toEqual([
+      ['local', diverged.events.length],
+      ['imported', later.events.length],
+    ]);
+  });
+
+  describe('of a competition that the device has', () => {
+    const createLeagueSeed = (fixtureCount, name = 'Winter Cup') => ({
+      records: {
+        'competition:league-1': new CompetitionDriver('league', 4, { name }).playFixtures(fixtureCount)
+          .competition,
+      },
+    });
+
+    test('adds the results entered since', async () => {
+      const { competitions } = await restoreOnto(createLeagueSeed(1), createLeagueSeed(3));
+      expect(competitions[0].entries).toHaveLength(3);
+    });
+
+    test('keeps a local change', async () => {
+      const { competitions } = await restoreOnto(createLeagueSeed(1, 'Spring Cup'), createLeagueSeed(3));
+      expect(competitions[0].name).toBe('Spring Cup');
+    });
+  });
+
+  test('completes when it is run again after an interruption at any write', async () => {
+    const source = await launchSeededStores(createFullSeed());
+    const bytes = await source.createBackupBytes();
+    const expectedContent = await readDeviceContent(source.device);
+    let allowedWriteCount = 0;
+    for (let isInterrupted = true; isInterrupted; allowedWriteCount++) {
+      const { device, restoreFile } = await launchStores();
+      const firstFailingIndex = device.storage.writeCount + allowedWriteCount;
+      device.storage.shouldFailWrite = (writeIndex) => writeIndex >= firstFailingIndex;
+      isInterrupted = (await restoreFile(bytes)).kind === 'restoreInterrupted';
+      device.storage.shouldFailWrite = () => false;
+      await (await launchStores(device)).restoreFile(bytes);
+      expect(await readDeviceContent(device)).toEqual(expectedContent);
+    }
+    expect(allowedWriteCount).toBeGreaterThan(10);
+  });
+});
