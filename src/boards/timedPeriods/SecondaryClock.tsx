@@ -62,7 +62,12 @@ export function SecondaryClock({ session, rect }: SecondaryClockProps): ReactEle
   }
   const shotClock = getShotClockTimer(session);
   if (shotClock) {
-    const caption = translate('timedPeriods.board.shotClock', { seconds: rules.shotClockMs / SECOND_MS });
+    // Hebrew names basketball's shot clock by its 24 seconds.
+    const caption = translate(
+      rules.shotClockMs === 24 * SECOND_MS
+        ? 'timedPeriods.board.shotClock24'
+        : 'timedPeriods.board.shotClock',
+    );
     return (
       <HeaderCountdown
         caption={caption}
