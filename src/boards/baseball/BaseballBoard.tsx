@@ -7,8 +7,6 @@ import {
   isBottomHalf,
   type BaseballState,
 } from '../../domain/engines/baseball/baseballState';
-import { getSideNames } from '../../domain/match/match';
-import { getResultLabel } from '../../domain/match/resultLabel';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { BoardProps } from '../boardProps';
 import { BoardBanner } from '../parts/BoardBanner';
@@ -19,6 +17,7 @@ import { CountDots } from '../parts/CountDots';
 import { Digits } from '../parts/Digits';
 import { NameBand } from '../parts/NameBand';
 import { alignRect, splitColumns, splitRows } from '../parts/rect';
+import { useResultText } from '../parts/useResultText';
 import { getBaseballLayout } from './baseballLayout';
 import { Diamond } from './Diamond';
 import { LineScore } from './LineScore';
@@ -78,12 +77,12 @@ function Count({ session: { state, rules }, area }: BaseballBoardProps): ReactEl
 }
 
 export function BaseballBoard({ session, area }: BaseballBoardProps): ReactElement {
-  const { translate, translateLabel } = useTranslator();
+  const { translate } = useTranslator();
   const { state, match } = session;
   const layout = getBaseballLayout(area);
-  const resultLabel = getResultLabel(session);
+  const resultText = useResultText(session);
   const [lineScoreRect, resultRect] = splitRows(layout.lineScore, [21, 9], layout.lineScore.height * 0.04);
-  const battingSideIndex = resultLabel ? null : getBattingSideIndex(state.halfIndex);
+  const battingSideIndex = resultText ? null : getBattingSideIndex(state.halfIndex);
   return (
     <>
       {layout.sides.map(({ name, score }, sideIndex) => (
@@ -103,19 +102,15 @@ export function BaseballBoard({ session, area }: BaseballBoardProps): ReactEleme
           />
         </Fragment>
       ))}
-      <LineScore session={session} rect={resultLabel ? lineScoreRect : layout.lineScore} />
-      {resultLabel ? (
+      <LineScore session={session} rect={resultText ? lineScoreRect : layout.lineScore} />
+      {resultText ? (
         <>
           <BoardText text={translate('baseball.ending.final')} rect={layout.inning} />
           <BoardIcon icon="baseball" rect={layout.diamond} />
           {state.ending !== null && state.ending !== 'final' && (
             <BoardText text={translate(`baseball.ending.${state.ending}`)} rect={layout.count} />
           )}
-          <BoardBanner
-            text={translateLabel(resultLabel, getSideNames(match))}
-            rect={resultRect}
-            testID="board-result"
-          />
+          <BoardBanner text={resultText} rect={resultRect} testID="board-result" />
         </>
       ) : (
         <>

@@ -20,7 +20,8 @@ import { NameBand } from '../parts/NameBand';
 import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 
 /** A longer game shows the innings up to the current one. */
-const MAX_SHOWN_INNING_COUNT = 10;
+const MAX_SHOWN_INNING_COUNT = { wide: 10, narrow: 6 };
+const MIN_WIDE_ASPECT_RATIO = 4;
 const TOTALS = ['runs', 'hits', 'errors'] as const;
 const NAME_COLUMN_WEIGHT = 3.4;
 
@@ -44,7 +45,9 @@ export function LineScore({ session: { state, rules, match }, rect }: LineScoreP
   const { theme } = useBoardAppearance();
   const { translate } = useTranslator();
   const inningNumber = getInningNumber(state.halfIndex);
-  const firstIndex = Math.max(0, inningNumber - MAX_SHOWN_INNING_COUNT);
+  const shownCount =
+    MAX_SHOWN_INNING_COUNT[rect.width / rect.height < MIN_WIDE_ASPECT_RATIO ? 'narrow' : 'wide'];
+  const firstIndex = Math.max(0, inningNumber - shownCount);
   const inningColumns = getLineScore(state, getListedInningCount(state, rules)).map(
     (scores, inningIndex): Column => ({
       id: `inning${inningIndex + 1}`,
@@ -59,7 +62,7 @@ export function LineScore({ session: { state, rules, match }, rect }: LineScoreP
     }),
   );
   const columns: Column[] = [
-    ...inningColumns.slice(firstIndex, firstIndex + MAX_SHOWN_INNING_COUNT),
+    ...inningColumns.slice(firstIndex, firstIndex + shownCount),
     ...TOTALS.map((total) => ({
       id: total,
       heading: translate(`baseball.board.${total}`),

@@ -31,7 +31,7 @@ import { OverStrip } from './OverStrip';
 
 type CricketBoardProps = BoardProps<CricketRules, CricketState>;
 
-/** A free hit, the target, the powerplay or the innings, whichever applies first. */
+/** A free hit, the powerplay or the innings, whichever applies first. */
 function InningsPhase({ session: { state, rules }, area }: CricketBoardProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { translate, translateLabel } = useTranslator();
@@ -88,10 +88,10 @@ export function CricketBoard({ session, area }: CricketBoardProps): ReactElement
   const { sideIndex, ballCount, over } = innings;
   const isUpright = area.height > area.width;
   const layout = getCricketLayout(area, sideIndex === 0);
-  const [wicketsLabel, wicketsValue] = splitRows(layout.wickets, [8, 35], layout.wickets.height * 0.03);
+  const [wicketsLabel, wicketsValue] = splitRows(layout.wickets, [8, 28, 5], layout.wickets.height * 0.03);
   const [oversLabel, oversValue, rateLabel, rateValue] = splitRows(
     layout.overs,
-    [8, 17, 7, 10],
+    [8, 19, 7, 9],
     layout.overs.height * 0.02,
   );
   return (
@@ -119,11 +119,10 @@ export function CricketBoard({ session, area }: CricketBoardProps): ReactElement
         testID="board-wickets"
       />
       <BoardText text={translate('cricket.board.overs')} rect={oversLabel} />
-      <Digits
+      <BoardText
         text={formatOvers(ballCount, rules)}
         rect={oversValue}
         color={theme.accent}
-        minDigitCount={3}
         testID="board-overs"
       />
       <BoardText text={translate('cricket.board.runRate')} rect={rateLabel} />

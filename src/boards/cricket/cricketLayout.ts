@@ -38,7 +38,7 @@ function getLandscapeLayout(area: Rect, isHomeBatting: boolean): CricketLayout {
   const [batting, fieldingSide] = splitSides(sides, [56, 9.5], gap, isHomeBatting);
   const [nameRow, scoreRow] = splitRows(batting, [10, 44.5], gap);
   const [battingName, phase] = splitColumns(nameRow, [60, 40], gap);
-  const [runs, wickets, overs] = splitColumns(scoreRow, [58, 19, 23], gap);
+  const [runs, wickets, overs] = splitColumns(scoreRow, [60, 20, 20], gap * 2.5);
   const [thisOver, extras] = splitColumns(overRow, [72, 28], gap);
   return { battingName, phase, runs, wickets, overs, fieldingSide, thisOver, extras, situation };
 }

@@ -15,17 +15,16 @@ interface LegCountersProps {
   rect: Rect;
 }
 
-/** A player's legs, after the sets in a match of sets. Side by side in a wide `rect`, stacked in a tall one. */
+/** A player's legs, after the sets in a match of sets. */
 export function LegCounters({ player, sideIndex, rules, rect }: LegCountersProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { translate } = useTranslator();
   const legs = { name: 'legs', count: player.legCount } as const;
   const counters = hasSets(rules) ? [{ name: 'sets', count: player.setCount } as const, legs] : [legs];
-  const splitRect = rect.width > rect.height ? splitColumns : splitRows;
-  const cells = splitRect(
+  const cells = splitColumns(
     rect,
     counters.map(() => 1),
-    Math.max(rect.width, rect.height) * 0.06,
+    rect.width * 0.1,
   );
   return (
     <>

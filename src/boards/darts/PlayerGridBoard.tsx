@@ -1,24 +1,30 @@
 import { Fragment, type ReactElement } from 'react';
 import { createRange, getItem } from '../../domain/core/arrays';
-import type { DartsRules } from '../../domain/engines/darts/dartsRules';
+import { hasSets, type DartsRules } from '../../domain/engines/darts/dartsRules';
 import type { DartsState } from '../../domain/engines/darts/dartsState';
+import { useTranslator } from '../../translations/TranslatorContext';
 import type { BoardProps } from '../boardProps';
 import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
+import { BoardText } from '../parts/BoardText';
 import { Digits } from '../parts/Digits';
 import { NameBand } from '../parts/NameBand';
-import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
-import { LegCounters } from './LegCounters';
+import { alignRect, insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 import { PlayerFigures } from './PlayerFigures';
 import { VisitStatus } from './VisitStatus';
 
 /** Up to this many players, an upright board has one column. */
 const MAX_SINGLE_COLUMN_COUNT = 4;
+/** Up to this many players, a landscape board has one row. */
+const MAX_SINGLE_ROW_COUNT = 3;
+/** A cell's content is at most this high for its width, which limits the digits. */
+const MAX_CELL_HEIGHT_RATIO = 1.1;
 
-/** One cell for each player in reading order: in two rows, or in one or two columns on an upright board. */
+/** One cell for each player in reading order: in one or two rows, or on an upright board in one or two columns. */
 function getCells(rect: Rect, playerCount: number, isUpright: boolean, gap: number): Rect[] {
   const uprightColumnCount = playerCount > MAX_SINGLE_COLUMN_COUNT ? 2 : 1;
-  const columnCount = isUpright ? uprightColumnCount : Math.ceil(playerCount / 2);
+  const landscapeColumnCount = playerCount > MAX_SINGLE_ROW_COUNT ? Math.ceil(playerCount / 2) : playerCount;
+  const columnCount = isUpright ? uprightColumnCount : landscapeColumnCount;
   const createWeights = (count: number): number[] => createRange(count).map(() => 1);
   return splitRows(rect, createWeights(Math.ceil(playerCount / columnCount)), gap).flatMap((row) =>
     splitColumns(row, createWeights(columnCount), gap),
@@ -28,6 +34,7 @@ function getCells(rect: Rect, playerCount: number, isUpright: boolean, gap: numb
 /** The board for three to eight players. The thrower's cell is outlined. */
 export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsState>): ReactElement {
   const { theme } = useBoardAppearance();
+  const { translate } = useTranslator();
   const { state, rules, match } = session;
   const isUpright = area.height > area.width;
   const gap = Math.min(area.width, area.height) * 0.016;
@@ -41,15 +48,20 @@ export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsS
       {state.players.map((player, sideIndex) => {
         const cell = getItem(cells, sideIndex);
         const isThrower = sideIndex === state.throwerIndex;
-        const [nameRect, scoreRow, figuresRect] = splitRows(insetRect(cell, gap), [8, 21, 6], gap / 2);
-        const [scoreRect, legsRect] = splitColumns(scoreRow, [78, 20], gap);
+        const content = insetRect(cell, gap * 1.2);
+        const [nameRect, scoreRect, legsRect, figuresRect] = splitRows(
+          alignRect(content, content.width, Math.min(content.height, content.width * MAX_CELL_HEIGHT_RATIO)),
+          [7.5, 18, 5.5, 4.5],
+          gap * 0.6,
+        );
+        const legsText = translate(hasSets(rules) ? 'darts.board.setsAndLegs' : 'darts.board.legs', {
+          sets: player.setCount,
+          legs: player.legCount,
+        });
         return (
           <Fragment key={sideIndex}>
-            <BoardBox
-              rect={cell}
-              borderColor={isThrower ? theme.accent : theme.unlitDigit}
-              radius={gap * 1.5}
-            />
+            <BoardBox rect={cell} color={isThrower ? theme.accent : theme.unlitDigit} radius={gap * 1.5} />
+            <BoardBox rect={insetRect(cell, gap * 0.4)} color={theme.bg} radius={gap * 1.1} />
             <NameBand
               team={getItem(match.sides, sideIndex).teamSnapshot}
               rect={nameRect}
@@ -63,7 +75,12 @@ export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsS
               pulses
               testID={`board-score-${sideIndex}`}
             />
-            <LegCounters player={player} sideIndex={sideIndex} rules={rules} rect={legsRect} />
+            <BoardText
+              text={legsText}
+              rect={legsRect}
+              color={theme.accent}
+              testID={`board-legs-${sideIndex}`}
+            />
             <PlayerFigures player={player} sideIndex={sideIndex} rect={figuresRect} />
           </Fragment>
         );

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { useResultText } from '../../boards/parts/useResultText';
 import { createPlayAction } from '../../domain/engines/baseball/baseballActions';
 import { getPeriodLabel } from '../../domain/engines/baseball/baseballLabels';
 import type { BaseballRules } from '../../domain/engines/baseball/baseballRules';
 import { getBattingSideIndex, type BaseballState } from '../../domain/engines/baseball/baseballState';
 import type { Play } from '../../domain/engines/baseball/plays';
-import { getSideNames } from '../../domain/match/match';
-import { getResultLabel } from '../../domain/match/resultLabel';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { PanelProps } from '../controlDef';
 import { ActionTool } from '../parts/ActionTool';
+import { ConfirmedActionTool } from '../parts/ConfirmedActionTool';
 import { ControlToolbar } from '../parts/ControlToolbar';
 import { PadMenu } from '../parts/PadMenu';
 import { PadSummary } from '../parts/PadSummary';
@@ -30,20 +30,16 @@ const OTHER_PLAYS: readonly Play[] = [
 ];
 
 export function BaseballPanel({ session }: PanelProps<BaseballRules, BaseballState>): ReactElement {
-  const { translate, translateLabel } = useTranslator();
+  const { translate } = useTranslator();
   const [showsOtherPlays, setShowsOtherPlays] = useState(false);
   const { state, rules } = session;
-  const resultLabel = getResultLabel(session);
+  const resultText = useResultText(session);
 
-  if (state.ending && resultLabel) {
+  if (state.ending && resultText) {
     return (
       <>
         <ControlToolbar />
-        <PadSummary
-          icon="trophy"
-          title={translateLabel(resultLabel, getSideNames(session.match))}
-          caption={translate(`baseball.ending.${state.ending}`)}
-        />
+        <PadSummary icon="trophy" title={resultText} caption={translate(`baseball.ending.${state.ending}`)} />
       </>
     );
   }
@@ -63,7 +59,9 @@ export function BaseballPanel({ session }: PanelProps<BaseballRules, BaseballSta
           action={createPlayAction(state, 'error', rules)}
           testID="play-button-error"
         />
-        <ActionTool
+        <ConfirmedActionTool
+          title={translate('baseball.control.endHalfTitle')}
+          message={translate('baseball.control.endHalfMessage')}
           icon="flag-outline"
           label={translate('baseball.control.endHalf')}
           action={{ type: 'period_end', sideIndex }}

@@ -11,6 +11,7 @@ import { getSideNames } from '../../domain/match/match';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { PanelProps } from '../controlDef';
 import { ActionTool } from '../parts/ActionTool';
+import { ConfirmedActionTool } from '../parts/ConfirmedActionTool';
 import { ControlToolbar, ToolButton } from '../parts/ControlToolbar';
 import { PadMenu } from '../parts/PadMenu';
 import { TurnPad } from '../parts/TurnPad';
@@ -22,14 +23,11 @@ export function CricketPanel({ session }: PanelProps<CricketRules, CricketState>
   const [isAwardingPenalty, setIsAwardingPenalty] = useState(false);
   const { state, rules } = session;
   const { sideIndex } = getCurrentInnings(state);
+  const isComplete = isInningsComplete(state, rules);
 
   function renderPad(): ReactElement {
     if (!isAwardingPenalty) {
-      return isInningsComplete(state, rules) ? (
-        <InningsBreak session={session} />
-      ) : (
-        <DeliveryPad session={session} />
-      );
+      return isComplete ? <InningsBreak session={session} /> : <DeliveryPad session={session} />;
     }
     const items = getSideNames(session.match).map((side, awardedSideIndex) => ({
       label: translate('cricket.event.penalty', { value: PENALTY_RUNS, side }),
@@ -46,14 +44,17 @@ export function CricketPanel({ session }: PanelProps<CricketRules, CricketState>
   return (
     <>
       <ControlToolbar>
-        {state.hasStarted ? (
-          <ActionTool
+        {state.hasStarted && !isComplete && (
+          <ConfirmedActionTool
+            title={translate('cricket.control.closeInningsTitle')}
+            message={translate('cricket.control.closeInningsMessage')}
             icon="flag-outline"
             label={translate('cricket.control.closeInnings')}
             action={{ type: 'period_end', sideIndex }}
             testID="end-period-button"
           />
-        ) : (
+        )}
+        {!state.hasStarted && (
           <ActionTool
             icon="swap-horizontal"
             label={translate('cricket.control.batsFirst')}

@@ -158,9 +158,8 @@ export function DeliveryPad({ session }: PanelProps<CricketRules, CricketState>)
           testID="wicket-button"
         />
         <ControlButton
-          label="5/7"
+          label={translate('cricket.control.moreRuns')}
           accessibilityLabel={translate('cricket.control.moreRuns')}
-          fontSize={fontSizes.heading}
           onPress={() => setMenu('moreRuns')}
           testID="more-runs-button"
         />

@@ -123,7 +123,10 @@ export function VisitKeypad({ session }: PanelProps<DartsRules, DartsState>): Re
         <ActionButton
           action={{ type: 'bust', sideIndex: throwerIndex }}
           label={translate('darts.correction.bust')}
-          accessibilityLabel={translate('darts.event.bust', { side })}
+          accessibilityLabel={translate('darts.control.scoreFor', {
+            score: translate('darts.correction.bust'),
+            side,
+          })}
           onLogged={clearText}
           testID="bust-button"
         />

@@ -19,7 +19,7 @@ export const baseballActionSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('play'),
-    value: z.undefined().optional(),
+    value: z.literal(0),
     detail: z.object({ play: z.enum(PLAY_NAMES) }),
   }),
   z.object({ type: z.literal(['ball', 'strike', 'foul_ball', 'period_end']) }),
@@ -45,9 +45,7 @@ export function createPlayAction(
   runCount = getUsualRunCount(state, play, rules),
 ): MatchAction {
   const sideIndex = getBattingSideIndex(state.halfIndex);
-  return runCount > 0
-    ? { type: 'score', sideIndex, value: runCount, detail: { play } }
-    : { type: 'play', sideIndex, detail: { play } };
+  return { type: runCount > 0 ? 'score' : 'play', sideIndex, value: runCount, detail: { play } };
 }
 
 /** The walk or strikeout that `pitch` completes, or null. A foul ball is never the last strike. */

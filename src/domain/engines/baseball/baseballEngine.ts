@@ -12,6 +12,7 @@ import {
   getBattingSideIndex,
   getInningNumber,
   getLineScore,
+  isBottomHalf,
   UNPLAYED_HALF_MARK,
   type BaseballState,
 } from './baseballState';
@@ -36,7 +37,9 @@ function getMatchResult(state: BaseballState): MatchResult {
 /** The batter, for a hit or for runs batted in. */
 function getPlayerCredit(event: MatchEvent): PlayerCredit | null {
   if (event.type !== 'score' && event.type !== 'play') return null;
-  if (!getPlayDefinition(readPlay(event)).isHit && !event.value) return null;
+  const play = readPlay(event);
+  const hasRunsBattedIn = Boolean(event.value) && play !== 'runnersAdvance' && play !== 'doublePlay';
+  if (!getPlayDefinition(play).isHit && !hasRunsBattedIn) return null;
   return { sideIndex: getBattingSideIndex(event.periodIndex), prompt: { key: 'baseball.credit' } };
 }
 
@@ -62,6 +65,7 @@ export const baseballEngine: Engine<BaseballRules, BaseballState> = {
     lead: getItem(runs, 0) - getItem(runs, 1),
   }),
   getPeriodLabel,
+  getResultColumnIndex: (halfIndex) => (isBottomHalf(halfIndex) ? getInningNumber(halfIndex) - 1 : -1),
   getEventLabel,
   getRulesSummary,
   getCorrectionChoices,

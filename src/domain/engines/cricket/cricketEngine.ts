@@ -95,6 +95,7 @@ export const cricketEngine: Engine<CricketRules, CricketState> = {
   getMatchResult,
   getRunningScore,
   getPeriodLabel,
+  getResultColumnIndex: (inningsIndex) => (inningsIndex % 2 === 1 ? Math.floor(inningsIndex / 2) : -1),
   getEventLabel,
   getRulesSummary,
   getCorrectionChoices,

@@ -47,9 +47,16 @@ export function isFinishingDart(dart: Dart, outRule: OutRule): boolean {
   return outRule === 'straight' || dart.ring !== 'single';
 }
 
+const RING_PREFIXES: Record<Ring, string> = { single: '', double: 'D', treble: 'T' };
+
+/** The notation of a darts scoreboard in every language: "T20", "D16", "7", "25", "Bull", or "0" for a miss. */
+export function formatDart(dart: Dart): string {
+  return dart.points === BULL.points ? 'Bull' : `${RING_PREFIXES[dart.ring]}${getSegment(dart)}`;
+}
+
 /** "T20", "D16", "7", "25", "Bull" or "Miss". */
 export function getDartLabel(dart: Dart): Label {
   if (dart.points === MISS.points) return { key: 'darts.dart.miss' };
   if (dart.points === BULL.points) return { key: 'darts.dart.bull' };
-  return { key: `darts.dart.${dart.ring}`, params: { segment: getSegment(dart) } };
+  return { key: 'darts.dart.segment', params: { notation: formatDart(dart) } };
 }

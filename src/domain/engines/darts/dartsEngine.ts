@@ -1,3 +1,4 @@
+import { createRange, sumItems } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import { getLeaderIndex } from '../../core/sides';
 import type { Engine, MatchResult, RunningScore } from '../engine';
@@ -15,23 +16,27 @@ import {
   type Visit,
 } from './dartsState';
 
+/** Each leg's points, or each set's legs. A leg or set that Set Score skipped has no scores. */
+function listPeriodScores(state: DartsState, rules: DartsRules): (number | null)[][] {
+  const completedScores = createRange(sumItems(getMatchScores(state, rules))).map(
+    (periodIndex) =>
+      state.completedPeriods.find((period) => period.periodIndex === periodIndex)?.scores ??
+      state.players.map(() => null),
+  );
+  const legCounts = state.players.map((player) => player.legCount);
+  const hasOpenSet = hasSets(rules) && state.winnerIndex === null && sumItems(legCounts) > 0;
+  return hasOpenSet ? [...completedScores, legCounts] : completedScores;
+}
+
 function getMatchResult(state: DartsState, rules: DartsRules): MatchResult {
   const scores = getMatchScores(state, rules);
-  const legCounts = state.players.map((player) => player.legCount);
-  const hasOpenSet =
-    hasSets(rules) && state.winnerIndex === null && legCounts.some((legCount) => legCount > 0);
-  const periods = hasOpenSet
-    ? [...state.completedPeriods, { periodIndex: getPeriodIndex(state, rules), scores: legCounts }]
-    : state.completedPeriods;
+  const key = hasSets(rules) ? 'darts.period.setShort' : 'darts.period.legShort';
   return {
     scores,
     scoreTexts: scores.map(String),
-    periods: periods.map((period) => ({
-      label: {
-        key: hasSets(rules) ? 'darts.period.setShort' : 'darts.period.legShort',
-        params: { number: period.periodIndex + 1 },
-      },
-      scores: period.scores,
+    periods: listPeriodScores(state, rules).map((periodScores, periodIndex) => ({
+      label: { key, params: { number: periodIndex + 1 } },
+      scores: periodScores,
     })),
     isDecided: state.winnerIndex !== null,
     leaderSideIndex: getLeaderIndex(scores),

@@ -37,14 +37,15 @@ function getThrowCaption(
   };
 }
 
+/** `sideIndex` is undefined for an added throw that no longer counts. */
 function getThrowTitle(event: MatchEvent, sideIndex: number | undefined): Label {
-  if (event.type === 'bust') return { key: 'darts.event.bust', sideIndex };
   const dart = readDart(event);
-  return {
-    key: 'darts.event.score',
-    params: { score: dart ? getDartLabel(dart) : (event.value ?? 0) },
-    sideIndex,
+  const total = {
+    key: event.type === 'bust' ? 'darts.correction.bust' : 'darts.event.total',
+    params: { total: event.value ?? 0 },
   };
+  const score = dart ? getDartLabel(dart) : total;
+  return sideIndex === undefined ? score : { key: 'darts.event.score', params: { score }, sideIndex };
 }
 
 export function getEventLabel(
