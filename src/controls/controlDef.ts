@@ -13,6 +13,8 @@ export interface ControlDef<PanelRules = Rules, State = unknown> {
   Panel: ComponentType<PanelProps<PanelRules, State>>;
   /** The height at which the panel's targets reach their minimum size. The preview shrinks to leave it; at most 400. */
   minHeight: number;
+  /** Replaces `minHeight` once the match is decided, for a panel that then shows only the result. */
+  decidedMinHeight?: number;
   /** True when the panel shows the board's content itself, as the chess clock does. */
   hidesPreview?: boolean;
   /** True when the panel has `SideColumns`, which the operator can swap. */

@@ -5,7 +5,7 @@ import { Dialog } from '../components/Dialog';
 import { DialogActions } from '../components/DialogActions';
 import { TextField } from '../components/TextField';
 import type { MatchAction, MatchEvent } from '../domain/core/events';
-import { isChoiceOf, listCorrectionChoices } from '../domain/match/correctionChoices';
+import { findChoiceIndex, listCorrectionChoices } from '../domain/match/correctionChoices';
 import { listPeriodAnchors, previewCorrection } from '../domain/match/correctionPreview';
 import type { Correction } from '../domain/match/corrections';
 import { getSideNames } from '../domain/match/match';
@@ -59,9 +59,7 @@ export function CorrectionDialog({
   const anchors = listPeriodAnchors(session);
 
   const [seq, setSeq] = useState(target?.seq ?? anchors.at(-1)?.seq ?? 0);
-  const [choiceIndex, setChoiceIndex] = useState(() =>
-    replaced ? choices.findIndex((choice) => isChoiceOf(choice, replaced)) : 0,
-  );
+  const [choiceIndex, setChoiceIndex] = useState(() => (replaced ? findChoiceIndex(choices, replaced) : 0));
   const [sideIndex, setSideIndex] = useState(replaced?.sideIndex ?? 0);
   const [valueText, setValueText] = useState(String(replaced?.value ?? ''));
   const [playerId, setPlayerId] = useState(replaced?.playerId ?? NO_PLAYER_ID);
@@ -71,7 +69,7 @@ export function CorrectionDialog({
   const value = range ? parseWholeNumber(valueText, range.min, range.max) : choice?.action.value;
   const action: MatchAction | undefined =
     choice && value !== null
-      ? { ...choice.action, value, sideIndex: choice.needsSide ? sideIndex : undefined }
+      ? { ...choice.action, value, sideIndex: choice.needsSide ? sideIndex : replaced?.sideIndex }
       : undefined;
   const preview = action && previewCorrection(session, { kind, seq, action }, time.getNowMs());
   const candidates = preview?.rejection === null ? listCandidates(preview.session, getRoster) : [];

@@ -6,6 +6,7 @@ import {
   readStoredMatches,
   resumeMatch,
   startNewMatch,
+  typeText,
 } from '../support/appHarness';
 import { recordDeliveries } from '../support/cricketNotation';
 import { MatchDriver } from '../support/MatchDriver';
@@ -78,4 +79,13 @@ it('offers a super over after a tie', async () => {
   await resumeAfter('4 0 0 0 0 0 | 0 0 0 0 0 4');
   await pressButtons('start-period-button', 'score-button-1-6');
   expect(readBoardText('board-score-1')).toBe('6');
+});
+
+it('corrects a wide as a wide of the same side', async () => {
+  const device = await resumeAfter('0wd1');
+  await pressButtons('log-button', 'log-entry-1', 'correct-event-button');
+  typeText('correction-value', '5');
+  await pressButtons('confirm-button');
+  const [session] = await readStoredMatches(device);
+  expect(session.events.at(-1)).toMatchObject({ sideIndex: 0, value: 5, detail: { call: 'wide' } });
 });

@@ -12,7 +12,7 @@ export function listCorrectionChoices(session: MatchSession, event?: MatchEvent)
 }
 
 /** True when `choice` describes `action`, whatever its side and player. */
-export function isChoiceOf(choice: CorrectionChoice, action: MatchAction): boolean {
+function isChoiceOf(choice: CorrectionChoice, action: MatchAction): boolean {
   const { type, value, detail = {} } = choice.action;
   const hasSameValue = choice.valueRange !== undefined || value === action.value;
   return (
@@ -20,4 +20,12 @@ export function isChoiceOf(choice: CorrectionChoice, action: MatchAction): boole
     hasSameValue &&
     Object.entries(detail).every(([name, expected]) => String(action.detail?.[name]) === String(expected))
   );
+}
+
+/** The index of the choice that describes `action` with the most `detail` fields, or -1 when none does. */
+export function findChoiceIndex(choices: readonly CorrectionChoice[], action: MatchAction): number {
+  const fieldCounts = choices.map((choice) =>
+    isChoiceOf(choice, action) ? Object.keys(choice.action.detail ?? {}).length : -1,
+  );
+  return fieldCounts.indexOf(Math.max(0, ...fieldCounts));
 }

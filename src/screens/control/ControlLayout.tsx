@@ -53,7 +53,13 @@ function Preview({
 export function ControlLayout({ session, header, resultBar, undoBar }: ControlLayoutProps): ReactElement {
   const { width, height } = useWindowSize();
   const insets = useSafeAreaInsets();
-  const { Panel, minHeight, hidesPreview } = CONTROL_DEFS[session.sport.boardLayout];
+  const {
+    Panel,
+    hidesPreview,
+    decidedMinHeight,
+    minHeight: playingMinHeight,
+  } = CONTROL_DEFS[session.sport.boardLayout];
+  const minHeight = resultBar ? (decidedMinHeight ?? playingMinHeight) : playingMinHeight;
   const paddingBottom = Math.max(insets.bottom, CONTROL_GAP);
   const freeHeight = height - insets.top - sizes.header - paddingBottom - BAR_HEIGHT * (resultBar ? 2 : 1);
 
