@@ -20,7 +20,7 @@ const HANDLE_HEIGHT = 12;
 const HEADER_HEIGHT = sizes.touchTarget + spacing.xs;
 const KEYPAD_ROW_COUNT = 2;
 /** Part of a third row shows that the list scrolls. */
-const MAX_VISIBLE_ROW_COUNT = 2.3;
+const MAX_VISIBLE_ROW_COUNT = 2.2;
 
 interface PlayerCreditSheetProps {
   prompt: string;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { sharedStyles } from '../../components/sharedStyles';
+import { LEFT_TO_RIGHT, sharedStyles } from '../../components/sharedStyles';
 import { TextField } from '../../components/TextField';
 import { replaceItem } from '../../domain/core/arrays';
 import {
@@ -54,7 +54,7 @@ export function NumberRuleField({ name, draft, onChange, testID }: NumberRuleFie
 
   return (
     <View style={styles.field}>
-      <View style={sharedStyles.wrappingRow}>
+      <View style={[sharedStyles.wrappingRow, styles.row]}>
         <View style={styles.name}>
           <AppText variant="title">{name}</AppText>
           <AppText variant="caption">
@@ -64,7 +64,7 @@ export function NumberRuleField({ name, draft, onChange, testID }: NumberRuleFie
             )}
           </AppText>
         </View>
-        <View style={styles.inputs}>
+        <View style={[styles.inputs, LEFT_TO_RIGHT]}>
           {renderStepButton(-1)}
           {draft.parts.map(({ unit, text }, index) => (
             <View key={unit}>
@@ -100,7 +100,8 @@ export function NumberRuleField({ name, draft, onChange, testID }: NumberRuleFie
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  row: { justifyContent: 'flex-end' },
   name: { flexGrow: 1, flexBasis: 100 },
-  inputs: { marginStart: 'auto', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  inputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   input: { width: 72 },
 });

@@ -1,4 +1,5 @@
 import { clickButtons, findVisible } from '../../browser/previewBrowser';
+import { createPng } from '../../support/createPng';
 import { endMatch } from '../../support/savedTeams';
 import { createClub, playClubMatch } from '../clubSeed';
 import type { Scene } from '../scene';
@@ -40,6 +41,23 @@ export const scenes: Scene[] = [
     async open(page, language) {
       await clickButtons(page, ...TEAM_EDITOR, 'paste-roster-button');
       await findVisible(page, 'name-list-input').fill(PASTED_ROSTERS[language]);
+    },
+  },
+  {
+    name: 'team-editor-crest',
+    prepare: prepareClub,
+    async open(page) {
+      await clickButtons(page, ...TEAM_EDITOR);
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        clickButtons(page, 'pick-crest-button'),
+      ]);
+      await fileChooser.setFiles({
+        name: 'crest.png',
+        mimeType: 'image/png',
+        buffer: Buffer.from(createPng('#1E3A8A', 128)),
+      });
+      await findVisible(page, 'remove-crest-button').waitFor();
     },
   },
   createScene('player-stats', 'teams-button', 'player-stats-button'),
