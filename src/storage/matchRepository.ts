@@ -9,7 +9,7 @@ import type { RecordStorage } from './records';
 
 export const EVENTS_PER_PAGE = 50;
 
-const pageSchema = z.array(matchEventSchema).length(EVENTS_PER_PAGE);
+const pageSchema = z.compile(z.array(matchEventSchema).length(EVENTS_PER_PAGE));
 const matchRecordSchema = z.object({
   match: matchSchema,
   pageCount: z.int().min(0).max(100_000),

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../adapters/adapters';
 
 export const SCHEMA_VERSION = 1;
 
-const envelopeSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), data: z.unknown() });
+const envelopeSchema = z.compile(z.object({ schemaVersion: z.literal(SCHEMA_VERSION), data: z.unknown() }));
 
 /** Versioned JSON records, one for each key. */
 export interface RecordStorage {

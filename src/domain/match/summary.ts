@@ -6,8 +6,7 @@ import { END_REASONS, getMatchOutcome } from './outcome';
 import { getPlayerLines } from './playerCredit';
 import type { MatchSession } from './session';
 
-/** What Home, History, Player Stats and competitions read in place of a match's log. */
-export const matchSummarySchema = matchHeaderSchema.extend({
+const summaryFieldsSchema = matchHeaderSchema.extend({
   scores: z.array(z.number()),
   scoreTexts: z.array(z.string()),
   winnerSideIndex: z.int().nullable(),
@@ -21,6 +20,9 @@ export const matchSummarySchema = matchHeaderSchema.extend({
     }),
   ),
 });
+
+/** What Home, History, Player Stats and competitions read in place of a match's log. Compiled, since they read thousands. */
+export const matchSummarySchema = z.compile(summaryFieldsSchema);
 
 export type MatchSummary = z.infer<typeof matchSummarySchema>;
 
