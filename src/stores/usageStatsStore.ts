@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { BoardId } from '../domain/core/boardIds';
 import { MINUTE_MS } from '../domain/core/durations';
 import { loadPingQueue, type PingQueue } from '../usageStats/pingQueue';
+import { findCompetition } from './competitionsStore';
 import type { DataStores } from './dataStores';
 import type { BoardSource, DisplayStore } from './displayStore';
 import type { Services } from './services';
@@ -18,10 +19,10 @@ export type UsageStatsStore = StoreApi<UsageStatsState>;
 
 export function createUsageStatsStore(
   { adapters }: Services,
-  { settings, matches, display }: DataStores & { display: DisplayStore },
+  { settings, matches, competitions, display }: DataStores & { display: DisplayStore },
 ): UsageStatsStore {
   function getBoardId(source: BoardSource): BoardId | undefined {
-    return matches.getState().sessions[source.id]?.match.sportId;
+    return source.kind === 'match' ? matches.getState().sessions[source.id]?.match.sportId : findCompetition(competitions.getState(), source.id)?.kind;
   }
 
   function startReporting(queue: PingQueue): void {
