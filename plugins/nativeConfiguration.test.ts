@@ -2,8 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-const MATCH_MIME_TYPE = 'application/vnd.scorebeam.match+zip';
+import { SCOREBEAM_FILE } from '../src/fileFormats/fileTypes';
 
 function runExpo(commandArguments, projectDirectory = '.') {
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
@@ -78,13 +77,13 @@ describe('the introspected configuration', () => {
   it('opens match files on iOS', () => {
     expect(infoPlist).toMatchObject({
       LSSupportsOpeningDocumentsInPlace: false,
-      CFBundleDocumentTypes: [{ LSItemContentTypes: ['app.scorebeam.match'] }],
+      CFBundleDocumentTypes: [{ LSItemContentTypes: [SCOREBEAM_FILE.uti] }],
       UTExportedTypeDeclarations: [
         {
-          UTTypeIdentifier: 'app.scorebeam.match',
+          UTTypeIdentifier: SCOREBEAM_FILE.uti,
           UTTypeTagSpecification: {
-            'public.filename-extension': ['scorebeam'],
-            'public.mime-type': [MATCH_MIME_TYPE],
+            'public.filename-extension': [SCOREBEAM_FILE.extension],
+            'public.mime-type': [SCOREBEAM_FILE.mimeType],
           },
         },
       ],
@@ -96,7 +95,7 @@ describe('the introspected configuration', () => {
       .filter((filter) => filter.action[0].$['android:name'] === `android.intent.action.${action}`)
       .flatMap((filter) => filter.data.flatMap(({ $ }) => $['android:mimeType'] ?? []));
 
-    expect(mimeTypes).toEqual([MATCH_MIME_TYPE, 'application/zip', 'application/octet-stream']);
+    expect(mimeTypes).toEqual([SCOREBEAM_FILE.mimeType, 'application/zip', 'application/octet-stream']);
   });
 
   it('gives an external display its own scene delegate, and leaves the phone to Expo’s', () => {

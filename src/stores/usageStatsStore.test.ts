@@ -1,5 +1,6 @@
 import { FakeDevice } from '../../test/fakes/FakeDevice';
 import { FakeStatsClient } from '../../test/fakes/FakeStatsClient';
+import { CompetitionDriver } from '../../test/support/CompetitionDriver';
 import { createSetup } from '../../test/support/MatchDriver';
 import { seedStorage } from '../../test/support/seedStorage';
 import { SETTINGS_KEY } from '../storage/settings';
@@ -55,6 +56,16 @@ it('reports a match’s board once, however often it is shown', async () => {
   showMatch(stores, matchId);
 
   expect(await getSentEvents()).toEqual(['app_open', 'basketball']);
+});
+
+it('reports a competition’s board by its kind', async () => {
+  const stores = await launchStores();
+  const { competition } = new CompetitionDriver('knockout', 4);
+  stores.competitions.getState().saveCompetition(competition);
+
+  stores.display.getState().showBoard({ kind: 'competition', id: competition.id });
+
+  expect(await getSentEvents()).toEqual(['app_open', 'knockout']);
 });
 
 it.each([

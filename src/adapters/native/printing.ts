@@ -1,13 +1,14 @@
-import { printToFileAsync } from 'expo-print';
 import type { Printing } from '../adapters';
 import { consumeTemporaryFile } from './externalFiles';
+import { loadPrint } from './lazyLibraries';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
-const MARGIN_POINTS = 36;
+/** The 12 mm of the report’s `@page` rule. */
+const MARGIN_POINTS = 34;
 
 export const printing: Printing = {
   async renderPdf(html) {
-    const { uri } = await printToFileAsync({
+    const { uri } = await loadPrint().printToFileAsync({
       html,
       ...A4_SIZE_POINTS,
       // iOS only; Android takes its margins from the document's `@page` rule.
