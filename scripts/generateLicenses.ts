@@ -14,9 +14,15 @@ interface LicensedWork {
 
 const BUILD_DIRECTORY = 'dist';
 const PACKAGE_DIRECTORY = /node_modules\/(.*node_modules\/)?(@[^/]+\/)?[^/]+/;
-const COPYRIGHT_LINE = /^(Copyright (?!Holder)|\(c\) \d|with Reserved Font Name).*$/gm;
+const COPYRIGHT_LINE = /^(Copyright (?!Holder|and )|\(c\) \d|with Reserved Font Name).*$/gm;
 /** The name of a licence, or the rule under it. The screen shows the name itself. */
 const HEADING_LINE = /^(\W*(The )?(MIT|ISC) Licen[cs]e\W*(\(MIT\))?|[=-]+)$/gim;
+/** JSZip offers a choice of MIT or GPL, and the app takes MIT. */
+const GPL_ALTERNATIVE = /^GPL version 3$[\s\S]*/m;
+/** JSZip's browser build has these compiled in, so no source map names them. */
+const EMBEDDED_PACKAGE_DIRECTORIES = ['immediate', 'lie', 'pako', 'setimmediate'].map(
+  (name) => `node_modules/${name}`,
+);
 
 const FONTS: LicensedWork[] = [
   { name: 'DSEG', license: 'OFL-1.1', filePath: 'assets/fonts/DSEG-LICENSE.txt' },
@@ -39,10 +45,16 @@ function listBundledPackages(): LicensedWork[] {
     .flatMap((sourcePath) => PACKAGE_DIRECTORY.exec(sourcePath)?.[0] ?? []);
 
   const packagesByName = new Map<string, LicensedWork>();
-  for (const directory of new Set(directories)) {
+  for (const directory of new Set([...directories, ...EMBEDDED_PACKAGE_DIRECTORIES])) {
     const { name, license } = readJson<LicensedWork>(path.join(directory, 'package.json'));
     const fileName = readdirSync(directory).find((entry) => /^licen[cs]e/i.test(entry));
-    packagesByName.set(name, { name, license, filePath: fileName && path.join(directory, fileName) });
+    // `(MIT OR GPL-3.0-or-later)` becomes `MIT`.
+    const chosenLicense = license.replace(/[()]| OR .*/g, '');
+    packagesByName.set(name, {
+      name,
+      license: chosenLicense,
+      filePath: fileName && path.join(directory, fileName),
+    });
   }
   return [...packagesByName.values()].sort((first, second) => first.name.localeCompare(second.name, 'en'));
 }
@@ -57,6 +69,8 @@ function readLicenseFile(filePath: string): { copyright: string; text: string } 
   // Hermes stores a string with any non-ASCII character at two bytes a character.
   const content = readFileSync(filePath, 'utf8')
     .replaceAll('\r', '')
+    .replace(GPL_ALTERNATIVE, '')
+    .replace(/^#+ ?/gm, '')
     .replace(/[“”]/g, '"')
     .replaceAll('©', '(c)');
   return {

@@ -58,14 +58,14 @@ it('reports a match’s board once, however often it is shown', async () => {
   expect(await getSentEvents()).toEqual(['app_open', 'basketball']);
 });
 
-it('reports a competition’s board by its kind', async () => {
+it('reports a competition’s board', async () => {
   const stores = await launchStores();
-  const { competition } = new CompetitionDriver('knockout', 4);
+  const { competition } = new CompetitionDriver('sheet', 4);
   stores.competitions.getState().saveCompetition(competition);
 
   stores.display.getState().showBoard({ kind: 'competition', id: competition.id });
 
-  expect(await getSentEvents()).toEqual(['app_open', 'knockout']);
+  expect(await getSentEvents()).toEqual(['app_open', 'scoreSheet']);
 });
 
 it.each([

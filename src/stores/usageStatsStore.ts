@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { getBoardId } from '../domain/competitions/competition';
 import type { BoardId } from '../domain/core/boardIds';
 import { MINUTE_MS } from '../domain/core/durations';
 import { loadPingQueue, type PingQueue } from '../usageStats/pingQueue';
@@ -21,8 +22,10 @@ export function createUsageStatsStore(
   { adapters }: Services,
   { settings, matches, competitions, display }: DataStores & { display: DisplayStore },
 ): UsageStatsStore {
-  function getBoardId(source: BoardSource): BoardId | undefined {
-    return source.kind === 'match' ? matches.getState().sessions[source.id]?.match.sportId : findCompetition(competitions.getState(), source.id)?.kind;
+  function findBoardId(source: BoardSource): BoardId | undefined {
+    if (source.kind === 'match') return matches.getState().sessions[source.id]?.match.sportId;
+    const competition = findCompetition(competitions.getState(), source.id);
+    return competition && getBoardId(competition.kind);
   }
 
   function startReporting(queue: PingQueue): void {
@@ -43,7 +46,7 @@ export function createUsageStatsStore(
     }
 
     function reportBoard(source: BoardSource | null): void {
-      const sportId = source && getBoardId(source);
+      const sportId = source && findBoardId(source);
       if (!sportId || reportedSourceIds.has(source.id)) return;
       reportedSourceIds.add(source.id);
       addPing({ event: 'board_used', sportId });
