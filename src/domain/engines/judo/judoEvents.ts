@@ -5,8 +5,8 @@ import { areFormValuesValid, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
 import {
   findHoldScore,
+  isScoreAllowed,
   JUDO_SCORES,
-  listScores,
   SCORE_VALUES,
   type JudoRules,
   type JudoScore,
@@ -16,6 +16,7 @@ import {
   addScore,
   createJudoLabel,
   findOutrightVictory,
+  findScoreLead,
   findVictory,
   isBoutDrawn,
   isGoldenScoreDue,
@@ -65,9 +66,8 @@ export function getJudoForm(state: JudoState, rules: JudoRules): ScoreFormRow[] 
 
 /** A lead at time stays open to a late call, since a throw that began before the signal counts. */
 function isClosedToCalls(state: JudoState, rules: JudoRules): boolean {
-  const isWonAtTime =
-    !state.isGoldenScore && state.decisionSideIndex === null && findOutrightVictory(state, rules) === null;
-  return findVictory(state, rules) !== null && !isWonAtTime;
+  if (findOutrightVictory(state, rules) !== null || state.decisionSideIndex !== null) return true;
+  return state.isGoldenScore && findScoreLead(state) !== null;
 }
 
 function findFightingRejection(state: JudoState, rules: JudoRules): string | null {
@@ -78,7 +78,7 @@ function findFightingRejection(state: JudoState, rules: JudoRules): string | nul
 function findRejection(state: JudoState, event: MatchEvent, rules: JudoRules): string | null {
   switch (event.type) {
     case 'score':
-      if (!listScores(rules).some((score) => score === findEventScore(event))) return 'unknownScore';
+      if (!isScoreAllowed(findEventScore(event), rules)) return 'unknownScore';
       return isClosedToCalls(state, rules) ? 'boutOver' : null;
     case 'foul':
       return isClosedToCalls(state, rules) ? 'boutOver' : null;

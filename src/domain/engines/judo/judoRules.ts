@@ -38,9 +38,13 @@ export const SCORE_VALUES: Record<JudoScore, number> = { yuko: 1, wazaAri: 10, i
 export const PENALTIES = ['shido', 'hansokuMake'] as const;
 export type Penalty = (typeof PENALTIES)[number];
 
+export function isScoreAllowed(score: JudoScore | undefined, rules: JudoRules): boolean {
+  return score !== undefined && (score !== 'yuko' || rules.hasYuko);
+}
+
 /** The scores that `rules` allow, lowest first. */
 export function listScores(rules: JudoRules): JudoScore[] {
-  return JUDO_SCORES.filter((score) => score !== 'yuko' || rules.hasYuko);
+  return JUDO_SCORES.filter((score) => isScoreAllowed(score, rules));
 }
 
 /** The shortest hold that earns `score`. */

@@ -56,7 +56,8 @@ export function isDisqualified(judoka: Judoka, rules: JudoRules): boolean {
 
 /** A victory that ends the bout whatever the clock reads. */
 export function findOutrightVictory({ judokas }: JudoState, rules: JudoRules): Victory | null {
-  for (const [sideIndex, judoka] of judokas.entries()) {
+  for (let sideIndex = 0; sideIndex < judokas.length; sideIndex++) {
+    const judoka = getItem(judokas, sideIndex);
     if (isDisqualified(judoka, rules))
       return { sideIndex: getOpponentIndex(sideIndex), reason: 'hansokuMake' };
     if (judoka.ippon > 0) return { sideIndex, reason: 'ippon' };
