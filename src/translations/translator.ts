@@ -37,29 +37,15 @@ const PLACEHOLDER = /%\{(\w+)\}/g;
 function createI18n(language: Language): I18n {
   const i18n = new I18n({ en, he }, { locale: language });
   i18n.pluralization.register('he', createPluralizer({ pluralizer: getHebrewPluralCategory }));
-  // `t` returns the template, which `translateLabel` caches and fills.
-  i18n.interpolate = (_, template) => template;
+  // One pass, so that a placeholder inside a user's text stays text.
+  i18n.interpolate = (_, message, options) =>
+    message.replace(PLACEHOLDER, (placeholder, name: string) => String(options[name] ?? placeholder));
   return i18n;
-}
-
-/** One pass, so that a placeholder inside a user's text stays text. */
-function fillTemplate(template: string, values: Record<string, string | number>): string {
-  return template.replace(PLACEHOLDER, (placeholder, name: string) => String(values[name] ?? placeholder));
 }
 
 function createTranslator(language: Language): Translator {
   const i18n = createI18n(language);
   const isRightToLeft = language === 'he';
-
-  const templates = new Map<string, string>();
-
-  /** Cached, since each tap translates the labels of a whole panel and two boards. */
-  function getTemplate(key: string, count: string | number | undefined): string {
-    const cacheKey = count === undefined ? key : `${key}/${count}`;
-    const template = templates.get(cacheKey) ?? i18n.t(key, typeof count === 'number' ? { count } : {});
-    templates.set(cacheKey, template);
-    return template;
-  }
 
   function formatScores(scores: readonly (string | number)[]): string {
     return isRightToLeft ? isolateLeftToRight(scores.join('–')) : scores.join('–');
@@ -77,7 +63,7 @@ function createTranslator(language: Language): Translator {
     if (sideIndex !== undefined) values.side = formatParameter(sideNames[sideIndex] ?? '', sideNames);
     for (const [name, parameter] of Object.entries(params))
       values[name] = formatParameter(parameter, sideNames);
-    const text = fillTemplate(getTemplate(key, values.count), values);
+    const text = i18n.t(key, values);
     return isRightToLeft ? isolateSignedNumbers(text) : text;
   }
 
