@@ -3,16 +3,21 @@ import { getMatchOutcome, type MatchOutcome } from '../domain/match/outcome';
 import { getPlayerLines } from '../domain/match/playerCredit';
 import { getResultLabel } from '../domain/match/resultLabel';
 import type { MatchSession } from '../domain/match/session';
+import { isolateForeignScript } from '../translations/bidirectionalText';
 import { formatPlayerName } from '../translations/eventText';
 import { formatTimeOfDay, formatVideoPosition } from '../translations/formatClock';
 import type { Translator } from '../translations/translator';
 
 const NOT_PLAYED = '–';
 const LEADING_PLAYER_COUNT = 3;
+/** The first columns of a player table, where a sport has them. */
+const LEADING_TALLY_NAMES = ['points', 'fouls'];
 
 export interface ReportSide {
   sideIndex: number;
   team: TeamSnapshot;
+  /** `team.name`, isolated when its script runs against the language. */
+  name: string;
   scoreText: string;
   isWinner: boolean;
   /** One for each of `periodHeadings`. */
@@ -52,10 +57,11 @@ export interface MatchReport {
   facts: ReportFact[];
 }
 
-function createSides({ match }: MatchSession, outcome: MatchOutcome): ReportSide[] {
+function createSides({ match }: MatchSession, outcome: MatchOutcome, translator: Translator): ReportSide[] {
   return match.sides.map(({ sideIndex, teamSnapshot }) => ({
     sideIndex,
     team: teamSnapshot,
+    name: isolateForeignScript(teamSnapshot.name, translator.isRightToLeft),
     scoreText: outcome.scoreTexts[sideIndex] ?? NOT_PLAYED,
     isWinner: sideIndex === outcome.winnerSideIndex,
     periodTexts: outcome.periods.map(
@@ -77,8 +83,9 @@ function createPlayerTables(
   translator: Translator,
 ): Pick<MatchReport, 'tallyHeadings' | 'playerGroups'> {
   const lines = getPlayerLines(session);
-  const tallyNames = [...new Set(lines.flatMap((line) => Object.keys(line.tallies)))].sort(
-    (first, second) => Number(second === 'points') - Number(first === 'points'),
+  const usedNames = new Set(lines.flatMap((line) => Object.keys(line.tallies)));
+  const tallyNames = [...new Set([...LEADING_TALLY_NAMES, ...usedNames])].filter((name) =>
+    usedNames.has(name),
   );
   const listPlayers = (side: ReportSide): ReportPlayer[] =>
     lines
@@ -123,7 +130,7 @@ export function createMatchReport(session: MatchSession, translator: Translator)
   const { match, sport } = session;
   const outcome = getMatchOutcome(session);
   const sideNames = getSideNames(match);
-  const sidesInOrder = createSides(session, outcome);
+  const sidesInOrder = createSides(session, outcome, translator);
   const [home, away, third] = sidesInOrder;
   const headToHead: MatchReport['headToHead'] =
     home && away && !third && !outcome.finishingOrder ? [home, away] : null;

@@ -19,12 +19,10 @@ function formatPeriodLines({ periodHeadings, sides }: MatchReport, { formatScore
   );
 }
 
-function formatLeaderLines(report: MatchReport, { isRightToLeft }: Translator): string[] {
+function formatLeaderLines(report: MatchReport): string[] {
   const lines = report.sides.flatMap((side) => {
     const leaders = listLeadingPlayers(report, side).map(({ name, tallies }) => `${name} (${tallies[0]})`);
-    return leaders.length > 0
-      ? `${isolateForeignScript(side.team.name, isRightToLeft)}: ${leaders.join(', ')}`
-      : [];
+    return leaders.length > 0 ? `${side.name}: ${leaders.join(', ')}` : [];
   });
   return lines.length > 0 ? [...report.tallyHeadings.slice(0, 1), ...lines] : [];
 }
@@ -35,13 +33,11 @@ export function formatMatchText(report: MatchReport, translator: Translator): st
   const { headToHead, sides, caption, resultText } = report;
   const scoreLines = headToHead
     ? [formatScoreLine(headToHead, translator)]
-    : sides.map(
-        (side) => `${isolateForeignScript(side.team.name, isRightToLeft)}: ${formatScores([side.scoreText])}`,
-      );
+    : sides.map((side) => `${side.name}: ${formatScores([side.scoreText])}`);
   const paragraphs = [
     [caption, ...scoreLines, resultText].filter((line) => line !== ''),
     headToHead ? formatPeriodLines(report, translator) : [],
-    formatLeaderLines(report, translator),
+    formatLeaderLines(report),
   ];
   // A chat app takes the direction of each line from its first letter.
   const linePrefix = isRightToLeft ? RIGHT_TO_LEFT_MARK : '';

@@ -10,7 +10,7 @@ import { LOG_LINE_HEIGHT, LOG_ROW_PADDING } from './pdfStyles';
 /** The height for rows on an A4 page, in CSS pixels, at the larger scale at which iOS prints. */
 const PAGE_HEIGHT = 860;
 /** A cautious estimate of what fits on one line of the event column. */
-const LINE_CHARACTER_COUNT = 62;
+const LINE_CHARACTER_COUNT = 70;
 const ROW_HEIGHT = LOG_LINE_HEIGHT + LOG_ROW_PADDING;
 
 interface LogRow {

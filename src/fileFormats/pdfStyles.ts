@@ -20,8 +20,8 @@ export const PDF_STYLES = safeHtml`<style>
   .hero { padding: 16px 20px; border-radius: 8px; background: ${darkColors.page}; color: ${colors.white}; text-align: center; }
   .hero p { margin: 0; font-size: 13px; line-height: 18px; }
   .hero h1 { margin: 12px 0; font-size: 30px; line-height: 34px; }
-  .scoreLine { display: flex; align-items: center; gap: 16px; margin: 12px 0; }
-  .scoreLine h1 { font-size: 46px; line-height: 52px; white-space: nowrap; }
+  .scoreLine { display: flex; align-items: flex-start; gap: 16px; margin: 12px 0; }
+  .scoreLine h1 { margin: 6px 0; font-size: 46px; line-height: 52px; white-space: nowrap; }
   .side { flex: 1; font-size: 16px; line-height: 20px; font-weight: bold; }
   .badge { display: block; width: 64px; height: 64px; margin: 0 auto 6px; border-radius: 14px; font-size: 30px; line-height: 64px; text-align: center; }
   td .badge { display: inline-block; width: 16px; height: 16px; margin: 0; margin-inline-end: 6px; border-radius: 4px; font-size: 9px; line-height: 16px; vertical-align: top; }

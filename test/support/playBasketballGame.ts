@@ -47,7 +47,7 @@ export function playBasketballGame(sides: MatchSide[] = createSides(2), language
   QUARTERS.forEach((plays, quarterIndex) => {
     if (quarterIndex > 0) driver.advanceTime(INTERVAL_MS).recordActions({ type: 'period_start' });
     [...plays].forEach((code, playIndex) => {
-      if (!driver.session.clock.running) driver.recordActions({ type: 'clock_start' });
+      driver.tryAction({ type: 'clock_start' });
       driver.advanceTime(PLAY_GAP_MS).recordActions(createPlay(code, playIndex, language));
     });
     if (quarterIndex === QUARTERS.length - 1)
@@ -55,6 +55,7 @@ export function playBasketballGame(sides: MatchSide[] = createSides(2), language
         .recordActions(createPlay('c', 0, language))
         .advanceTime(2000)
         .undoEvent();
+    driver.tryAction({ type: 'clock_start' });
     driver.advanceTime(getRemainingMs(driver.session.clock, driver.nowMs));
   });
   return driver.recordActions(createEndAction());

@@ -31,7 +31,7 @@ export function PlayersTab({
           <View style={sharedStyles.row}>
             <TeamBadge team={side.team} size={28} />
             <AppText role="heading" variant="title" style={sharedStyles.shrink}>
-              {side.team.name}
+              {side.name}
             </AppText>
           </View>
           <ReportTable

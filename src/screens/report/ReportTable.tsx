@@ -4,6 +4,9 @@ import { AppText, type AppTextProps } from '../../components/AppText';
 import { sharedStyles } from '../../components/sharedStyles';
 import { spacing } from '../../theme/tokens';
 
+/** Keeps the height of an empty cell. */
+const NO_BREAK_SPACE = '\u00A0';
+
 export interface ReportTableRow {
   name: string;
   cells: readonly (string | number)[];
@@ -28,7 +31,7 @@ function Cell({ style, ...textProps }: AppTextProps): ReactElement {
 
 /** Names and totals stay in place while the columns between them scroll. */
 export function ReportTable({
-  nameHeading = ' ',
+  nameHeading = NO_BREAK_SPACE,
   headings,
   totalHeading,
   rows,

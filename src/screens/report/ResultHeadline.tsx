@@ -10,8 +10,8 @@ import { useTranslator } from '../../translations/TranslatorContext';
 
 const BADGE_SIZE = 52;
 const MAX_SCORE_FONT_SIZE = 50;
-/** The width between the badges on a 360 pt phone, and the width of an average score character in ems. */
-const SCORE_WIDTH = 160;
+/** The width for the score on a 360 pt phone, and the width of an average score character in ems. */
+const SCORE_WIDTH = 146;
 const CHARACTER_EMS = 0.52;
 
 interface ResultHeadlineProps {
@@ -56,7 +56,7 @@ function HeadToHead({
         <TeamBadge team={away.team} size={BADGE_SIZE} />
       </View>
       <View style={styles.nameRow}>
-        {[home, away].map(({ sideIndex, team }) => (
+        {[home, away].map(({ sideIndex, name }) => (
           <AppText
             key={sideIndex}
             variant="label"
@@ -65,7 +65,7 @@ function HeadToHead({
             allowFontScaling={allowFontScaling}
             style={styles.name}
           >
-            {team.name}
+            {name}
           </AppText>
         ))}
       </View>
@@ -97,7 +97,7 @@ export function ResultHeadline({
   }
   return (
     <View style={styles.sideList} testID={testID}>
-      {sides.slice(0, maxSideCount).map(({ sideIndex, team, scoreText, isWinner }) => (
+      {sides.slice(0, maxSideCount).map(({ sideIndex, team, name, scoreText, isWinner }) => (
         <View key={sideIndex} style={sharedStyles.row}>
           <TeamBadge team={team} size={28} />
           <View style={[sharedStyles.row, sharedStyles.fill]}>
@@ -107,7 +107,7 @@ export function ResultHeadline({
               style={sharedStyles.shrink}
               {...textProps}
             >
-              {team.name}
+              {name}
             </AppText>
             {isWinner && <Icon name="trophy" size={16} color={darkColors.yellowCard} />}
           </View>

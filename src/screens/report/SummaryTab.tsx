@@ -29,7 +29,7 @@ export function SummaryTab({
             headings={periodHeadings}
             totalHeading={translator.translate('report.total')}
             rows={sides.map((side) => ({
-              name: side.team.name,
+              name: side.name,
               cells: side.periodTexts,
               total: side.scoreText,
             }))}
