@@ -5,6 +5,7 @@ import {
   pressButtons,
   readBoardScores,
   readBoardText,
+  readStoredMatches,
   resumeMatch,
   typeText,
 } from '../support/appHarness';
@@ -66,6 +67,12 @@ describe('basketball', () => {
     await pressButtons('next-period-button');
     await advanceTime(device, 5 * SECOND_MS);
     expect([readBoardText('board-period'), readBoardText('board-clock')]).toEqual(['2', '10:00']);
+  });
+
+  it('starts the next quarter with the clock button above the Log', async () => {
+    const device = await resumeMatch(new TimedMatchDriver('basketball').endPeriod());
+    await pressButtons('log-button', 'clock-toggle-button');
+    expect((await readStoredMatches(device))[0].clock).toMatchObject({ periodIndex: 1, running: true });
   });
 
   it('announces the stopped clock of the last minutes', async () => {

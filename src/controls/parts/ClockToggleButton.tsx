@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getClockToggleAction } from '../../domain/match/clockToggle';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useControlSession } from '../ControlContext';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
@@ -6,12 +7,13 @@ import { ActionButton, type ActionButtonProps } from './ActionButton';
 /** Starts or stops the game clock. */
 export function ClockToggleButton(sizeProps: Pick<ActionButtonProps, 'flex' | 'fontSize'>): ReactElement {
   const { translate } = useTranslator();
-  const { running } = useControlSession().clock;
+  const session = useControlSession();
+  const { running } = session.clock;
   const label = translate(running ? 'control.stopClock' : 'control.startClock');
   return (
     <ActionButton
       variant="light"
-      action={{ type: running ? 'clock_stop' : 'clock_start' }}
+      action={getClockToggleAction(session)}
       icon={running ? 'pause' : 'play'}
       label={label}
       accessibilityLabel={label}

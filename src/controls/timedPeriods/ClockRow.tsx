@@ -5,6 +5,7 @@ import { useBreakCountdown } from '../../components/useBreakCountdown';
 import { isInterval } from '../../domain/engines/timedPeriods/decision';
 import { getPeriodLabel } from '../../domain/engines/timedPeriods/periodLabels';
 import { getPeriodDurationMs } from '../../domain/engines/timedPeriods/periods';
+import { getClockToggleAction } from '../../domain/match/clockToggle';
 import { fontSizes } from '../../theme/tokens';
 import { formatDuration } from '../../translations/formatClock';
 import { useTranslator } from '../../translations/TranslatorContext';
@@ -44,7 +45,7 @@ function MainButton({ session, isCompact }: { session: TimedSession; isCompact: 
         caption={durationMs === null ? undefined : formatDuration(durationMs)}
         accessibilityLabel={label}
         fontSize={fontSizes.label}
-        action={{ type: 'period_start' }}
+        action={getClockToggleAction(session)}
       />
     );
   }
@@ -54,7 +55,7 @@ function MainButton({ session, isCompact }: { session: TimedSession; isCompact: 
       {...commonProps}
       icon={clock.running ? 'pause' : 'play'}
       accessibilityLabel={translate(clock.running ? 'control.stopClock' : 'control.startClock')}
-      action={{ type: clock.running ? 'clock_stop' : 'clock_start' }}
+      action={getClockToggleAction(session)}
     />
   );
 }

@@ -174,6 +174,8 @@ export interface Engine<EngineRules extends Rules = Rules, State = unknown> {
     rules: EngineRules,
     transition: Transition<State>,
   ): ClockState;
+  /** What the clock button logs while the clock is stopped, where that is not always `clock_start`. */
+  getStartAction?(state: State, rules: EngineRules): MatchAction;
   /** The earliest event that is due at `nowMs`, or null. Only a running clock expires. */
   getExpiryEvent?(context: EngineContext<EngineRules, State>, nowMs: number): ExpiryEvent | null;
   getBreakCountdown?(state: State, rules: EngineRules): BreakCountdown | null;

@@ -5,6 +5,7 @@ import { MatchBoard } from '../../boards/MatchBoard';
 import { IconButton } from '../../components/IconButton';
 import { useControlCommands } from '../../controls/ControlContext';
 import { CONTROL_DEFS } from '../../controls/controlDefs';
+import { getClockToggleAction } from '../../domain/match/clockToggle';
 import type { MatchSession } from '../../domain/match/session';
 import { useAppStore } from '../../stores/StoresContext';
 import { getBoardTheme } from '../../theme/boardThemes';
@@ -64,7 +65,7 @@ export function FullscreenMatch({
               icon={running ? 'pause' : 'play'}
               color={theme.label}
               accessibilityLabel={translate(running ? 'control.stopClock' : 'control.startClock')}
-              onPress={() => dispatchAction({ type: running ? 'clock_stop' : 'clock_start' })}
+              onPress={() => dispatchAction(getClockToggleAction(session))}
               testID="clock-toggle-button"
             />
           )}

@@ -5,6 +5,7 @@ import { ScoreLine } from '../../components/ScoreLine';
 import { sharedStyles } from '../../components/sharedStyles';
 import { useClockReading } from '../../components/useClockReading';
 import type { ClockState } from '../../domain/core/clock';
+import { getClockToggleAction } from '../../domain/match/clockToggle';
 import type { MatchSession } from '../../domain/match/session';
 import { colors, darkColors, spacing } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
@@ -40,10 +41,7 @@ export function PinnedScore({ session }: { session: MatchSession }): ReactElemen
           testID="log-score"
         />
         {session.hasGameClock && (
-          <ClockButton
-            clock={clock}
-            onPress={() => dispatchAction({ type: clock.running ? 'clock_stop' : 'clock_start' })}
-          />
+          <ClockButton clock={clock} onPress={() => dispatchAction(getClockToggleAction(session))} />
         )}
       </View>
     </View>

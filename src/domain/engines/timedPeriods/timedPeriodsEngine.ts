@@ -4,7 +4,7 @@ import { getLeaderIndex } from '../../core/sides';
 import type { CorrectionChoice, Engine, MatchResult, RunningScore } from '../engine';
 import { actionSchema } from './actionSchema';
 import { applyEvent } from './applyEvent';
-import { isMatchDecided } from './decision';
+import { isInterval, isMatchDecided } from './decision';
 import { getEventLabel, getPenaltyTypeLabel, getScoreTypeLabel } from './eventLabels';
 import {
   createPeriodClock,
@@ -133,6 +133,7 @@ export const timedPeriodsEngine: Engine<TimedPeriodsRules, TimedPeriodsState> = 
   createClock: (rules) => (hasGameClock(rules) ? createPeriodClock(0, 0, rules) : null),
   getEventTiming,
   getNextClockState,
+  getStartAction: (state, rules) => ({ type: isInterval(state, rules) ? 'period_start' : 'clock_start' }),
   getExpiryEvent,
   getBreakCountdown,
   getSignalTimes,
