@@ -11,7 +11,8 @@ import { getPeriodLabel } from './periodLabels';
 import type { PenaltyType, ScoreType, TimedPeriodsRules } from './rules';
 import { findScoreType } from './scoring';
 import { getShootOutScores } from './shootOut';
-import { getScores, getSide, type Drive, type TimedPeriodsState } from './state';
+import { getScores, getSide, SIDE_INDEXES, type Drive, type TimedPeriodsState } from './state';
+import { getActiveSuspensions } from './suspensions';
 import { getRemainingTimeoutCount } from './timeouts';
 
 const createCaption = createLabelFactory('timedPeriods.caption');
@@ -102,8 +103,8 @@ function getTitle(event: MatchEvent, rules: TimedPeriodsRules): Label {
   }
 }
 
-function countSuspensions(state: TimedPeriodsState): number {
-  return getSide(state, 0).suspensions.length + getSide(state, 1).suspensions.length;
+function countActiveSuspensions(state: TimedPeriodsState, playedTimeMs: number): number {
+  return SIDE_INDEXES.flatMap((sideIndex) => getActiveSuspensions(state, sideIndex, playedTimeMs)).length;
 }
 
 function getCaption(
@@ -116,7 +117,8 @@ function getCaption(
   switch (event.type) {
     case 'score':
       if (isWonOnScore(after, rules)) return createCaption('winningScore');
-      return countSuspensions(after) < countSuspensions(before)
+      return countActiveSuspensions(after, event.playedTimeMs) <
+        countActiveSuspensions(before, event.playedTimeMs)
         ? createCaption('suspensionEnded')
         : undefined;
     case 'foul': {

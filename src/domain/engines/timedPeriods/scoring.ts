@@ -1,10 +1,10 @@
-import { incrementItem } from '../../core/arrays';
+import { incrementItem, replaceItem } from '../../core/arrays';
 import type { MatchAction, MatchEvent } from '../../core/events';
 import { getOpponentIndex } from '../../core/sides';
 import { applyKickOff, giveBall } from './drive';
 import { hasGameClock, type ScoreType, type TimedPeriodsRules } from './rules';
-import { createShotClock, getSide, updateSide, type TimedPeriodsState } from './state';
-import { applyPowerPlayGoal, endPossessionSuspensions } from './suspensions';
+import { createShotClock, getSide, type TimedPeriodsState } from './state';
+import { applyPowerPlayGoal, countSuspensions, endPossessionSuspensions } from './suspensions';
 
 export function createScoreAction(scoreType: ScoreType, sideIndex?: number): MatchAction {
   return { type: 'score', sideIndex, value: scoreType.value, detail: { scoreType: scoreType.kind } };
@@ -70,15 +70,16 @@ export function applyScore(
 ): TimedPeriodsState {
   const scoreType = findScoreType(event, rules);
   if (!scoreType) return state;
-  const { score, periodScores } = getSide(state, sideIndex);
-  let next = updateSide(state, sideIndex, {
-    score: score + scoreType.value,
-    periodScores: incrementItem(periodScores, periodScores.length - 1, scoreType.value),
-  });
-  next = endPossessionSuspensions(applyPowerPlayGoal(next, sideIndex, event.playedTimeMs, rules));
+
+  let next = state;
+  if (countSuspensions(state) > 0)
+    next = endPossessionSuspensions(applyPowerPlayGoal(next, sideIndex, event.playedTimeMs, rules));
   if (rules.downCount > 0) next = updateDrive(next, sideIndex, scoreType, rules);
+  const side = getSide(next, sideIndex);
+  const periodScores = incrementItem(side.periodScores, side.periodScores.length - 1, scoreType.value);
   return {
     ...next,
+    sides: replaceItem(next.sides, sideIndex, { ...side, score: side.score + scoreType.value, periodScores }),
     possessionSideIndex: alternateCentrePass(next, rules),
     conversionSideIndex: earnsConversion(scoreType) ? sideIndex : null,
     shotClock: createShotClock(event.playedTimeMs, rules.shotClockMs),

@@ -10,6 +10,11 @@ export function getSuspensionEndMs(suspension: Suspension): number {
   return suspension.startPlayedTimeMs + suspension.durationMs;
 }
 
+/** Of both sides, including any that have run out since the last penalty. */
+export function countSuspensions({ sides }: TimedPeriodsState): number {
+  return sides.reduce((count, side) => count + side.suspensions.length, 0);
+}
+
 /** The side's running and waiting suspensions at `playedTimeMs`. */
 export function getActiveSuspensions(
   state: TimedPeriodsState,
@@ -103,7 +108,6 @@ export function extendSuspension(
 
 /** Ends the suspensions of both sides that last until a goal or a change of possession. */
 export function endPossessionSuspensions(state: TimedPeriodsState): TimedPeriodsState {
-  if (state.sides.every((side) => side.suspensions.length === 0)) return state;
   const sides = state.sides.map((side) => ({
     ...side,
     suspensions: side.suspensions.filter((suspension) => suspension.endsOn !== 'goalOrPossession'),
@@ -133,7 +137,7 @@ export function applyPowerPlayGoal(
   rules: TimedPeriodsRules,
 ): TimedPeriodsState {
   const sideIndex = getOpponentIndex(scorerSideIndex);
-  if (getSide(state, sideIndex).suspensions.length === 0) return state;
+
   const missingPlayers = getMissingPlayers(state, sideIndex, playedTimeMs);
   if (missingPlayers.length <= getMissingPlayers(state, scorerSideIndex, playedTimeMs).length) return state;
   const getPartEndMs = (suspension: Suspension): number =>
