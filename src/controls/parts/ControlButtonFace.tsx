@@ -75,7 +75,7 @@ export const ControlButtonFace = memoizeByValue(function ControlButtonFace(
   const fontSize = props.fontSize ?? VARIANTS[variant].fontSize;
   const isTool = variant === 'tool';
   const content = (
-    <View style={[styles.content, isUnavailable && sharedStyles.disabled]}>
+    <View aria-disabled={isUnavailable} style={[styles.content, isUnavailable && sharedStyles.disabled]}>
       <View style={isTool ? sharedStyles.centered : styles.labelRow}>
         {icon && (
           <Icon name={icon} size={isTool ? 20 : Math.max(22, fontSize)} color={props.iconColor ?? color} />
