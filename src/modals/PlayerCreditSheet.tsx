@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,15 @@ const HEADER_HEIGHT = sizes.touchTarget + spacing.xs;
 const KEYPAD_ROW_COUNT = 2;
 /** Part of a third row shows that the list scrolls. */
 const MAX_VISIBLE_ROW_COUNT = 2.2;
+
+// The library's own background and handle announce themselves in English, as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={styles.handle} />;
+}
 
 interface PlayerCreditSheetProps {
   prompt: string;
@@ -61,10 +70,11 @@ export function PlayerCreditSheet({
       enablePanDownToClose
       onClose={onSkip}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       containerStyle={width > height && [styles.belowPreview, { start: Math.max(insets.left, insets.right) }]}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <View style={[sharedStyles.row, styles.header]} testID="player-credit-sheet">
         <TeamBadge team={team} size={32} />
@@ -120,13 +130,19 @@ const styles = StyleSheet.create({
   /** In landscape the panel has the other half of the window. */
   belowPreview: { end: '50%' },
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: 2 * radii.card,
     borderTopRightRadius: 2 * radii.card,
     backgroundColor: colors.page,
   },
-  handle: { height: HANDLE_HEIGHT, padding: 0, justifyContent: 'center' },
-  handleIndicator: { width: 40, backgroundColor: colors.fieldBorder },
+  handle: {
+    width: 40,
+    height: HANDLE_HEIGHT / 3,
+    marginVertical: HANDLE_HEIGHT / 3,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.fieldBorder,
+  },
   header: { height: HEADER_HEIGHT, paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   prompt: { lineHeight: 20 },
   skipButton: { minHeight: sizes.touchTarget, minWidth: 72 },
