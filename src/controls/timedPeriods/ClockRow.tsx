@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TimedSession } from '../../boards/timedPeriods/session';
 import { useBreakCountdown } from '../../components/useBreakCountdown';
-
 import { isInterval } from '../../domain/engines/timedPeriods/decision';
 import { getPeriodLabel } from '../../domain/engines/timedPeriods/periodLabels';
 import { getPeriodDurationMs } from '../../domain/engines/timedPeriods/periods';
@@ -19,6 +18,8 @@ const MAIN_BUTTON_FLEX = 3.4;
 /** The most small buttons that leave the main button room for its label on a 360-point screen. */
 const MAX_BUTTON_COUNT_BESIDE_LABEL = 4;
 
+const NARROW_FONT_SIZE = 18;
+
 interface ClockRowProps {
   session: TimedSession;
   /** The sport's small buttons, each with a `key`. `endBreakButton` is given while a break counts down. */
@@ -26,9 +27,10 @@ interface ClockRowProps {
 }
 
 /** The one button that starts play: the clock, or between periods the next period. */
-function MainButton({ session, isCompact }: { session: TimedSession; isCompact: boolean }): ReactElement {
+function MainButton({ session, buttonCount }: { session: TimedSession; buttonCount: number }): ReactElement {
   const { translate } = useTranslator();
   const { state, rules, clock } = session;
+  const isCompact = buttonCount > MAX_BUTTON_COUNT_BESIDE_LABEL;
   const flex = isCompact ? 1 : MAIN_BUTTON_FLEX;
   const commonProps = { variant: 'light', flex, testID: 'clock-toggle-button' } as const;
   if (isInterval(state, rules)) {
@@ -49,7 +51,10 @@ function MainButton({ session, isCompact }: { session: TimedSession; isCompact: 
       />
     );
   }
-  if (!isCompact) return <ClockToggleButton flex={flex} />;
+  if (!isCompact) {
+    const isNarrow = buttonCount === MAX_BUTTON_COUNT_BESIDE_LABEL;
+    return <ClockToggleButton flex={flex} fontSize={isNarrow ? NARROW_FONT_SIZE : undefined} />;
+  }
   return (
     <ActionButton
       {...commonProps}
@@ -82,9 +87,7 @@ export function ClockRow({ session, listButtons }: ClockRowProps): ReactElement 
   if (!hasMainButton && buttons.length === 0) return null;
   return (
     <ButtonRow isInset minHeight={CLOCK_ROW_HEIGHT}>
-      {hasMainButton && (
-        <MainButton session={session} isCompact={buttons.length > MAX_BUTTON_COUNT_BESIDE_LABEL} />
-      )}
+      {hasMainButton && <MainButton session={session} buttonCount={buttons.length} />}
       {buttons}
     </ButtonRow>
   );

@@ -11,7 +11,7 @@ import { ButtonRow } from '../parts/ButtonRow';
 /** The most buttons that fit across a side's column. */
 export const MAX_ROW_LENGTH = 3;
 /** The label's size in a row of one, two and three buttons. */
-const MAIN_FONT_SIZES = [44, 28, fontSizes.heading];
+const MAIN_FONT_SIZES = [48, 28, fontSizes.heading];
 const OTHER_FONT_SIZES = [28, fontSizes.display, fontSizes.heading];
 
 /** Leaves room for a caption in a main button that shares its column with other scores. */
