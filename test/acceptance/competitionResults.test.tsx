@@ -64,7 +64,7 @@ describe('a linked match', () => {
       ...createCompetitionSeed(knockout.playFixtures()),
       matches: [session],
     });
-    await pressButtons('history-button', `match-menu-${session.match.id}`, 'menu-delete', 'confirm-button');
+    await pressButtons('history-button', `match-menu-${session.match.id}`, 'delete-match-button', 'confirm-button');
     expect(screen.getByText(/Final: Team 1 2–0 Team 2/)).toBeOnTheScreen();
   });
 });
