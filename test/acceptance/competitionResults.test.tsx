@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createLinkedMatchSetup } from '../../src/domain/competitions/linkedMatch';
 import { createEndAction } from '../../src/domain/match/outcome';
 import { createMatchSummary } from '../../src/domain/match/summary';
 import { FakeDevice } from '../fakes/FakeDevice';
-import { launchApp, pressButtons, typeText } from '../support/appHarness';
+import { flushPromises, launchApp, pressButtons, typeText } from '../support/appHarness';
 import { CompetitionDriver, createCompetitionSeed } from '../support/CompetitionDriver';
 import { openCompetition, readTexts, reopenCompetition, saveScores } from '../support/competitionHarness';
 import { MatchDriver } from '../support/MatchDriver';
@@ -64,7 +64,12 @@ describe('a linked match', () => {
       ...createCompetitionSeed(knockout.playFixtures()),
       matches: [session],
     });
-    await pressButtons('history-button', `match-menu-${session.match.id}`, 'delete-match-button', 'confirm-button');
+    await pressButtons(
+      'history-button',
+      `match-menu-${session.match.id}`,
+      'delete-match-button',
+      'confirm-button',
+    );
     expect(screen.getByText(/Final: Team 1 2–0 Team 2/)).toBeOnTheScreen();
   });
 });
@@ -141,7 +146,8 @@ describe('correcting an early knockout result', () => {
 
   it('sends the new winner on once confirmed', async () => {
     await reverseFirstResult();
-    await pressButtons('confirm-button');
+    fireEvent.press(screen.getByText('Continue'));
+    await flushPromises();
     expect(readTexts('bracket-name').slice(-2)).toEqual(['Team 4', 'Team 2']);
     expect(readTexts('winner-name')).toEqual([]);
   });

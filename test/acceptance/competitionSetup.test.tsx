@@ -84,3 +84,9 @@ it('deletes a competition after a question', async () => {
   expect(screen.getByTestId('no-competitions')).toBeOnTheScreen();
   expect(await device.storage.getAllKeys()).not.toContain('competition:league-1');
 });
+
+it('brings the picker to exactly 37 boards', async () => {
+  await launchApp();
+  await pressButtons('new-match-button');
+  expect(new Set(screen.getAllByTestId(/^sport-/).map((tile) => tile.props.testID)).size).toBe(37);
+});

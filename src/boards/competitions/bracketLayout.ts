@@ -30,7 +30,7 @@ export function layOutBracket(section: BracketSection, area: Rect, maxFontSize: 
   const columnWidth = getItem(columns, 0).width;
   const rowHeight = area.height / getBracketRowCount(section);
   const fontSize = Math.min(maxFontSize, rowHeight * 0.31, columnWidth / 8.5);
-  const boxHeight = Math.min(rowHeight * 0.92, fontSize * 4.6);
+  const boxHeight = Math.min(rowHeight * 0.86, fontSize * 4.6);
   const thickness = Math.max(1.5, fontSize * 0.07);
 
   const boxes: BracketLayout['boxes'] = [];

@@ -42,3 +42,7 @@ it('keeps edited league points when the sport changes', () => {
   const { competition } = new CompetitionDriver('league', 2, { scoring: { pointsWin: 5 } });
   expect(changeSport(competition, 'basketball')).toMatchObject({ scoring: { pointsWin: 5 } });
 });
+
+it('gives the matches of a football knockout a shoot-out', () => {
+  expect(new CompetitionDriver('knockout', 2).competition.matchRules.tieBreak).toBe('shootOut');
+});

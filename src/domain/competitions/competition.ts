@@ -27,7 +27,9 @@ const commonFields = {
   createdAt: epochMsSchema,
   participants: z.array(participantSchema).max(MAX_PARTICIPANT_COUNT),
   /** Append-only. The entry at index `i` has `seq` `i + 1`. */
-  entries: z.array(entrySchema).refine((entries) => entries.every((entry, index) => entry.seq === index + 1)),
+  entries: z
+    .array(z.compile(entrySchema))
+    .refine((entries) => entries.every((entry, index) => entry.seq === index + 1)),
 };
 
 const tournamentFields = {

@@ -1,7 +1,8 @@
 import { createRange } from '../core/arrays';
 import type { SportId } from '../core/boardIds';
+import type { Rules } from '../engines/ruleFields';
 import { getSport, SPORTS } from '../sports/catalog';
-import type { SportDef } from '../sports/sportDef';
+import { getPresetRules, type SportDef } from '../sports/sportDef';
 import type { Competition, CompetitionKind, Leaderboard, Participant, Tournament } from './competition';
 import { createRandomDraw, createSeededDraw, type Draw } from './draw';
 import { getDefaultScoring, hasSameRules, SHEET_PRESETS } from './presets';
@@ -15,6 +16,13 @@ export function getFixtureSports(): SportDef[] {
   return SPORTS.filter(({ sides }) => sides.kind !== 'lane' && sides.minCount <= 2 && sides.maxCount >= 2);
 }
 
+/** A knockout takes the sport's `knockout` preset, where it has one, so that a level match plays on. */
+function getDefaultMatchRules(kind: Tournament['kind'], sportId: SportId): Rules {
+  const sport = getSport(sportId);
+  const preset = kind === 'knockout' ? sport.presets.find(({ id }) => id === 'knockout') : undefined;
+  return preset ? getPresetRules(sport, preset) : sport.defaultRules;
+}
+
 /** A competition of `kind` with the default rules and no entries. */
 export function createCompetition(kind: CompetitionKind, basics: CompetitionBasics): Competition {
   const common = { ...basics, entries: [] };
@@ -25,7 +33,7 @@ export function createCompetition(kind: CompetitionKind, basics: CompetitionBasi
   const tournament = {
     ...common,
     sportId: DEFAULT_SPORT_ID,
-    matchRules: getSport(DEFAULT_SPORT_ID).defaultRules,
+    matchRules: getDefaultMatchRules(kind, DEFAULT_SPORT_ID),
     playerCreditOn: false,
     hasThirdPlaceMatch: false,
   };
@@ -39,7 +47,7 @@ export function createCompetition(kind: CompetitionKind, basics: CompetitionBasi
 
 /** Takes the sport's default match rules, and its usual league points unless those were edited. */
 export function changeSport(tournament: Tournament, sportId: SportId): Tournament {
-  const changed = { ...tournament, sportId, matchRules: getSport(sportId).defaultRules };
+  const changed = { ...tournament, sportId, matchRules: getDefaultMatchRules(tournament.kind, sportId) };
   return changed.kind === 'league' && hasSameRules(changed.scoring, getDefaultScoring(tournament.sportId))
     ? { ...changed, scoring: getDefaultScoring(sportId) }
     : changed;

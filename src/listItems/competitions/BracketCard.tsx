@@ -14,7 +14,7 @@ import { formatFixture } from '../../translations/competitionText';
 import { useTranslator } from '../../translations/TranslatorContext';
 
 const FONT_SIZE = 14;
-const ROW_HEIGHT = 76;
+const ROW_HEIGHT = 82;
 const HEADING_HEIGHT = 28;
 /** A round's boxes and the connectors after them. On a phone the third round shows in part, which invites a swipe. */
 const MIN_ROUND_WIDTH = 146;

@@ -109,7 +109,7 @@ export const LeagueRow = memo(function LeagueRow({
         <View style={tableStyles.cells}>
           <View style={styles.form}>
             {form.map((outcome, index) => (
-              <Icon key={index} size={14} {...FORM_ICONS[outcome]} />
+              <Icon key={index} size={12} {...FORM_ICONS[outcome]} />
             ))}
           </View>
           {texts.slice(0, -1).map((text, index) => (
@@ -141,5 +141,5 @@ export const LeagueRow = memo(function LeagueRow({
 
 const styles = StyleSheet.create({
   lines: { flex: 1, gap: spacing.xs / 2, paddingVertical: spacing.xs },
-  form: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', paddingStart: spacing.xs / 2 },
+  form: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -27,12 +27,17 @@ export const tableStyles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  highlightedRow: { backgroundColor: colors.accentFill },
+  highlightedRow: {
+    paddingStart: spacing.sm - 3,
+    borderStartWidth: 4,
+    borderStartColor: colors.primary,
+    backgroundColor: colors.accentFill,
+  },
   lastRow: {
     marginBottom: spacing.md,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  emptyRow: { padding: spacing.lg, textAlign: 'center' },
+  emptyRow: { padding: spacing.lg },
   cells: { flexDirection: 'row', alignItems: 'center' },
 });

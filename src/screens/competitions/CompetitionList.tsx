@@ -19,7 +19,7 @@ export function CompetitionList<Item>({
 }: CompetitionListProps<Item>): ReactElement {
   return (
     <FlatList
-      windowSize={5}
+      windowSize={3}
       {...listProps}
       ListHeaderComponent={<View style={[styles.header, isTable && styles.aboveTable]}>{header}</View>}
       contentContainerStyle={[sharedStyles.content, isTable ? styles.table : styles.cards]}

@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import type { GridState } from '../../domain/competitions/grid';
+import { paginateItems } from '../../domain/competitions/pagination';
 import { createResultTables } from '../../domain/competitions/resultTable';
 import { createRange, getItem } from '../../domain/core/arrays';
-import { paginateItems } from '../../domain/competitions/pagination';
 import { RankingHeading, RankingRow } from '../../listItems/competitions/RankingRow';
 import { SheetHeading, SheetRow } from '../../listItems/competitions/SheetRow';
 import { tableStyles } from '../../listItems/competitions/tableStyles';
@@ -101,9 +102,15 @@ export function SheetTab({
         )
       }
       ListFooterComponent={
-        <AppText variant="caption" style={state.roundCount === 0 && tableStyles.emptyRow}>
-          {translate(state.roundCount === 0 ? 'competitions.sheet.empty' : 'competitions.sheet.tip')}
-        </AppText>
+        state.roundCount === 0 ? (
+          <View style={[tableStyles.row, tableStyles.lastRow]}>
+            <AppText isCentered style={tableStyles.emptyRow}>
+              {translate('competitions.sheet.empty')}
+            </AppText>
+          </View>
+        ) : (
+          <AppText variant="caption">{translate('competitions.sheet.tip')}</AppText>
+        )
       }
     />
   );

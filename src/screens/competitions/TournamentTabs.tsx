@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { createAllSections } from '../../boards/competitions/boardPages';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
@@ -12,6 +13,7 @@ import { BracketCard } from '../../listItems/competitions/BracketCard';
 import { FixtureCard, type FixtureActions } from '../../listItems/competitions/FixtureCard';
 import { getColumnWidths, LeagueHeading, LeagueRow } from '../../listItems/competitions/LeagueRow';
 import { RoundTabs } from '../../listItems/competitions/RoundTabs';
+import { spacing } from '../../theme/tokens';
 import {
   formatBooking,
   formatFixtureStage,
@@ -82,10 +84,10 @@ export function ScheduleTab({ state, header, ...actions }: TabProps & FixtureAct
       formatFixtureStage(fixture, translator),
     ]);
     return (
-      <>
+      <View style={styles.titledItem}>
         {isFirstOfSlot && <SectionTitle title={formatTimeOfDay(startEpochMs)} action={date} />}
         <FixtureCard competition={state.competition} fixture={fixture} caption={caption} {...actions} />
-      </>
+      </View>
     );
   }
 
@@ -118,6 +120,7 @@ export function TableTab({
       ? [
           formatQualification(competition.format, translator),
           formatTieBreaks(competition.scoring, translator),
+          state.bracket && translator.translate('competitions.qualification.tie'),
           translator.translate('competitions.adjustment.tip'),
         ]
       : [];
@@ -162,13 +165,14 @@ export function BracketTab({
       data={sections}
       initialNumToRender={1}
       maxToRenderPerBatch={1}
-      windowSize={3}
       renderItem={({ item, index }) => (
-        <>
+        <View style={styles.titledItem}>
           {sections.length > 1 && <SectionTitle title={getTitle(index)} />}
           <BracketCard competition={state.competition} section={item} width={width} onOpen={onOpen} />
-        </>
+        </View>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ titledItem: { gap: spacing.sm } });
