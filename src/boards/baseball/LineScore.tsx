@@ -90,7 +90,7 @@ export function LineScore({ session: { state, rules, match }, rect }: LineScoreP
               {text !== '' && (
                 <BoardText
                   text={text}
-                  rect={insetRect(cell, gap)}
+                  rect={insetRect(cell, cell.width * 0.14, gap)}
                   color={isActive ? theme.bg : color}
                   testID={`board-${id}-${sideIndex}`}
                 />
@@ -105,7 +105,7 @@ export function LineScore({ session: { state, rules, match }, rect }: LineScoreP
   return (
     <>
       {columns.map(({ id, heading }, index) => (
-        <BoardText key={id} text={heading} rect={getItem(headingCells, index + 1)} />
+        <BoardText key={id} text={heading} rect={insetRect(getItem(headingCells, index + 1), gap * 1.5, 0)} />
       ))}
       {renderSide(AWAY_SIDE_INDEX, awayRow)}
       {renderSide(HOME_SIDE_INDEX, homeRow)}

@@ -17,8 +17,8 @@ import { VisitStatus } from './VisitStatus';
 const MAX_SINGLE_COLUMN_COUNT = 4;
 /** Up to this many players, a landscape board has one row. */
 const MAX_SINGLE_ROW_COUNT = 3;
-/** A cell's content is at most this high for its width, which limits the digits. */
-const MAX_CELL_HEIGHT_RATIO = 1.1;
+/** A cell is at most this high for its width, which limits the digits. */
+const MAX_CELL_HEIGHT_RATIO = 1.25;
 
 /** One cell for each player in reading order: in one or two rows, or on an upright board in one or two columns. */
 function getCells(rect: Rect, playerCount: number, isUpright: boolean, gap: number): Rect[] {
@@ -46,11 +46,11 @@ export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsS
     <>
       <VisitStatus session={session} headlineRect={headlineRect} detailRect={detailRect} />
       {state.players.map((player, sideIndex) => {
-        const cell = getItem(cells, sideIndex);
+        const slot = getItem(cells, sideIndex);
+        const cell = alignRect(slot, slot.width, Math.min(slot.height, slot.width * MAX_CELL_HEIGHT_RATIO));
         const isThrower = sideIndex === state.throwerIndex;
-        const content = insetRect(cell, gap * 1.2);
         const [nameRect, scoreRect, legsRect, figuresRect] = splitRows(
-          alignRect(content, content.width, Math.min(content.height, content.width * MAX_CELL_HEIGHT_RATIO)),
+          insetRect(cell, gap * 1.2),
           [7.5, 18, 5.5, 4.5],
           gap * 0.6,
         );

@@ -1,4 +1,4 @@
-import { createRange, getItem, sumItems } from '../../core/arrays';
+import { createRange, getItem } from '../../core/arrays';
 import { findCheckout } from './checkoutHint';
 import { DARTS_PER_VISIT, type Dart } from './dartboard';
 import { hasSets, type DartsRules } from './dartsRules';
@@ -74,7 +74,9 @@ export function getMatchScores(state: DartsState, rules: DartsRules): number[] {
 
 /** The index of the current set or, in a match of legs only, of the current leg. */
 export function getPeriodIndex(state: DartsState, rules: DartsRules): number {
-  const completedCount = sumItems(getMatchScores(state, rules));
+  const countName = hasSets(rules) ? 'setCount' : 'legCount';
+  let completedCount = 0;
+  for (const player of state.players) completedCount += player[countName];
   return state.winnerIndex === null ? completedCount : completedCount - 1;
 }
 
