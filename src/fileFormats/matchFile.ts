@@ -62,7 +62,13 @@ export function createImportedCopy(content: MatchFileContent): MatchFileContent 
   const { id: senderId, competitionId, fixtureId, ...matchFields } = renamedMatch;
   const sides = matchFields.sides.map(({ teamId, ...side }) => side);
   const unlinkedMatch = { ...matchFields, sides, source: 'imported' as const };
-  const eventContents = content.events.map((event) => ({ ...event, id: undefined, matchId: undefined }));
+  // `clockBefore` serves only Undo, and is most of the size of a chess event.
+  const eventContents = content.events.map((event) => ({
+    ...event,
+    id: undefined,
+    matchId: undefined,
+    clockBefore: undefined,
+  }));
   const id = createImportId(encodeJson([unlinkedMatch, eventContents]));
   const events = content.events.map((event) => ({ ...event, matchId: id }));
   return { match: { ...unlinkedMatch, id }, events, crests };
