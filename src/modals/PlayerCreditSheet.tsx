@@ -7,7 +7,6 @@ import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { sharedStyles } from '../components/sharedStyles';
 import { TeamBadge } from '../components/TeamBadge';
-import { useWindowSize } from '../components/WindowSizeProvider';
 import type { TeamSnapshot } from '../domain/match/match';
 import type { CreditCandidate } from '../domain/teams/creditCandidates';
 import { CandidateTile } from '../listItems/CandidateTile';
@@ -51,7 +50,6 @@ export function PlayerCreditSheet({
 }: PlayerCreditSheetProps): ReactElement {
   const { translate } = useTranslator();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowSize();
   /** Null while the roster is shown in place of the keypad. */
   const [digits, setDigits] = useState(candidates.length === 0 ? '' : null);
   const rowCount =
@@ -72,7 +70,6 @@ export function PlayerCreditSheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      containerStyle={width > height && [styles.belowPreview, { start: Math.max(insets.left, insets.right) }]}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
@@ -127,8 +124,6 @@ export function PlayerCreditSheet({
 }
 
 const styles = StyleSheet.create({
-  /** In landscape the panel has the other half of the window. */
-  belowPreview: { end: '50%' },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: 2 * radii.card,
