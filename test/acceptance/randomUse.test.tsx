@@ -27,6 +27,9 @@ const TIMEOUT_MS = 60_000 + STEP_COUNT * 1000;
 const stepArbitrary = fc.tuple(fc.noBias(fc.nat(999)), fc.noBias(fc.nat(99_999)));
 const initialTimeZone = hostEnvironment.TZ;
 
+// React's development build captures a stack for each element, which costs a third of a step at Jest's limit of 100.
+Error.stackTraceLimit = 4;
+
 afterEach(() => {
   jest.restoreAllMocks();
   if (initialTimeZone === undefined) delete hostEnvironment.TZ;
@@ -116,6 +119,8 @@ test.each(BOARDS.map((board, index) => [board.id, index] as const))(
       if (user.corruptedKeys.size === 0 && !visible.byTestId.has('save-error'))
         await expectScoresStored(device, visible);
       committedCounts = counts;
+      // The preset's mocks would otherwise keep the props of every render.
+      jest.clearAllMocks();
     }
 
     jest.useRealTimers();

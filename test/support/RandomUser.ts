@@ -31,6 +31,8 @@ export const hostEnvironment: NodeJS.ProcessEnv = runInThisContext('process.env'
 export interface VisibleElements {
   controls: ReactTestInstance[];
   fields: ReactTestInstance[];
+  /** The topmost open dialog. */
+  dialog?: ReactTestInstance;
   byTestId: Map<string, ReactTestInstance>;
 }
 
@@ -44,6 +46,7 @@ export function collectVisibleElements(root: ReactTestInstance): VisibleElements
       if (props['aria-hidden'] || props.accessibilityElementsHidden) return;
       if (props.testID) elements.byTestId.set(props.testID, node);
       if (CONTROL_ROLES.has(props.role) && props.onClick) elements.controls.push(node);
+      if (props.role === 'dialog') elements.dialog = node;
       if (props.onChangeText) elements.fields.push(node);
     }
     node.children.forEach(visitNode);
@@ -91,8 +94,7 @@ export class RandomUser {
 
   /** What can be reached: the open dialog, else the element with `preferredTestId`, else the whole screen. */
   private getReachableElements(visible: VisibleElements, preferredTestId?: string) {
-    const dialog = [...visible.byTestId.values()].findLast((element) => element.props.role === 'dialog');
-    const scope = dialog ?? visible.byTestId.get(preferredTestId ?? '');
+    const scope = visible.dialog ?? visible.byTestId.get(preferredTestId ?? '');
     return scope ? collectVisibleElements(scope) : visible;
   }
 
