@@ -67,7 +67,7 @@ const IMAGES = {
 
 async function generateIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium']).toString().trim(),
+    executablePath: process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim(),
   });
   const page = await browser.newPage({ viewport: { width: CANVAS_SIZE, height: CANVAS_SIZE } });
   for (const [name, content] of Object.entries(IMAGES)) {
