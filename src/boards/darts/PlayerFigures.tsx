@@ -16,7 +16,7 @@ interface PlayerFiguresProps {
 export function PlayerFigures({ player, sideIndex, rect }: PlayerFiguresProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { translate } = useTranslator();
-  const [averageRect, visitRect] = splitColumns(rect, [1, 1], rect.width * 0.03);
+  const [averageRect, visitRect] = splitColumns(rect, [1, 1], rect.width * 0.06);
   const { lastVisit } = player;
   const visitProps = {
     rect: visitRect,

@@ -6,6 +6,7 @@ import { useTranslator } from '../../translations/TranslatorContext';
 import type { BoardProps } from '../boardProps';
 import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
+import { BoardIcon } from '../parts/BoardIcon';
 import { BoardText } from '../parts/BoardText';
 import { Digits } from '../parts/Digits';
 import { NameBand } from '../parts/NameBand';
@@ -50,10 +51,11 @@ export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsS
         const cell = alignRect(slot, slot.width, Math.min(slot.height, slot.width * MAX_CELL_HEIGHT_RATIO));
         const isThrower = sideIndex === state.throwerIndex;
         const [nameRect, scoreRect, legsRect, figuresRect] = splitRows(
-          insetRect(cell, gap * 1.2),
+          insetRect(cell, gap * 1.7, gap * 1.2),
           [7.5, 18, 5.5, 4.5],
           gap * 0.6,
         );
+        const markerSize = Math.min(legsRect.height, legsRect.width * 0.15);
         const legsText = translate(hasSets(rules) ? 'darts.board.setsAndLegs' : 'darts.board.legs', {
           sets: player.setCount,
           legs: player.legCount,
@@ -62,12 +64,15 @@ export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsS
           <Fragment key={sideIndex}>
             <BoardBox rect={cell} color={isThrower ? theme.accent : theme.unlitDigit} radius={gap * 1.5} />
             <BoardBox rect={insetRect(cell, gap * 0.4)} color={theme.bg} radius={gap * 1.1} />
-            <NameBand
-              team={getItem(match.sides, sideIndex).teamSnapshot}
-              rect={nameRect}
-              markerIcon={isThrower ? markerIcon : undefined}
-              markerTestID={`board-marker-${sideIndex}`}
-            />
+            <NameBand team={getItem(match.sides, sideIndex).teamSnapshot} rect={nameRect} />
+            {isThrower && (
+              <BoardIcon
+                icon={markerIcon}
+                rect={alignRect(legsRect, markerSize, markerSize, 'left')}
+                color={theme.accent}
+                testID={`board-marker-${sideIndex}`}
+              />
+            )}
             <Digits
               text={String(player.remaining)}
               rect={scoreRect}
@@ -77,11 +82,15 @@ export function PlayerGridBoard({ session, area }: BoardProps<DartsRules, DartsS
             />
             <BoardText
               text={legsText}
-              rect={legsRect}
+              rect={insetRect(legsRect, markerSize * 1.2, 0)}
               color={theme.accent}
               testID={`board-legs-${sideIndex}`}
             />
-            <PlayerFigures player={player} sideIndex={sideIndex} rect={figuresRect} />
+            <PlayerFigures
+              player={player}
+              sideIndex={sideIndex}
+              rect={insetRect(figuresRect, gap * 0.4, 0)}
+            />
           </Fragment>
         );
       })}

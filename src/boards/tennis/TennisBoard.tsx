@@ -44,7 +44,7 @@ function ScoreHeading({ session, area }: BoardProps<TennisRules, TennisState>): 
       />
     );
   }
-  const [labelRect, clockRect] = splitColumns(area, [56, 44], area.width * 0.03);
+  const [labelRect, clockRect] = splitColumns(area, [56, 44], area.width * 0.06);
   return (
     <>
       <BoardText

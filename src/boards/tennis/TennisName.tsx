@@ -26,7 +26,7 @@ export const TennisName = memoizeByValue(function TennisName({
 }: TennisNameProps): ReactElement {
   const { theme } = useBoardAppearance();
   const iconSize = Math.min(rect.height * 0.6, rect.width * 0.16);
-  const iconWidth = iconSize * 1.2;
+  const iconWidth = iconSize * 1.4;
   const crestWidth = team.crestFileName === undefined ? 0 : iconWidth;
   const textRect = { ...rect, x: rect.x + crestWidth, width: rect.width - crestWidth - iconWidth };
   const markerRect = { ...rect, x: textRect.x + fitText(team.name, textRect).width, width: iconWidth };
@@ -41,7 +41,7 @@ export const TennisName = memoizeByValue(function TennisName({
       {serveIcon && (
         <BoardIcon
           icon={serveIcon}
-          rect={alignRect(markerRect, iconSize, iconSize, 'right')}
+          rect={alignRect(markerRect, iconSize, iconSize)}
           color={theme.digit}
           testID={markerTestID}
         />

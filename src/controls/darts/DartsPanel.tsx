@@ -79,6 +79,12 @@ export function DartsPanel({ session }: DartsPanelProps): ReactElement {
   return (
     <>
       <ControlToolbar>
+        <ToolButton
+          icon={entersVisits ? 'bullseye-arrow' : 'dialpad'}
+          label={translate(entersVisits ? 'darts.control.byDart' : 'darts.control.byTotal')}
+          onPress={() => setEntersVisits(!entersVisits)}
+          testID="entry-mode-button"
+        />
         {!state.hasStarted && (
           <ToolButton
             icon="numeric-1-circle-outline"
@@ -88,12 +94,6 @@ export function DartsPanel({ session }: DartsPanelProps): ReactElement {
             testID="first-thrower-button"
           />
         )}
-        <ToolButton
-          icon={entersVisits ? 'bullseye-arrow' : 'dialpad'}
-          label={translate(entersVisits ? 'darts.control.byDart' : 'darts.control.byTotal')}
-          onPress={() => setEntersVisits(!entersVisits)}
-          testID="entry-mode-button"
-        />
       </ControlToolbar>
       <TurnPad sideIndex={state.throwerIndex} icon="bullseye-arrow" status={getStatus()}>
         {renderPad()}

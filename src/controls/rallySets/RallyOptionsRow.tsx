@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useBreakCountdown } from '../../components/useBreakCountdown';
 import { createServeAction } from '../../domain/engines/rallySets/changeServe';
 import type { RallyRules } from '../../domain/engines/rallySets/rules';
 import {
@@ -10,7 +9,7 @@ import {
 } from '../../domain/engines/rallySets/state';
 import type { PanelProps } from '../controlDef';
 import { ButtonRow } from '../parts/ButtonRow';
-import { EndBreakButton, WarmUpButton } from '../sets/breakButtons';
+import { WarmUpButton } from '../sets/breakButtons';
 import { LabelledActionButton } from '../sets/LabelledActionButton';
 
 const BOXES_FROM_LEFT = ['left', 'right'] as const;
@@ -18,11 +17,10 @@ const BOXES_FROM_LEFT = ['left', 'right'] as const;
 /** The actions that belong to neither side and apply now. Null when there is none. */
 export function RallyOptionsRow({ session }: PanelProps<RallyRules, RallyState>): ReactElement | null {
   const { state, rules } = session;
-  const isBreakRunning = useBreakCountdown(session) !== null;
-  const canWarmUp = rules.warmUpMs > 0 && !hasPlayStarted(state) && !isBreakRunning;
+  const canWarmUp = rules.warmUpMs > 0 && !hasPlayStarted(state);
   const hasBoxes = rules.serviceCourt === 'alternating' && !isMatchDecided(state.setWinCounts, rules);
   const hasDecidingPointChoice = canChooseDecidingPoint(state, rules);
-  if (!isBreakRunning && !canWarmUp && !hasBoxes && !hasDecidingPointChoice) return null;
+  if (!canWarmUp && !hasBoxes && !hasDecidingPointChoice) return null;
   return (
     <ButtonRow isInset isLeftToRight>
       {hasBoxes &&
@@ -43,7 +41,6 @@ export function RallyOptionsRow({ session }: PanelProps<RallyRules, RallyState>)
         />
       )}
       {canWarmUp && <WarmUpButton />}
-      {isBreakRunning && <EndBreakButton />}
     </ButtonRow>
   );
 }

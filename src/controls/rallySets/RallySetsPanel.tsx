@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { getServeIcon } from '../../components/serveIcon';
+import { useBreakCountdown } from '../../components/useBreakCountdown';
 import { getOpponentIndex } from '../../domain/core/sides';
 import { createServeAction } from '../../domain/engines/rallySets/changeServe';
 import type { RallyRules } from '../../domain/engines/rallySets/rules';
@@ -7,7 +8,8 @@ import { isMatchDecided, type RallyState } from '../../domain/engines/rallySets/
 import { useControlCommands } from '../ControlContext';
 import type { PanelProps } from '../controlDef';
 import { SideColumns } from '../parts/SideColumns';
-import { SetsToolbar } from '../sets/SetsToolbar';
+import { EndBreakButton } from '../sets/breakButtons';
+import { LetTool, SetsToolbar } from '../sets/SetsToolbar';
 import { RallyColumn } from './RallyColumn';
 import { RallyOptionsRow } from './RallyOptionsRow';
 import { RallyServeDialog } from './RallyServeDialog';
@@ -16,6 +18,8 @@ export function RallySetsPanel({ session }: PanelProps<RallyRules, RallyState>):
   const { state, rules, match } = session;
   const { dispatchAction } = useControlCommands();
   const [isServeDialogOpen, setIsServeDialogOpen] = useState(false);
+  const isBreakRunning = useBreakCountdown(session) !== null;
+  const canCallLet = rules.replayCalls !== 'none' && !isBreakRunning;
   const serverIndex = isMatchDecided(state.setWinCounts, rules) ? null : state.serve.sideIndex;
 
   function changeServe(): void {
@@ -25,7 +29,9 @@ export function RallySetsPanel({ session }: PanelProps<RallyRules, RallyState>):
 
   return (
     <>
-      <SetsToolbar hasLet={rules.replayCalls !== 'none'} onChangeServe={changeServe} />
+      <SetsToolbar onChangeServe={changeServe}>
+        {canCallLet ? <LetTool /> : <EndBreakButton variant="tool" />}
+      </SetsToolbar>
       <RallyOptionsRow session={session} />
       <SideColumns
         marker={{ sideIndex: serverIndex, icon: getServeIcon(match.sportId) }}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { MatchAction } from '../../domain/core/events';
 import type { Label } from '../../domain/core/label';
@@ -40,22 +41,29 @@ export function PointButton({
       })}
       testID={`score-button-${action.sideIndex}-1`}
     >
-      {stake && (
-        <AppText variant="label" color={darkColors.highlight} numberOfLines={1} allowFontScaling={false}>
-          {translateLabel(stake)}
-        </AppText>
-      )}
-      {serveLabels.map((label) => (
-        <AppText
-          key={label.key}
-          variant="captionBold"
-          color={darkColors.label}
-          numberOfLines={1}
-          allowFontScaling={false}
-        >
-          {translateLabel(label)}
-        </AppText>
-      ))}
+      <View style={styles.captions}>
+        {stake && (
+          <AppText variant="label" color={darkColors.highlight} numberOfLines={1} allowFontScaling={false}>
+            {translateLabel(stake)}
+          </AppText>
+        )}
+        {serveLabels.map((label) => (
+          <AppText
+            key={label.key}
+            variant="captionBold"
+            color={darkColors.label}
+            numberOfLines={1}
+            allowFontScaling={false}
+          >
+            {translateLabel(label)}
+          </AppText>
+        ))}
+      </View>
     </ActionButton>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two lines are always reserved, so that "+1" stays level with the other side's as the serve changes.
+  captions: { minHeight: 36, maxWidth: '100%', alignItems: 'center' },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { getServeIcon } from '../../components/serveIcon';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useControlSession } from '../ControlContext';
@@ -6,11 +6,24 @@ import { ControlToolbar, SwapColumnsTool, ToolButton } from '../parts/ControlToo
 import { LabelledActionButton } from './LabelledActionButton';
 
 interface SetsToolbarProps {
-  hasLet: boolean;
+  /** The third tool. */
+  children: ReactNode;
   onChangeServe: () => void;
 }
 
-export function SetsToolbar({ hasLet, onChangeServe }: SetsToolbarProps): ReactElement {
+export function LetTool(): ReactElement {
+  return (
+    <LabelledActionButton
+      variant="tool"
+      action={{ type: 'let' }}
+      icon="replay"
+      labelKey="rallySets.event.let"
+      testID="let-button"
+    />
+  );
+}
+
+export function SetsToolbar({ children, onChangeServe }: SetsToolbarProps): ReactElement {
   const { translate } = useTranslator();
   const { sportId } = useControlSession().match;
   return (
@@ -22,15 +35,7 @@ export function SetsToolbar({ hasLet, onChangeServe }: SetsToolbarProps): ReactE
         testID="serve-button"
       />
       <SwapColumnsTool />
-      {hasLet && (
-        <LabelledActionButton
-          variant="tool"
-          action={{ type: 'let' }}
-          icon="replay"
-          labelKey="rallySets.event.let"
-          testID="let-button"
-        />
-      )}
+      {children}
     </ControlToolbar>
   );
 }

@@ -16,7 +16,7 @@ import { EndBreakButton, WarmUpButton } from '../sets/breakButtons';
 import { FirstServerButton } from '../sets/FirstServerButton';
 import { LabelledActionButton } from '../sets/LabelledActionButton';
 import { PointButton } from '../sets/PointButton';
-import { SetsToolbar } from '../sets/SetsToolbar';
+import { LetTool, SetsToolbar } from '../sets/SetsToolbar';
 import { TennisServeDialog } from './TennisServeDialog';
 
 type TennisPanelProps = PanelProps<TennisRules, TennisState>;
@@ -26,6 +26,7 @@ function ServeRow({ session }: TennisPanelProps): ReactElement {
   const { state, rules } = session;
   const serverIndex = getServe(state, rules).sideIndex;
   const isBreakRunning = useBreakCountdown(session) !== null;
+  const canWarmUp = rules.warmUpMs > 0 && !hasPlayStarted(state) && !isBreakRunning;
   return (
     <ButtonRow isInset>
       <LabelledActionButton
@@ -42,7 +43,7 @@ function ServeRow({ session }: TennisPanelProps): ReactElement {
         labelKey="tennis.control.ace"
         testID="ace-button"
       />
-      {isBreakRunning ? <EndBreakButton /> : rules.warmUpMs > 0 && !hasPlayStarted(state) && <WarmUpButton />}
+      {canWarmUp ? <WarmUpButton /> : <EndBreakButton />}
     </ButtonRow>
   );
 }
@@ -78,7 +79,9 @@ export function TennisPanel({ session }: TennisPanelProps): ReactElement {
 
   return (
     <>
-      <SetsToolbar hasLet onChangeServe={changeServe} />
+      <SetsToolbar onChangeServe={changeServe}>
+        <LetTool />
+      </SetsToolbar>
       <ServeRow session={session} />
       <SideColumns
         marker={{ sideIndex: serverIndex, icon: getServeIcon(match.sportId) }}
