@@ -26,7 +26,7 @@ export function createAppStores(adapters: Adapters): AppStores {
     saveQueue: services.saveQueue,
     toast: createToastStore(),
     display,
-    clockMonitor: createClockMonitorStore(services, matches, settings),
+    clockMonitor: createClockMonitorStore(services, matches, settings, display),
     usageStats: createUsageStatsStore(services, { ...dataStores, display }),
     transfer: createTransferStore(services, dataStores),
   };

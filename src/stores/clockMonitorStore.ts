@@ -4,6 +4,7 @@ import { getReadingMs } from '../domain/core/clock';
 import { isInProgress } from '../domain/match/match';
 import type { MatchSession } from '../domain/match/session';
 import { getHornTimes } from '../domain/match/hornTimes';
+import type { DisplayStore } from './displayStore';
 import type { MatchesStore } from './matchesStore';
 import type { Services } from './services';
 import type { SettingsStore } from './settingsStore';
@@ -35,6 +36,7 @@ export function createClockMonitorStore(
   { adapters }: Services,
   matches: MatchesStore,
   settings: SettingsStore,
+  display: DisplayStore,
 ): ClockMonitorStore {
   const { time, audio, haptics, lifecycle } = adapters;
   const listLiveSessions = (): MatchSession[] =>
@@ -52,9 +54,16 @@ export function createClockMonitorStore(
     return driftMs < -MAX_DRIFT_MS || (isForeground && driftMs > MAX_DRIFT_MS);
   }
 
+  /** While the board of a match in progress is open, the horn of another match would be taken for its own. */
+  function listAudibleSessions(): MatchSession[] {
+    const liveSessions = listLiveSessions();
+    const shownSession = liveSessions.find(({ match }) => match.id === display.getState().source?.id);
+    return shownSession ? [shownSession] : liveSessions;
+  }
+
   function isHornDue(nowMs: number): boolean {
     const earliestMs = Math.max(lastNowMs, nowMs - MAX_HORN_DELAY_MS);
-    return listLiveSessions()
+    return listAudibleSessions()
       .flatMap(getHornTimes)
       .some((epochMs) => epochMs > earliestMs && epochMs <= nowMs);
   }

@@ -68,6 +68,14 @@ describe('the horn', () => {
     expect(device.hornCount).toBe(0);
   });
 
+  test('of a match that was left running is silent while another match is scored', async () => {
+    const device = await resumeMatch(startClock().advanceTime(10 * MINUTE_MS - SECOND_MS));
+    await relaunchApp(device);
+    await pressButtons('new-match-button', 'sport-volleyball', 'start-match-button');
+    await advanceTime(device, SECOND_MS);
+    expect(device.hornCount).toBe(0);
+  });
+
   test('sounds from its button', async () => {
     const device = await resumeMatch(startClock());
     await pressButtons('horn-button');
