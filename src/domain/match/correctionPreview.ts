@@ -26,8 +26,12 @@ export function previewCorrection(
   };
 }
 
-/** For each period that has events, the last event, before which a missed one is inserted. */
+/**
+ * For each period that has events, the last event, before which a missed one is inserted. A `period_start` is
+ * no anchor, because an event before it counts in the previous period.
+ */
 export function listPeriodAnchors(session: MatchSession): { periodIndex: number; seq: number }[] {
-  const lastSeqs = new Map(session.steps.map(({ event }) => [event.periodIndex, event.seq]));
+  const steps = session.steps.filter(({ event }) => event.type !== 'period_start');
+  const lastSeqs = new Map(steps.map(({ event }) => [event.periodIndex, event.seq]));
   return [...lastSeqs].map(([periodIndex, seq]) => ({ periodIndex, seq }));
 }

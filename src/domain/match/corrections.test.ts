@@ -1,5 +1,5 @@
 import { MatchDriver } from '../../../test/support/MatchDriver';
-import { previewCorrection } from './correctionPreview';
+import { listPeriodAnchors, previewCorrection } from './correctionPreview';
 import { listLogEntries } from './logEntries';
 import { getUncountedSeqs } from './replay';
 
@@ -40,6 +40,17 @@ test('a missed basket counts in the earlier period', () => {
   const driver = playTwoBaskets().recordActions({ type: 'period_end' }, { type: 'period_start' });
   driver.correctEvent({ kind: 'insertBefore', seq: 3, action: createScore(0, 2) });
   expect(driver.outcome.periods[0].scores).toEqual([4, 3]);
+});
+
+test('a period with no event after its start is not offered for a missed event', () => {
+  const driver = playTwoBaskets().recordActions({ type: 'period_end' }, { type: 'period_start' });
+  expect(listPeriodAnchors(driver.session)).toEqual([{ periodIndex: 0, seq: 3 }]);
+});
+
+test('a basket added before the start of a period is logged in the period in which it counts', () => {
+  const driver = playTwoBaskets().recordActions({ type: 'period_end' }, { type: 'period_start' });
+  driver.correctEvent({ kind: 'insertBefore', seq: 4, action: createScore(0, 2) });
+  expect(driver.session.events.at(-1)?.periodIndex).toBe(0);
 });
 
 test('undoing an earlier timeout leaves the clock running', () => {

@@ -1,5 +1,5 @@
 import { appendItem } from '../core/arrays';
-import type { MatchAction, MatchEvent } from '../core/events';
+import type { EventTiming, MatchAction, MatchEvent } from '../core/events';
 import type { Label } from '../core/label';
 import { findEntry, isLiveEntry } from '../core/undo';
 import { createEvent, updateMatchState } from './appendEvent';
@@ -25,14 +25,20 @@ export function isCorrectable(session: MatchSession, event: MatchEvent): boolean
   return category === 'score' || category === 'foul' || category === 'timeout';
 }
 
+/** The event whose timing a missed event before `target` takes. Before a `period_start` it is in the previous period. */
+function findTimingSource({ steps }: MatchSession, target: MatchEvent): MatchEvent {
+  if (target.type !== 'period_start') return target;
+  return steps[steps.findIndex(({ event }) => event.seq === target.seq) - 1]?.event ?? target;
+}
+
 function recordRetroactiveEvent(
   session: MatchSession,
   action: MatchAction,
-  target: MatchEvent,
+  timing: EventTiming,
   position: Pick<MatchEvent, 'replacesSeq' | 'insertBeforeSeq'>,
   environment: ActionEnvironment,
 ): ActionResult {
-  const { gameClockMs, playedTimeMs, periodIndex } = target;
+  const { gameClockMs, playedTimeMs, periodIndex } = timing;
   const event = {
     ...createEvent(session, action, environment),
     gameClockMs,
@@ -57,7 +63,8 @@ export function recordCorrection(
   if (!target) return { session: current, rejection: NOT_CORRECTABLE };
   if (correction.kind === 'insertBefore') {
     const insertBeforeSeq = findAnchorEvent(current.events, target).seq;
-    return recordRetroactiveEvent(current, correction.action, target, { insertBeforeSeq }, environment);
+    const timing = findTimingSource(current, target);
+    return recordRetroactiveEvent(current, correction.action, timing, { insertBeforeSeq }, environment);
   }
   if (!isCorrectable(current, target)) return { session: current, rejection: NOT_CORRECTABLE };
   if (correction.kind === 'replace') {

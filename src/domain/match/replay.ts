@@ -46,9 +46,19 @@ export function sortInMatchOrder<Item>(
     .map(({ item }) => item);
 }
 
-/** A corrected or missed timeout counts down from when it happened, not from when it was entered. */
-function applyAnchorTime(events: readonly MatchEvent[], event: MatchEvent): MatchEvent {
-  return isRetroactive(event) ? { ...event, wallTime: findAnchorEvent(events, event).wallTime } : event;
+/**
+ * The event as an engine receives it. A corrected or missed event has the time at which it happened, not at
+ * which it was entered. A correction refers to the first event of its chain, and is missed if that one was.
+ */
+function applyOriginalPosition(events: readonly MatchEvent[], event: MatchEvent): MatchEvent {
+  if (!isRetroactive(event)) return event;
+  const original = findOriginalEvent(events, event);
+  return {
+    ...event,
+    wallTime: findAnchorEvent(events, event).wallTime,
+    replacesSeq: original === event ? undefined : original.seq,
+    insertBeforeSeq: original.insertBeforeSeq,
+  };
 }
 
 export function createReplayStep(
@@ -73,7 +83,7 @@ export function replayMatch(match: Match, events: readonly MatchEvent[]): MatchS
   const steps: ReplayStep[] = [];
   let state = sport.engine.createInitialState(rules, match.sides.length);
   for (const event of sortInMatchOrder(events, liveEvents, (liveEvent) => liveEvent)) {
-    const step = createReplayStep(sport.engine, state, applyAnchorTime(events, event), rules);
+    const step = createReplayStep(sport.engine, state, applyOriginalPosition(events, event), rules);
     steps.push(step);
     state = step.after;
   }

@@ -49,6 +49,14 @@ describe('handball suspension', () => {
     expect(listRemainingSeconds(driver)).toEqual([]);
   });
 
+  it('stays ended through two corrections of its player', () => {
+    const driver = suspendPlayer().recordActions({ type: 'suspension_end', sideIndex: 0, value: 1 });
+    const action = { type: 'penalty', sideIndex: 0, detail: { penaltyType: 'suspension' } };
+    driver.correctEvent({ kind: 'replace', seq: 1, action: { ...action, playerId: 'p7' } });
+    driver.correctEvent({ kind: 'replace', seq: 3, action: { ...action, playerId: 'p8' } });
+    expect(listRemainingSeconds(driver)).toEqual([]);
+  });
+
   it('is refused beyond the most that a side can have', () => {
     const action = { type: 'penalty', sideIndex: 0, detail: { penaltyType: 'suspension' } };
     const driver = new TimedMatchDriver('handball').repeatAction(MAX_SUSPENSION_COUNT, action);

@@ -25,6 +25,31 @@ it('starts at its full length after one that was cut short', () => {
   expect(driver.readTimer(driver.breakCountdown?.timer)).toBe(MINUTE_MS);
 });
 
+describe('added from the Log during play', () => {
+  function addMissedTimeout() {
+    const driver = new TimedMatchDriver('basketball').recordActions(
+      { type: 'clock_start' },
+      { type: 'score', sideIndex: 0, value: 2 },
+    );
+    driver.correctEvent({ kind: 'insertBefore', seq: 2, action: HOME_TIMEOUT });
+    return driver;
+  }
+
+  it('is charged to its side', () => {
+    expect(countRemaining(addMissedTimeout())).toBe(1);
+  });
+
+  it('starts no countdown', () => {
+    expect(addMissedTimeout().breakCountdown).toBeNull();
+  });
+
+  it('starts no countdown when it is corrected', () => {
+    const driver = addMissedTimeout();
+    driver.correctEvent({ kind: 'replace', seq: 3, action: AWAY_TIMEOUT });
+    expect(driver.breakCountdown).toBeNull();
+  });
+});
+
 it('charges back-to-back timeouts to each side', () => {
   const driver = new TimedMatchDriver('basketball').recordActions(HOME_TIMEOUT, AWAY_TIMEOUT);
   expect([driver.session.events.length, countRemaining(driver, 0), countRemaining(driver, 1)]).toEqual([

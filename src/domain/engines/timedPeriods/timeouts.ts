@@ -53,12 +53,15 @@ export function applyTimeout(
 ): TimedPeriodsState {
   const side = getSide(state, sideIndex);
   const isFinal = isInFinalTimeoutWindow(state, event.playedTimeMs, rules);
+  const charged = updateSide(state, sideIndex, {
+    timeoutCount: side.timeoutCount + 1,
+    halfTimeoutCount: side.halfTimeoutCount + 1,
+    finalTimeoutCount: side.finalTimeoutCount + (isFinal ? 1 : 0),
+  });
+  // A missed timeout is already over, and the log has no `clock_start` that would end its countdown.
+  if (event.insertBeforeSeq !== undefined) return charged;
   return {
-    ...updateSide(state, sideIndex, {
-      timeoutCount: side.timeoutCount + 1,
-      halfTimeoutCount: side.halfTimeoutCount + 1,
-      finalTimeoutCount: side.finalTimeoutCount + (isFinal ? 1 : 0),
-    }),
+    ...charged,
     playClock: null,
     activeBreak: {
       kind: 'timeout',
