@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createRange } from '../../src/domain/core/arrays';
+import { createEndAction } from '../../src/domain/match/outcome';
 import {
   pressButtons,
   readBoardScores,
@@ -22,6 +23,14 @@ test('Redo brings an undone basket back', async () => {
   await resumeBasketball();
   await pressButtons('score-button-1-3', 'undo-button', 'redo-button');
   expect(readBoardScores()).toEqual(['0', '3']);
+});
+
+test('Redo after reopening ends the match again and shows its report', async () => {
+  const driver = new MatchDriver('basketball').recordActions(createEndAction());
+  driver.undoEvent();
+  await resumeMatch(driver);
+  await pressButtons('redo-button');
+  expect(screen.getByTestId('match-report-screen')).toBeOnTheScreen();
 });
 
 test('a scoring tap gives a haptic', async () => {

@@ -31,7 +31,7 @@ function MatchControl({
   navigation: ScreenProps<'Control'>['navigation'];
 }): ReactElement {
   const matchId = session.match.id;
-  const { display } = useStores();
+  const { display, matches } = useStores();
   const { translate, translateLabel } = useTranslator();
   const { dispatchAction, undoEvent, redoEvent } = useMatchCommands(matchId);
   const { commands, dialog, setDialog } = useControlState(session);
@@ -51,6 +51,13 @@ function MatchControl({
     if (dispatchAction(endAction)) navigation.replace('MatchReport', { matchId });
   }
 
+  /** After a reopening, Redo brings back `match_end`. */
+  function redoAndShowResult(): void {
+    redoEvent();
+    if (matches.getState().sessions[matchId]?.match.state === 'ended')
+      navigation.replace('MatchReport', { matchId });
+  }
+
   const endLabel = translate('control.endMatch');
   const resultBar = getMatchOutcome(session).isDecided && (
     <ButtonRow isInset minHeight={UNDO_BAR_HEIGHT}>
@@ -67,7 +74,7 @@ function MatchControl({
   const undoBar = (
     <UndoBar
       onUndo={undoEvent}
-      onRedo={redoEvent}
+      onRedo={redoAndShowResult}
       onShowRecentEvents={() => setDialog({ kind: 'recentEvents' })}
       onOpenLog={() => navigation.navigate('Log', { matchId })}
     />
