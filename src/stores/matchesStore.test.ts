@@ -112,6 +112,52 @@ test('deleting a match removes all its records', async () => {
   expect([...device.storage.items.keys()]).toEqual([]);
 });
 
+test('a match whose deletion is not saved yet cannot be opened', async () => {
+  const session = playEndedMatch(1);
+  const device = await createDevice(session);
+  const { getState } = await launchStore(device);
+  device.storage.shouldFailWrite = () => true;
+
+  getState().deleteMatch(session.match.id);
+
+  expect(await getState().openMatch(session.match.id)).toBeNull();
+});
+
+test('a match that is deleted while the older summaries load stays deleted', async () => {
+  const sessions = createRange(RECENT_SUMMARY_COUNT + 1).map((index) => playEndedMatch(1, 1000 * index));
+  const oldestId = sessions[0].match.id;
+  const { getState } = await launchStore(await createDevice(...sessions));
+  await getState().openMatch(oldestId);
+
+  const loading = getState().loadAllSummaries();
+  getState().deleteMatch(oldestId);
+  await loading;
+
+  expect(getState().summaries.map((summary) => summary.id)).not.toContain(oldestId);
+});
+
+test('a deleted match that is added again can be read', async () => {
+  const session = playEndedMatch(120);
+  const { getState, saveQueue } = await launchStore(await createDevice(session));
+
+  getState().deleteMatch(session.match.id);
+  await saveQueue.flush();
+  getState().addMatch(session);
+  await saveQueue.flush();
+
+  expect((await getState().readMatch(session.match.id))?.events).toEqual(session.events);
+});
+
+test('older matches are listed once the recent ones are deleted', async () => {
+  const sessions = createRange(RECENT_SUMMARY_COUNT + 1).map((index) => playEndedMatch(1, 1000 * index));
+  const { getState, saveQueue } = await launchStore(await createDevice(...sessions));
+
+  for (const { match } of sessions.slice(1)) getState().deleteMatch(match.id);
+  await saveQueue.flush();
+
+  expect(getState().summaries.map((summary) => summary.id)).toEqual([sessions[0].match.id]);
+});
+
 test('a player credited after the tap is stored', async () => {
   const { session } = playMatch(149);
   const device = await createDevice(session);

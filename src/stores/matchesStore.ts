@@ -69,6 +69,8 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
   });
   /** Added matches that are not in `sessions` and whose save has not succeeded yet. */
   const unsavedSessions = new Map<string, MatchSession>();
+  /** Storage has a deleted match until its deletion is saved, and a read in flight can still return it. */
+  const deletedMatchIds = new Set<string>();
   let unreadSummaryKeys: string[] = [];
 
   return createStore<MatchesState>((set, get) => {
@@ -137,13 +139,17 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
 
       async loadAllSummaries() {
         if (get().hasAllSummaries) return;
-        const olderSummaries = await repository.readSummaries(unreadSummaryKeys);
+        const storedSummaries = await repository.readSummaries(unreadSummaryKeys);
         if (get().hasAllSummaries) return;
+        const olderSummaries = storedSummaries.filter(({ id }) => !deletedMatchIds.has(id));
         set({ summaries: mergeSummaries(get().summaries, olderSummaries), hasAllSummaries: true });
       },
 
-      readMatch: async (matchId) =>
-        get().sessions[matchId] ?? unsavedSessions.get(matchId) ?? repository.readMatch(matchId),
+      async readMatch(matchId) {
+        const session =
+          get().sessions[matchId] ?? unsavedSessions.get(matchId) ?? (await repository.readMatch(matchId));
+        return deletedMatchIds.has(matchId) ? null : session;
+      },
 
       async openMatch(matchId) {
         const session = await get().readMatch(matchId);
@@ -161,6 +167,7 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
       },
 
       addMatch(session) {
+        deletedMatchIds.delete(session.match.id);
         if (isInProgress(session.match) || get().sessions[session.match.id]) return commitSession(session);
         unsavedSessions.set(session.match.id, session);
         set({ summaries: mergeSummaries([createMatchSummary(session)], get().summaries) });
@@ -172,9 +179,13 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
         if (!deletedSummary) return;
         const { [matchId]: _deletedSession, ...sessions } = get().sessions;
         unsavedSessions.delete(matchId);
-        unreadSummaryKeys = unreadSummaryKeys.filter((key) => !key.endsWith(`:${matchId}`));
+        deletedMatchIds.add(matchId);
         set({ sessions, summaries: get().summaries.filter((summary) => summary !== deletedSummary) });
         saveQueue.scheduleSave(`match:${matchId}`, () => repository.deleteMatch(deletedSummary));
+        // Older matches move up on Home. History reports a read failure and offers Retry.
+        get()
+          .loadAllSummaries()
+          .catch(() => undefined);
       },
 
       abandonMatch: (matchId) => updateSession(matchId, abandonMatch),
