@@ -116,6 +116,13 @@ describe('History', () => {
     expect(readBoardScores()).toEqual(['2', '0']);
   });
 
+  test('says so when a match cannot be read for reopening', async () => {
+    const device = await openHistory([oldest]);
+    device.storage.shouldFailRead = true;
+    await pressButtons(`match-menu-${oldest.match.id}`, 'reopen-match-button');
+    expect(screen.getByTestId('toast')).toHaveTextContent(/This match can't be opened/);
+  });
+
   test('does not offer to reopen an imported match', async () => {
     await openHistory([{ ...oldest, match: { ...oldest.match, source: 'imported' } }]);
     await pressButtons(`match-menu-${oldest.match.id}`);

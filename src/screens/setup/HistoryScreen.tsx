@@ -49,8 +49,12 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   );
 
   async function reopenMatch(matchId: string): Promise<void> {
-    await matches.getState().reopenMatch(matchId);
-    navigation.navigate('Control', { matchId });
+    try {
+      await matches.getState().reopenMatch(matchId);
+      navigation.navigate('Control', { matchId });
+    } catch {
+      toast.getState().showToast(translate('match.missing.title'), 'danger');
+    }
   }
 
   function deleteMatch(matchId: string): void {
