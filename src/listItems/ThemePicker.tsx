@@ -7,8 +7,8 @@ import { BOARD_THEMES } from '../theme/boardThemes';
 import { colors, radii, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 
-const SWATCH = { width: 72, height: 48 };
-const DIGITS_RECT = { x: 8, y: 11, width: 56, height: 26 };
+const SWATCH = { width: 64, height: 48 };
+const DIGITS_RECT = { x: 4, y: 11, width: 56, height: 26 };
 
 interface ThemePickerProps {
   themeId: string;
