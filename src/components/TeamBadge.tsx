@@ -10,17 +10,22 @@ interface TeamBadgeProps {
   size?: number;
 }
 
-/** The team's crest, or its initial on its colour. */
+/** The number of a name such as "Lane 2", whose initial the other sides share; otherwise the initial. */
+function getMonogram(name: string): string {
+  const [initial = ''] = name.trim();
+  return /\s(\d{1,2})$/.exec(name)?.[1] ?? initial.toUpperCase();
+}
+
+/** The team's crest, or its monogram on its colour. */
 export function TeamBadge({ team, size = 40 }: TeamBadgeProps): ReactElement {
   const { files } = useAdapters();
   const textColor = getTextColorOn(team.colorPrimary);
   const shape = { width: size, height: size, borderRadius: size * 0.22, backgroundColor: team.colorPrimary };
-  const [initial = ''] = team.name.trim();
   return (
     <View aria-hidden style={[styles.badge, shape, textColor === colors.black && styles.outlined]}>
       {team.crestFileName === undefined ? (
         <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.46, color: textColor }]}>
-          {initial.toUpperCase()}
+          {getMonogram(team.name)}
         </Text>
       ) : (
         <Image

@@ -28,8 +28,10 @@ const getSummaryKey = (match: MatchHeader): string =>
 const getLastKeyPart = (key: string): string => key.slice(key.lastIndexOf(':') + 1);
 
 export interface MatchIndex {
-  /** Matches in progress, and matches whose last save or deletion was interrupted. */
+  /** Matches in progress, and matches whose last save was interrupted. */
   staleMatchIds: string[];
+  /** Matches without a match record, whose first save or deletion was interrupted. */
+  incompleteMatchIds: string[];
   /** The keys of the summaries that are up to date, newest first. */
   summaryKeys: string[];
 }
@@ -41,7 +43,7 @@ export interface MatchRepository {
   readMatch(matchId: string): Promise<MatchSession | null>;
   /** Writes the stale marker, new pages and the match record; then, unless in progress, a fresh summary. */
   writeMatch(session: MatchSession): Promise<void>;
-  deleteMatch(match: MatchHeader): Promise<void>;
+  deleteMatch(matchId: string): Promise<void>;
 }
 
 export function createMatchRepository(records: RecordStorage): MatchRepository {
@@ -92,11 +94,16 @@ export function createMatchRepository(records: RecordStorage): MatchRepository {
 
     async readIndex() {
       const keys = await records.listKeys('');
-      const staleMatchIds = keys.filter((key) => key.startsWith(STALE_PREFIX)).map(getLastKeyPart);
+      const markedIds = keys.filter((key) => key.startsWith(STALE_PREFIX)).map(getLastKeyPart);
       const summaryKeys = keys.filter(
-        (key) => key.startsWith(SUMMARY_PREFIX) && !staleMatchIds.includes(getLastKeyPart(key)),
+        (key) => key.startsWith(SUMMARY_PREFIX) && !markedIds.includes(getLastKeyPart(key)),
       );
-      return { staleMatchIds, summaryKeys: summaryKeys.sort().reverse() };
+      const hasMatchRecord = (matchId: string): boolean => keys.includes(getMatchKey(matchId));
+      return {
+        staleMatchIds: markedIds.filter(hasMatchRecord),
+        incompleteMatchIds: markedIds.filter((matchId) => !hasMatchRecord(matchId)),
+        summaryKeys: summaryKeys.sort().reverse(),
+      };
     },
 
     async readSummaries(summaryKeys) {
@@ -123,15 +130,15 @@ export function createMatchRepository(records: RecordStorage): MatchRepository {
       await removeStaleMarker(match.id);
     },
 
-    async deleteMatch(match) {
-      await markSummaryStale(match.id);
-      await records.removeRecords([getMatchKey(match.id)]);
-      writtenPageCounts.delete(match.id);
-      await records.removeRecords([
-        getSummaryKey(match),
-        ...(await records.listKeys(getPagePrefix(match.id))),
-      ]);
-      await removeStaleMarker(match.id);
+    async deleteMatch(matchId) {
+      await markSummaryStale(matchId);
+      await records.removeRecords([getMatchKey(matchId)]);
+      writtenPageCounts.delete(matchId);
+      const isPageOrSummary = (key: string): boolean =>
+        key.startsWith(getPagePrefix(matchId)) ||
+        (key.startsWith(SUMMARY_PREFIX) && getLastKeyPart(key) === matchId);
+      await records.removeRecords((await records.listKeys('')).filter(isPageOrSummary));
+      await removeStaleMarker(matchId);
     },
   };
 }

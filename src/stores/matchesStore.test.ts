@@ -170,3 +170,18 @@ test('a player credited after the tap is stored', async () => {
 
   expect((await launchStore(device)).getState().sessions[session.match.id].events[149].playerId).toBe('p7');
 });
+
+test('launch finishes a deletion that a force-quit interrupted', async () => {
+  const session = playEndedMatch(120);
+  const device = await createDevice(session);
+  const firstRun = await launchStore(device);
+  const firstFailingWrite = device.storage.writeCount + 2;
+  device.storage.shouldFailWrite = (writeIndex) => writeIndex >= firstFailingWrite;
+  firstRun.getState().deleteMatch(session.match.id);
+  await firstRun.saveQueue.flush();
+
+  device.storage.shouldFailWrite = () => false;
+  await (await launchStore(device)).saveQueue.flush();
+
+  expect([...device.storage.items.keys()]).toEqual([]);
+});

@@ -81,6 +81,10 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
       });
     }
 
+    function saveDeletion(matchId: string): void {
+      saveQueue.scheduleSave(`match:${matchId}`, () => repository.deleteMatch(matchId));
+    }
+
     function commitSession(session: MatchSession): void {
       const { sessions, summaries } = get();
       const previous = sessions[session.match.id];
@@ -119,7 +123,8 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
       hasAllSummaries: false,
 
       async load() {
-        const { staleMatchIds, summaryKeys } = await repository.readIndex();
+        const { staleMatchIds, incompleteMatchIds, summaryKeys } = await repository.readIndex();
+        incompleteMatchIds.forEach(saveDeletion);
         const [summaries, staleSessions] = await Promise.all([
           repository.readSummaries(summaryKeys.slice(0, RECENT_SUMMARY_COUNT)),
           Promise.all(staleMatchIds.map(repository.readMatch)),
@@ -175,13 +180,11 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
       },
 
       deleteMatch(matchId) {
-        const deletedSummary = get().summaries.find((summary) => summary.id === matchId);
-        if (!deletedSummary) return;
         const { [matchId]: _deletedSession, ...sessions } = get().sessions;
         unsavedSessions.delete(matchId);
         deletedMatchIds.add(matchId);
-        set({ sessions, summaries: get().summaries.filter((summary) => summary !== deletedSummary) });
-        saveQueue.scheduleSave(`match:${matchId}`, () => repository.deleteMatch(deletedSummary));
+        set({ sessions, summaries: get().summaries.filter((summary) => summary.id !== matchId) });
+        saveDeletion(matchId);
         // Older matches move up on Home. History reports a read failure and offers Retry.
         get()
           .loadAllSummaries()
