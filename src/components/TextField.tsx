@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useOptimistic, useState, type ReactElement, type ReactNode } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -34,12 +34,17 @@ export function TextField({
   trailing,
   isCentered,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { isRightToLeft } = useTranslator();
   const [isFocused, setIsFocused] = useState(false);
+  // Inside a Portal, `value` arrives one commit after the keystroke. TextInput would write the stale value back to
+  // the native field in between, which moves the caret and drops characters.
+  const [shownValue, showTypedText] = useOptimistic(value);
   // Unlike Text, TextInput does not flip `textAlign` in a right-to-left layout.
   const startAlignment = isRightToLeft ? 'right' : 'left';
   return (
@@ -51,6 +56,11 @@ export function TextField({
           accessibilityLabel={label}
           placeholderTextColor={colors.caption}
           {...inputProps}
+          value={shownValue}
+          onChangeText={(text) => {
+            startTransition(() => showTypedText(text));
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
