@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { Adapters } from './adapters/adapters';
 import { AdaptersContext, useAdapters } from './components/AdaptersContext';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { KeyboardInsetProvider } from './components/KeyboardInsetProvider';
 import { WindowSizeProvider } from './components/WindowSizeProvider';
 import { AppNavigator } from './screens/app/AppNavigator';
 import { DeviceEffects } from './screens/app/DeviceEffects';
@@ -27,9 +28,11 @@ function LoadedApp(): ReactElement {
       <StatusBanner>
         <WindowSizeProvider>
           <ErrorBoundary renderFallback={(retry) => <RecoveryScreen onRetry={retry} />}>
-            <Portal.Host>
-              <AppNavigator />
-            </Portal.Host>
+            <KeyboardInsetProvider>
+              <Portal.Host>
+                <AppNavigator />
+              </Portal.Host>
+            </KeyboardInsetProvider>
           </ErrorBoundary>
         </WindowSizeProvider>
       </StatusBanner>

@@ -1,11 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { colors, radii, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useKeyboardInset } from './KeyboardInsetProvider';
 import { sharedStyles } from './sharedStyles';
+import { useWindowSize } from './WindowSizeProvider';
+
+const MAX_WIDTH = 480;
 
 interface DialogProps {
   title: string;
@@ -28,47 +32,48 @@ export function Dialog({
   testID,
 }: DialogProps): ReactElement {
   const { translate } = useTranslator();
+  // On iOS Paper applies `maxWidth` to an inner view, which `alignSelf` does not centre.
+  const width = Math.min(useWindowSize().width - 2 * spacing.sm, MAX_WIDTH);
+  const keyboardInset = useKeyboardInset();
+  // A focused field of the covered screen would keep receiving keystrokes.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View style={sharedStyles.fill}>
-          <Modal
-            visible
-            onDismiss={onClose}
-            dismissable={closesOnBackdrop}
-            dismissableBackButton
-            overlayAccessibilityLabel={translate('common.close')}
-            style={styles.placement}
-            contentContainerStyle={styles.surface}
-          >
-            <View role="dialog" aria-label={title} style={styles.card} testID={testID}>
-              <View style={styles.titleRow}>
-                <AppText role="heading" variant="heading" style={sharedStyles.fill}>
-                  {title}
-                </AppText>
-                <IconButton
-                  icon="close"
-                  color={colors.body}
-                  accessibilityLabel={translate('common.close')}
-                  onPress={onClose}
-                  testID="dialog-close-button"
-                />
-              </View>
-              <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-                {children}
-              </ScrollView>
-              {actions ? <View style={styles.actions}>{actions}</View> : null}
-            </View>
-          </Modal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        dismissable={closesOnBackdrop}
+        dismissableBackButton
+        overlayAccessibilityLabel={translate('common.close')}
+        style={[styles.placement, { paddingBottom: keyboardInset + spacing.sm }]}
+        contentContainerStyle={[styles.surface, { width }]}
+      >
+        <View role="dialog" aria-label={title} style={styles.card} testID={testID}>
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="heading" style={sharedStyles.fill}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              color={colors.body}
+              accessibilityLabel={translate('common.close')}
+              onPress={onClose}
+              testID="dialog-close-button"
+            />
+          </View>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {actions ? <View style={styles.actions}>{actions}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
   placement: { justifyContent: 'flex-end', padding: spacing.sm },
-  surface: { width: '100%', maxWidth: 480, maxHeight: '100%', alignSelf: 'center' },
+  surface: { flexShrink: 1, maxHeight: '100%', alignSelf: 'center' },
   card: { flexShrink: 1, borderRadius: radii.scoring, backgroundColor: colors.card },
   titleRow: {
     flexDirection: 'row',

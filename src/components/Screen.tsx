@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme/tokens';
 import { Header, type HeaderProps } from './Header';
+import { useKeyboardInset } from './KeyboardInsetProvider';
 import { sharedStyles } from './sharedStyles';
 
 interface ScreenProps extends HeaderProps {
@@ -24,10 +25,11 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
   const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
   return (
     <Portal.Host>
-      <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+      <View style={[styles.page, { paddingBottom: keyboardInset }]} testID={testID}>
         <Header {...headerProps} />
         <View style={[sharedStyles.fill, sideInsets, { paddingBottom: footer ? 0 : insets.bottom }]}>
           {isScrollable ? (
@@ -43,7 +45,7 @@ export function Screen({
             <View style={[sharedStyles.content, styles.footerRow]}>{footer}</View>
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </View>
     </Portal.Host>
   );
 }
