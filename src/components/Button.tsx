@@ -32,8 +32,8 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  isDisabled,
-  isBusy,
+  isDisabled = false,
+  isBusy = false,
   accessibilityLabel = label,
   style,
   testID,
@@ -43,6 +43,7 @@ export function Button({
     <Pressable
       role="button"
       accessibilityLabel={accessibilityLabel}
+      // Android enables a view again for `false`, but not for `undefined`.
       disabled={isDisabled || isBusy}
       onPress={onPress}
       testID={testID}

@@ -20,7 +20,7 @@ export function IconButton({
   onPress,
   color = colors.title,
   isOutlined,
-  isDisabled,
+  isDisabled = false,
   testID,
 }: IconButtonProps): ReactElement {
   return (

@@ -28,7 +28,7 @@ export function MenuRow({
   leading,
   trailing,
   isDestructive,
-  isDisabled,
+  isDisabled = false,
   onPress,
   testID,
 }: MenuRowProps): ReactElement {

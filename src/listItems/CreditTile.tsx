@@ -20,7 +20,7 @@ interface CreditTileProps {
 export function CreditTile({
   accessibilityLabel,
   onPress,
-  isDisabled,
+  isDisabled = false,
   children,
   style,
   testID,

@@ -69,7 +69,8 @@ export interface ControlButtonFaceProps {
 export const ControlButtonFace = memoizeByValue(function ControlButtonFace(
   props: ControlButtonFaceProps,
 ): ReactElement {
-  const { label, caption, icon, variant = 'flat', flex = 1, isUnavailable, isSelected } = props;
+  // Android enables a view again when `isUnavailable` is `false`, but not when it is `undefined`.
+  const { label, caption, icon, variant = 'flat', flex = 1, isUnavailable = false, isSelected } = props;
   const look = VARIANTS[isSelected ? 'light' : variant];
   const color = look === VARIANTS.light ? colors.black : colors.white;
   const fontSize = props.fontSize ?? VARIANTS[variant].fontSize;
