@@ -83,6 +83,9 @@ export const radii = { card: 8, scoring: 10, pill: 999 } as const;
 export const fontSizes = { caption: 12, body: 14, label: 16, heading: 20, display: 24 } as const;
 export const fonts = { regular: 'Heebo-Regular', bold: 'Heebo-Bold', segment: 'DSEG7Classic-Bold' } as const;
 
+/** Heebo's ascent plus descent, in em. */
+export const PLAIN_LINE_HEIGHT = 1.47;
+
 export const sizes = {
   touchTarget: 44,
   scoringTarget: 56,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { getLineStyle } from '../../components/getLineStyle';
 import { memoizeByValue } from '../../components/memoizeByValue';
 import { fonts } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
@@ -77,9 +78,8 @@ export const BoardText = memoizeByValue(function BoardText({
           styles.text,
           !keepsCase && styles.upperCase,
           isRegular && styles.regular,
+          getLineStyle(fontSize, lineHeight),
           {
-            fontSize,
-            lineHeight,
             color: color ?? theme.label,
             textAlign: alignment,
             writingDirection: isRightToLeft && !isLeftToRight ? 'rtl' : 'ltr',

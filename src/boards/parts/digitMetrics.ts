@@ -1,4 +1,5 @@
-import { estimateTextWidth, PLAIN_CAP_HEIGHT, PLAIN_LINE_HEIGHT } from './textMetrics';
+import { PLAIN_LINE_HEIGHT } from '../../theme/tokens';
+import { estimateTextWidth, PLAIN_CAP_HEIGHT } from './textMetrics';
 
 /** Scores to 999, clocks to 99:59, and tennis's advantage. */
 const SEGMENT_TEXT = /^(\d{0,3}|AD|-|\d{1,2}:\d\d(\.\d{1,2})?|\d{1,2}\.\d{1,2})$/;

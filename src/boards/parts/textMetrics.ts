@@ -1,7 +1,5 @@
 /** The height of a Heebo digit or capital, in em. */
 export const PLAIN_CAP_HEIGHT = 0.711;
-/** Heebo's ascent plus descent, in em. */
-export const PLAIN_LINE_HEIGHT = 1.47;
 
 /** Upper bounds of Heebo Bold's advance widths, in em. */
 const CHARACTER_WIDTHS: readonly [characters: RegExp, width: number][] = [

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChessSide } from '../../boards/chessClock/useChessSide';
 import { AppText } from '../../components/AppText';
+import { getLineStyle } from '../../components/getLineStyle';
 import { Icon } from '../../components/Icon';
 import { sharedStyles } from '../../components/sharedStyles';
 import { TeamBadge } from '../../components/TeamBadge';
@@ -51,7 +52,7 @@ function Reading({
       color={color}
       isLeftToRight
       allowFontScaling={false}
-      style={{ fontSize, lineHeight: fontSize * 1.15 }}
+      style={getLineStyle(fontSize, fontSize * 1.15)}
       testID={testID}
     >
       {text}

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { getLineStyle } from '../../components/getLineStyle';
 import { Icon, type IconName } from '../../components/Icon';
 import { memoizeByValue } from '../../components/memoizeByValue';
 import { sharedStyles } from '../../components/sharedStyles';
@@ -89,7 +90,7 @@ export const ControlButtonFace = memoizeByValue(function ControlButtonFace(
             isLeftToRight={/^[+−-]\d+$/.test(label)}
             allowFontScaling={false}
             numberOfLines={isTool ? 1 : 2}
-            style={[sharedStyles.shrink, { fontSize, lineHeight: fontSize * 1.25 }]}
+            style={[sharedStyles.shrink, getLineStyle(fontSize, fontSize * 1.25)]}
           >
             {label}
           </AppText>
