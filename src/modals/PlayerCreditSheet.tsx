@@ -79,7 +79,7 @@ export function PlayerCreditSheet({
           role="heading"
           variant="title"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
+          allowFontScaling={false}
           style={[sharedStyles.fill, styles.prompt]}
         >
           {digits ? translate('teams.credit.typedNumber', { digits }) : prompt}

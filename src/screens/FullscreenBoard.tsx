@@ -80,6 +80,9 @@ export function FullscreenBoard({
           accessibilityLabel={translate('control.fullscreen.exit')}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={exit}
+          // iOS does not send `activate` for a double tap; without this handler VoiceOver taps the board and scores.
+          onAccessibilityTap={exit}
+          onAccessibilityEscape={exit}
           collapsable={false}
           style={[sharedStyles.fill, sharedStyles.centered]}
         >

@@ -52,7 +52,9 @@ export function FullscreenMatch({
       )}
     >
       {isTapEnabled && (
-        <View style={[styles.corners, { top: insets.top }]}>
+        <View
+          style={[styles.corners, { top: insets.top, marginHorizontal: Math.max(insets.left, insets.right) }]}
+        >
           <IconButton
             icon="undo"
             color={theme.label}
