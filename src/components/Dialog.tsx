@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { colors, radii, spacing } from '../theme/tokens';
@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useKeyboardInset } from './KeyboardInsetProvider';
 import { sharedStyles } from './sharedStyles';
+import { SwipeBackContext } from './SwipeBackContext';
 import { useWindowSize } from './WindowSizeProvider';
 
 const MAX_WIDTH = 480;
@@ -37,6 +38,15 @@ export function Dialog({
   const keyboardInset = useKeyboardInset();
   // A focused field of the covered screen would keep receiving keystrokes.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // The back swipe would close the screen under the dialog, and lose the typed text.
+  const setSwipeBackEnabled = useContext(SwipeBackContext);
+  useEffect(() => {
+    if (closesOnBackdrop) return undefined;
+    setSwipeBackEnabled(false);
+    return () => setSwipeBackEnabled(true);
+  }, [closesOnBackdrop, setSwipeBackEnabled]);
+
   return (
     <Portal>
       <Modal

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { colors, spacing } from '../theme/tokens';
 import { Header, type HeaderProps } from './Header';
 import { useKeyboardInset } from './KeyboardInsetProvider';
 import { sharedStyles } from './sharedStyles';
+import { SwipeBackContext } from './SwipeBackContext';
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -24,29 +26,36 @@ export function Screen({
   testID,
   ...headerProps
 }: ScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const setSwipeBackEnabled = useCallback(
+    (gestureEnabled: boolean) => navigation.setOptions({ gestureEnabled }),
+    [navigation],
+  );
   const insets = useSafeAreaInsets();
   const keyboardInset = useKeyboardInset();
   const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
   return (
-    <Portal.Host>
-      <View style={[styles.page, { paddingBottom: keyboardInset }]} testID={testID}>
-        <Header {...headerProps} />
-        <View style={[sharedStyles.fill, sideInsets, { paddingBottom: footer ? 0 : insets.bottom }]}>
-          {isScrollable ? (
-            <ScrollView contentContainerStyle={sharedStyles.content} keyboardShouldPersistTaps="handled">
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-        </View>
-        {footer ? (
-          <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
-            <View style={[sharedStyles.content, styles.footerRow]}>{footer}</View>
+    <SwipeBackContext value={setSwipeBackEnabled}>
+      <Portal.Host>
+        <View style={[styles.page, { paddingBottom: keyboardInset }]} testID={testID}>
+          <Header {...headerProps} />
+          <View style={[sharedStyles.fill, sideInsets, { paddingBottom: footer ? 0 : insets.bottom }]}>
+            {isScrollable ? (
+              <ScrollView contentContainerStyle={sharedStyles.content} keyboardShouldPersistTaps="handled">
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
           </View>
-        ) : null}
-      </View>
-    </Portal.Host>
+          {footer ? (
+            <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
+              <View style={[sharedStyles.content, styles.footerRow]}>{footer}</View>
+            </View>
+          ) : null}
+        </View>
+      </Portal.Host>
+    </SwipeBackContext>
   );
 }
 
