@@ -1,9 +1,8 @@
 import type { MatchAction } from '../../src/domain/core/events';
+import { SIDE_INDEXES } from '../../src/domain/core/sides';
 import { createWinAction, WIN_TYPES } from '../../src/domain/engines/frames/backgammonState';
 import { getBallOnValue } from '../../src/domain/engines/frames/snookerState';
 import type { ActionGenerator } from './actionGenerator';
-
-const SIDE_INDEXES = [0, 1];
 
 const listSnookerActions: ActionGenerator['listActions'] = ({ state }) => {
   const sideIndex = state.frame.strikerIndex;

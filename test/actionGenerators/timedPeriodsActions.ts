@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '../../src/domain/core/durations';
 import type { MatchAction } from '../../src/domain/core/events';
+import { SIDE_INDEXES } from '../../src/domain/core/sides';
 import { createDriveAction } from '../../src/domain/engines/timedPeriods/drive';
 import { createPenaltyAction } from '../../src/domain/engines/timedPeriods/penalties';
 import { createScoreAction } from '../../src/domain/engines/timedPeriods/scoring';
-import { SIDE_INDEXES, type TimedPeriodsContext } from '../../src/domain/engines/timedPeriods/state';
+import type { TimedPeriodsContext } from '../../src/domain/engines/timedPeriods/state';
 import type { ActionGenerator } from './actionGenerator';
 
 function listSideActions({ rules, state }: TimedPeriodsContext, sideIndex: number): MatchAction[] {

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { getItem } from '../../domain/core/arrays';
+import { SIDE_INDEXES } from '../../domain/core/sides';
 import type { BaseballRules } from '../../domain/engines/baseball/baseballRules';
 import {
   AWAY_SIDE_INDEX,
@@ -56,7 +57,7 @@ export function LineScore({ session: { state, rules, match }, rect }: LineScoreP
         String(runs ?? (state.ending && inningIndex < inningNumber ? UNPLAYED_HALF_MARK : '')),
       ),
       color: theme.accent,
-      activeSideIndex: [0, 1].find(
+      activeSideIndex: SIDE_INDEXES.find(
         (sideIndex) => !state.ending && getHalfIndex(inningIndex, sideIndex) === state.halfIndex,
       ),
     }),

@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import type { Fixture } from '../../domain/competitions/fixture';
 import type { TournamentState } from '../../domain/competitions/tournament';
 import { getItem } from '../../domain/core/arrays';
+import { SIDE_INDEXES } from '../../domain/core/sides';
 import { formatBooking, formatSideScore, formatSlot } from '../../translations/competitionText';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardBox } from '../parts/BoardBox';
@@ -31,7 +32,7 @@ export function FixturesPage({ state, fixtures, layout }: FixturesPageProps): Re
       insetRect(rect, fontSize * 0.4, 0),
       [25, 31, 13, 31],
     );
-    const scores = [0, 1].map((sideIndex) => formatSideScore(fixture, sideIndex, translator));
+    const scores = SIDE_INDEXES.map((sideIndex) => formatSideScore(fixture, sideIndex, translator));
     return (
       <Fragment key={fixture.id}>
         <BoardBox

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema } from '../core/fieldSchemas';
+import { twoSidedIndexSchema } from '../core/sides';
 import { MAX_PARTICIPANT_COUNT, MAX_ROUND_COUNT } from './competitionRules';
 
 export const MAX_RESULT_SCORE = 9999;
@@ -8,7 +9,6 @@ export const MAX_ADJUSTMENT = 99;
 export const MAX_CELL_VALUE = 999_999_999;
 
 const seqSchema = z.int().min(1);
-const sideIndexSchema = z.literal([0, 1]);
 const participantIndexSchema = z
   .int()
   .min(0)
@@ -18,7 +18,7 @@ const scoreSchema = z.int().min(0).max(MAX_RESULT_SCORE);
 const enteredResultSchema = z.object({
   /** Null for a forfeit, and when only the winner is known. */
   scores: z.tuple([scoreSchema, scoreSchema]).nullable(),
-  winnerSideIndex: sideIndexSchema.nullable(),
+  winnerSideIndex: twoSidedIndexSchema.nullable(),
   isForfeit: z.boolean(),
 });
 
@@ -44,7 +44,7 @@ export const entrySchema = z.discriminatedUnion('type', [
     type: z.literal('decider'),
     fixtureId: idSchema,
     matchId: idSchema,
-    winnerSideIndex: sideIndexSchema,
+    winnerSideIndex: twoSidedIndexSchema,
   }),
   /** Replaces the participant's points adjustment. */
   z.object({

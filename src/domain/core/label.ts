@@ -11,3 +11,10 @@ export interface Label {
 /** `{ durationMs }` renders as a clock reading, and `{ scores }` as a left-to-right score line. */
 export type LabelParameter =
   string | number | Label | { durationMs: number } | { scores: readonly (string | number)[] };
+
+/** Returns a function that creates the labels whose translation keys start with `prefix`. */
+export function createLabelFactory(
+  prefix: string,
+): (path: string, params?: Label['params'], sideIndex?: number) => Label {
+  return (path, params, sideIndex) => ({ key: `${prefix}.${path}`, params, sideIndex });
+}

@@ -1,6 +1,20 @@
+import * as z from 'zod';
 import { getExpiryEpochMs, setReading, startTimer, stopClock, type ClockState } from '../core/clock';
+import { DAY_MS } from '../core/durations';
 import type { MatchEvent } from '../core/events';
 import type { ExpiryEvent } from './engine';
+
+/** The `actionSchema` members for the events that start, stop and adjust a clock. */
+export const CLOCK_ACTION_SCHEMAS = [
+  z.object({ type: z.literal(['clock_start', 'clock_stop']) }),
+  z.object({
+    type: z.literal('clock_adjust'),
+    value: z
+      .number()
+      .min(0)
+      .max(7 * DAY_MS),
+  }),
+] as const;
 
 /** The effect of `clock_start`, `clock_stop`, `clock_adjust` (`value` is the reading) and `period_end`. */
 export function applyClockEvent(clock: ClockState, event: MatchEvent): ClockState {

@@ -129,8 +129,9 @@ export interface Engine<EngineRules extends Rules = Rules, State = unknown> {
   id: EngineId;
   /**
    * An object of rules from `ruleFields.ts`. A cross-field refinement has the rule as `path` and a
-   * translation key as `message`. A rule's name is `<id>.rule.<rule>`, a choice's is
-   * `<id>.choice.<rule>.<value>`, and a table column's is `<id>.column.<rule>.<column>`.
+   * translation key as `message`. A rule's name is `<id>.rule.<rule>`, and a choice's is
+   * `<id>.choice.<rule>.<value>`. A table column's name is `<id>.column.<rule>.<column>`, and a choice in that
+   * column is `<id>.choice.<column>.<value>`.
    */
   rulesSchema: z.ZodObject<Record<string, z.ZodType>> & z.ZodType<EngineRules>;
   /** Accepts the `type`, `value` and `detail` of each event that the engine knows. Guards imported files. */

@@ -15,11 +15,10 @@ import type { EntryAction } from '../../domain/competitions/entry';
 import type { Fixture } from '../../domain/competitions/fixture';
 import { createResultDraft, evaluateResultDraft } from '../../domain/competitions/resultDraft';
 import { getItem, replaceItem } from '../../domain/core/arrays';
+import { SIDE_INDEXES } from '../../domain/core/sides';
 import { colors, spacing } from '../../theme/tokens';
 import { formatFixtureStage } from '../../translations/competitionText';
 import { useTranslator } from '../../translations/TranslatorContext';
-
-const SIDE_INDEXES = [0, 1] as const;
 
 interface ResultDialogProps {
   competition: Competition;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { setScoreActionSchema } from '../commonActions';
+import { setScoreActionSchema } from '../scoreFormRows';
 import type { BaseballRules } from './baseballRules';
 import { getBattingSideIndex, type BaseballState } from './baseballState';
 import { getRunsToEndHalf } from './halfInnings';

@@ -1,9 +1,8 @@
 import { createRange, sumItems } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
-import { areFormValuesValid, getFormPair, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
-import { createRowFactory } from '../scoreFormRows';
+import { areFormValuesValid, createRowFactory, getFormPair, getFormValue } from '../scoreFormRows';
 import type { BaseballRules } from './baseballRules';
 import {
   getBattingSideIndex,

@@ -1,6 +1,6 @@
 import { incrementItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
+import { createLabelFactory, type Label } from '../../core/label';
 import { getOpponentIndex } from '../../core/sides';
 import { findPitchPlay, readPlay } from './baseballActions';
 import type { BaseballRules } from './baseballRules';
@@ -9,9 +9,7 @@ import { getBattingSideIndex, MAX_INNING_COUNT, type BaseballState } from './bas
 import { endHalfInning, resolveHalfInning, startHalfInning } from './halfInnings';
 import { getPlayDefinition, type Bases } from './plays';
 
-function createRejection(reason: string): Label {
-  return { key: `baseball.rejection.${reason}` };
-}
+const createRejection = createLabelFactory('baseball.rejection');
 
 /**
  * The state in the half-inning in which `event` was recorded. It differs from `state` only after a correction

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { getRemainingMs } from '../../core/clock';
-import { CLOCK_ACTION_SCHEMAS, setScoreActionSchema, twoSidedIndexSchema } from '../commonActions';
+import { twoSidedIndexSchema } from '../../core/sides';
+import { CLOCK_ACTION_SCHEMAS } from '../clockEvents';
 import type { Engine } from '../engine';
+import { setScoreActionSchema } from '../scoreFormRows';
 import { describeChessEvent, getChessResult, getChessRulesSummary } from './chessResult';
 import { chessRulesSchema, type ChessRules } from './chessRules';
 import {

@@ -1,9 +1,9 @@
 import { incrementItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
+import { createLabelFactory, type Label } from '../../core/label';
 import { getOpponentIndex } from '../../core/sides';
-import { areFormValuesValid, createLabelFactory, getFormPair, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
+import { areFormValuesValid, getFormPair, getFormValue } from '../scoreFormRows';
 import { WHITE_INDEX } from './chessRules';
 
 export const createChessLabel = createLabelFactory('chessClock');

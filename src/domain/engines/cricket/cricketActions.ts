@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { setScoreActionSchema } from '../commonActions';
+import { setScoreActionSchema } from '../scoreFormRows';
 import { BYE_KINDS, CALLS, DISMISSALS } from './delivery';
 
 export const PENALTY_RUNS = 5;

@@ -1,10 +1,9 @@
 import { getItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
-import { getOpponentIndex } from '../../core/sides';
-import { areFormValuesValid, getFormValue } from '../commonActions';
+import { getOpponentIndex, SIDE_INDEXES } from '../../core/sides';
 import type { ScoreFormRow } from '../engine';
-import { createRowFactory } from '../scoreFormRows';
+import { areFormValuesValid, createRowFactory, getFormValue } from '../scoreFormRows';
 import type { CricketRules } from './cricketRules';
 import {
   getCurrentInnings,
@@ -24,7 +23,7 @@ export function getScoreForm(state: CricketState, rules: CricketRules): ScoreFor
   const { ballsPerOver } = rules;
   const current = getCurrentInnings(state);
   const maxOverCount = isSuperOver(state.inningsIndex) ? 1 : rules.overCount;
-  const sideInnings = [0, 1].map((sideIndex) =>
+  const sideInnings = SIDE_INDEXES.map((sideIndex) =>
     getItem(state.innings, getSideInningsIndex(state, sideIndex)),
   );
   const createSideRow = (id: string, min: number, max: number, getValue: (innings: Innings) => number) =>

@@ -1,6 +1,7 @@
 import { getItem, replaceItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
+import { createLabelFactory, type Label } from '../../core/label';
+import { isSideIndex } from '../../core/sides';
 import type { CricketRules } from './cricketRules';
 import { applySetScore, validateSetScore } from './cricketScoreForm';
 import {
@@ -27,9 +28,7 @@ import {
 
 const MAX_LISTED_DELIVERY_COUNT = 10;
 
-function createRejection(reason: string): Label {
-  return { key: `cricket.rejection.${reason}` };
-}
+const createRejection = createLabelFactory('cricket.rejection');
 
 function validateDelivery(innings: Innings, { runs, call, byeKind, dismissal }: Delivery): Label | null {
   if (runs < 0 || runs > MAX_DELIVERY_RUNS) return createRejection('impossibleRuns');
@@ -54,7 +53,7 @@ function validateBatting(state: CricketState, event: MatchEvent, rules: CricketR
 }
 
 function validateSide(event: MatchEvent): Label | null {
-  return event.sideIndex === 0 || event.sideIndex === 1 ? null : createRejection('unknownEvent');
+  return isSideIndex(event.sideIndex) ? null : createRejection('unknownEvent');
 }
 
 export function validateEvent(state: CricketState, event: MatchEvent, rules: CricketRules): Label | null {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { setScoreActionSchema } from '../commonActions';
+import { setScoreActionSchema } from '../scoreFormRows';
 import { DARTS_PER_VISIT, MAX_VISIT_TOTAL, RINGS, type Dart } from './dartboard';
 
 /** A `score` with `detail.ring` is one dart; without it, a whole visit. `value` is the points in both cases. */

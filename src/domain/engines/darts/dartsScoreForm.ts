@@ -1,9 +1,8 @@
 import { sumItems } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
-import { areFormValuesValid, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
-import { createRowFactory } from '../scoreFormRows';
+import { areFormValuesValid, createRowFactory, getFormValue } from '../scoreFormRows';
 import { getLowestCheckout, hasSets, type DartsRules } from './dartsRules';
 import { EMPTY_VISIT, getPeriodIndex, type DartsState } from './dartsState';
 

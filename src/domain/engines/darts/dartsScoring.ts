@@ -1,6 +1,6 @@
 import { replaceItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
+import { createLabelFactory, type Label } from '../../core/label';
 import { DARTS_PER_VISIT, isFinishingDart, isOnDartboard, MAX_DART_POINTS, type Dart } from './dartboard';
 import { readDart, readDartCount } from './dartsActions';
 import { getLowestCheckout, hasSets, type DartsRules } from './dartsRules';
@@ -15,9 +15,7 @@ import {
 } from './dartsState';
 import { isPossibleCheckout, isPossibleTotal } from './visitTotals';
 
-function createRejection(reason: string, params?: Label['params']): Label {
-  return { key: `darts.rejection.${reason}`, params };
-}
+const createRejection = createLabelFactory('darts.rejection');
 
 /** True when a visit of `total` with `dartCount` darts wins the leg for the thrower. */
 export function isCheckout(state: DartsState, total: number, dartCount: number, rules: DartsRules): boolean {

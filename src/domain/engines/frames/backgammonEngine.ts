@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
-import { setScoreActionSchema, twoSidedIndexSchema } from '../commonActions';
+import { twoSidedIndexSchema } from '../../core/sides';
 import type { Engine, EventDescription, Transition } from '../engine';
+import { setScoreActionSchema } from '../scoreFormRows';
 import {
   applyBackgammonEvent,
   backgammonRulesSchema,

@@ -3,9 +3,9 @@ import { getItem } from '../../core/arrays';
 import type { MatchAction, MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
 import { getOpponentIndex } from '../../core/sides';
-import { areFormValuesValid, getFormPair, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
 import { createBooleanRule, createIntegerRule } from '../ruleFields';
+import { areFormValuesValid, getFormPair, getFormValue } from '../scoreFormRows';
 import { createFramesLabel } from './framesLabel';
 import { addRound, createFormRow, createScorecard, hasReachedTarget, type Scorecard } from './scorecard';
 

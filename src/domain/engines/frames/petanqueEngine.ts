@@ -4,18 +4,11 @@ import { createClock, stopClock } from '../../core/clock';
 import { MINUTE_MS, SECOND_MS } from '../../core/durations';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
-import { getLeaderIndex } from '../../core/sides';
-import { applyClockEvent, getPeriodExpiry } from '../clockEvents';
-import {
-  areFormValuesValid,
-  CLOCK_ACTION_SCHEMAS,
-  getFormPair,
-  getFormValue,
-  setScoreActionSchema,
-  twoSidedIndexSchema,
-} from '../commonActions';
+import { getLeaderIndex, twoSidedIndexSchema } from '../../core/sides';
+import { applyClockEvent, CLOCK_ACTION_SCHEMAS, getPeriodExpiry } from '../clockEvents';
 import type { Engine, EventDescription, ScoreFormRow } from '../engine';
 import { createDurationRule, createIntegerRule } from '../ruleFields';
+import { areFormValuesValid, getFormPair, getFormValue, setScoreActionSchema } from '../scoreFormRows';
 import { createFramesLabel } from './framesLabel';
 import {
   addRound,

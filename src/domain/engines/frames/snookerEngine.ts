@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { createRange } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
-import { getLeaderIndex } from '../../core/sides';
-import { setScoreActionSchema, twoSidedIndexSchema } from '../commonActions';
+import { getLeaderIndex, twoSidedIndexSchema } from '../../core/sides';
 import type { Engine, MatchResult, PeriodResult, Transition } from '../engine';
+import { setScoreActionSchema } from '../scoreFormRows';
 import { createFramesLabel } from './framesLabel';
 import { getPointsRunningScore } from './scorecard';
 import { applySnookerEvent, getSnookerForm, validateSnookerEvent } from './snookerEvents';

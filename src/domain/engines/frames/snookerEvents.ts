@@ -2,8 +2,8 @@ import { getItem, incrementItem, replaceItem, sumItems } from '../../core/arrays
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
 import { getLeaderIndex, getOpponentIndex } from '../../core/sides';
-import { areFormValuesValid, getFormPair, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
+import { areFormValuesValid, getFormPair, getFormValue } from '../scoreFormRows';
 import { createFramesLabel } from './framesLabel';
 import { createFormRow } from './scorecard';
 import {

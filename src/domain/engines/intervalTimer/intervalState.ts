@@ -1,7 +1,7 @@
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
-import { areFormValuesValid, createLabelFactory, getFormValue } from '../commonActions';
+import { createLabelFactory, type Label } from '../../core/label';
 import type { ScoreFormRow } from '../engine';
+import { areFormValuesValid, getFormValue } from '../scoreFormRows';
 import type { IntervalRules } from './intervalRules';
 
 export const createIntervalLabel = createLabelFactory('intervalTimer');

@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { HOUR_MS, SECOND_MS } from '../../core/durations';
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
-import { getPeriodExpiry } from '../clockEvents';
-import { CLOCK_ACTION_SCHEMAS, getFormValue, setScoreActionSchema } from '../commonActions';
+import { CLOCK_ACTION_SCHEMAS, getPeriodExpiry } from '../clockEvents';
 import type { Engine, Transition } from '../engine';
+import { getFormValue, setScoreActionSchema } from '../scoreFormRows';
 import { createIntervalClock, getIntervalSignals, getNextIntervalClock } from './intervalClock';
 import { intervalRulesSchema, type IntervalRules } from './intervalRules';
 import {

@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { getItem } from '../../core/arrays';
 import { createClock } from '../../core/clock';
-import { CLOCK_ACTION_SCHEMAS, setScoreActionSchema, twoSidedIndexSchema } from '../commonActions';
+import { twoSidedIndexSchema } from '../../core/sides';
+import { CLOCK_ACTION_SCHEMAS } from '../clockEvents';
 import type { Engine, MatchResult } from '../engine';
+import { setScoreActionSchema } from '../scoreFormRows';
 import { getJudoExpiry, getNextJudoClock } from './judoClock';
 import { applyJudoEvent, findAward, getJudoForm, validateJudoEvent } from './judoEvents';
 import { describeJudoEvent, getJudoCorrectionChoices, getJudoRulesSummary } from './judoLabels';

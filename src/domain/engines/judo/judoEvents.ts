@@ -1,8 +1,8 @@
 import type { MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
 import { getOpponentIndex } from '../../core/sides';
-import { areFormValuesValid, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
+import { areFormValuesValid, getFormValue } from '../scoreFormRows';
 import {
   findHoldScore,
   isScoreAllowed,

@@ -1,6 +1,6 @@
 import { getItem, replaceItem } from '../../core/arrays';
+import { createLabelFactory } from '../../core/label';
 import { getOpponentIndex } from '../../core/sides';
-import { createLabelFactory } from '../commonActions';
 import { SCORE_VALUES, type JudoRules, type JudoScore } from './judoRules';
 
 export const createJudoLabel = createLabelFactory('judo');

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { createClock } from '../../core/clock';
-import { applyClockEvent } from '../clockEvents';
-import { CLOCK_ACTION_SCHEMAS } from '../commonActions';
+import { applyClockEvent, CLOCK_ACTION_SCHEMAS } from '../clockEvents';
 import type { Engine } from '../engine';
 import { describeRaceEvent, getRaceCorrectionChoices, getRaceRulesSummary } from './raceLabels';
 import { raceRulesSchema, type RaceRules } from './raceRules';

@@ -1,7 +1,6 @@
 import { createRange, replaceItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
-import { createLabelFactory } from '../commonActions';
+import { createLabelFactory, type Label } from '../../core/label';
 import type { RaceRules } from './raceRules';
 import { roundRaceTime } from './raceTime';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { setScoreActionSchema } from '../commonActions';
+import { setScoreActionSchema } from '../scoreFormRows';
 import { MAX_PLAYER_COUNT, type RallyRules } from './rules';
 import { COURTS } from './serve';
 import { canScore, type RallyState } from './state';

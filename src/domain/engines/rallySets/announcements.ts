@@ -1,8 +1,7 @@
 import { getItem } from '../../core/arrays';
 import type { Label } from '../../core/label';
-import { getOpponentIndex } from '../../core/sides';
+import { getOpponentIndex, SIDE_INDEXES } from '../../core/sides';
 import { getPlayerLabel } from '../sets/playerLabel';
-import { SIDE_INDEXES } from '../sets/scorePairs';
 import { hasFixedReceiver, hasTwoServers, type RallyRules } from './rules';
 import { getStake, isMatchDecided, type RallyState } from './state';
 

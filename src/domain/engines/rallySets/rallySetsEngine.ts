@@ -1,10 +1,10 @@
 import { incrementItem, sumItems } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
-import { getLeaderIndex } from '../../core/sides';
+import { createLabelFactory, type Label } from '../../core/label';
+import { getLeaderIndex, isSideIndex } from '../../core/sides';
 import type { CorrectionChoice, Engine, MatchResult } from '../engine';
 import { createBreak, getBreakCountdown } from '../sets/breaks';
-import { getLead, isSideIndex } from '../sets/scorePairs';
+import { getLead } from '../sets/scorePairs';
 import { rallyActionSchema } from './actions';
 import { applyRally } from './applyRally';
 import { applyServeChange, readServeChange } from './changeServe';
@@ -23,31 +23,31 @@ import {
   type RallyState,
 } from './state';
 
-function rejectUnless(isAllowed: boolean, reason: string): Label | null {
-  return isAllowed ? null : { key: `rallySets.rejection.${reason}` };
-}
+const createRejection = createLabelFactory('rallySets.rejection');
 
 function validateEvent(state: RallyState, event: MatchEvent, rules: RallyRules): Label | null {
   if (event.type === 'set_score') return validateSetScore(state, event, rules);
-  if (isMatchDecided(state.setWinCounts, rules)) return { key: 'rallySets.rejection.matchDecided' };
+  if (isMatchDecided(state.setWinCounts, rules)) return createRejection('matchDecided');
   switch (event.type) {
     case 'score':
     case 'serve_change':
-      return rejectUnless(isSideIndex(event.sideIndex), 'noSide');
+      return isSideIndex(event.sideIndex) ? null : createRejection('noSide');
     case 'timeout':
-      if (!isSideIndex(event.sideIndex)) return { key: 'rallySets.rejection.noSide' };
-      return rejectUnless(getRemainingTimeoutCount(state, event.sideIndex, rules) > 0, 'noTimeoutsLeft');
+      if (!isSideIndex(event.sideIndex)) return createRejection('noSide');
+      return getRemainingTimeoutCount(state, event.sideIndex, rules) > 0
+        ? null
+        : createRejection('noTimeoutsLeft');
     case 'let':
-      return rejectUnless(rules.replayCalls !== 'none', 'notInRules');
+      return rules.replayCalls !== 'none' ? null : createRejection('notInRules');
     case 'deciding_point':
-      return rejectUnless(canChooseDecidingPoint(state, rules), 'noDecidingPointChoice');
+      return canChooseDecidingPoint(state, rules) ? null : createRejection('noDecidingPointChoice');
     case 'warm_up':
-      if (rules.warmUpMs === 0) return { key: 'rallySets.rejection.notInRules' };
-      return rejectUnless(!hasPlayStarted(state), 'playStarted');
+      if (rules.warmUpMs === 0) return createRejection('notInRules');
+      return hasPlayStarted(state) ? createRejection('playStarted') : null;
     case 'break_end':
-      return rejectUnless(state.playBreak !== null, 'noBreak');
+      return state.playBreak === null ? createRejection('noBreak') : null;
     default:
-      return { key: 'rallySets.rejection.notInRules' };
+      return createRejection('notInRules');
   }
 }
 

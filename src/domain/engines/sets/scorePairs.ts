@@ -5,17 +5,12 @@ import { getLeaderIndex } from '../../core/sides';
 export type ScorePair = readonly number[];
 
 export const ZERO_PAIR: ScorePair = [0, 0];
-export const SIDE_INDEXES = [0, 1] as const;
 
 /** A side wins on reaching `target` with a lead of two, or on reaching `cap` with any lead. */
 export interface WinCondition {
   target: number;
   /** Infinity when a lead of two is always required. */
   cap: number;
-}
-
-export function isSideIndex(value: number | undefined): value is number {
-  return value === 0 || value === 1;
 }
 
 export function isSameScore(first: ScorePair, second: ScorePair): boolean {

@@ -1,8 +1,8 @@
 import { createRange } from '../../core/arrays';
 import type { MatchAction } from '../../core/events';
 import type { Label } from '../../core/label';
-import { getFormPair } from '../commonActions';
 import type { EngineId, ScoreFormRow } from '../engine';
+import { getFormPair } from '../scoreFormRows';
 import {
   addWin,
   isFinalScore,

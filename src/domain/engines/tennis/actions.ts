@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { MatchAction } from '../../core/events';
-import { setScoreActionSchema } from '../commonActions';
+import { setScoreActionSchema } from '../scoreFormRows';
 
 const POINT_TYPES = ['ace', 'doubleFault'] as const;
 export type PointType = (typeof POINT_TYPES)[number];

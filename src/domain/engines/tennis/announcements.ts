@@ -1,7 +1,7 @@
 import { getItem } from '../../core/arrays';
 import type { Label } from '../../core/label';
+import { SIDE_INDEXES } from '../../core/sides';
 import { getPlayerLabel } from '../sets/playerLabel';
-import { SIDE_INDEXES } from '../sets/scorePairs';
 import type { TennisRules } from './rules';
 import { getServe } from './serve';
 import { getDeuceNumber, getStake, isDecidingPoint, isMatchDecided, type TennisState } from './state';

@@ -1,8 +1,8 @@
 import { sumItems } from '../../core/arrays';
 import type { MatchAction } from '../../core/events';
 import type { Label } from '../../core/label';
-import { areFormValuesValid, getFormPair, getFormValue } from '../commonActions';
 import type { ScoreFormRow } from '../engine';
+import { areFormValuesValid, getFormPair, getFormValue } from '../scoreFormRows';
 import { isOpenScore, isSameScore, ZERO_PAIR, type ScorePair } from '../sets/scorePairs';
 import {
   createPairRow,

@@ -1,10 +1,10 @@
 import { sumItems } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
-import { getLeaderIndex } from '../../core/sides';
+import { createLabelFactory, type Label } from '../../core/label';
+import { getLeaderIndex, isSideIndex } from '../../core/sides';
 import type { Engine, MatchResult, RunningScore } from '../engine';
 import { createBreak, getBreakCountdown } from '../sets/breaks';
-import { getLead, isSideIndex } from '../sets/scorePairs';
+import { getLead } from '../sets/scorePairs';
 import { getPointType, tennisActionSchema } from './actions';
 import { applyPoint } from './applyPoint';
 import { describeSet, getEventLabel, getRulesSummary, isGameWon, isServeBreak } from './describe';
@@ -21,30 +21,29 @@ import {
   type TennisState,
 } from './state';
 
-function rejectUnless(isAllowed: boolean, reason: string): Label | null {
-  return isAllowed ? null : { key: `tennis.rejection.${reason}` };
-}
+const createRejection = createLabelFactory('tennis.rejection');
 
 function validateEvent(state: TennisState, event: MatchEvent, rules: TennisRules): Label | null {
   if (event.type === 'set_score') return validateSetScore(state, event, rules);
-  if (isMatchDecided(state, rules)) return { key: 'tennis.rejection.matchDecided' };
+  if (isMatchDecided(state, rules)) return createRejection('matchDecided');
   switch (event.type) {
     case 'score':
-      return rejectUnless(isSideIndex(event.sideIndex), 'noSide');
+      return isSideIndex(event.sideIndex) ? null : createRejection('noSide');
     case 'serve_change':
-      return rejectUnless(isSideIndex(event.sideIndex) && [undefined, 0, 1].includes(event.value), 'noSide');
+      return isSideIndex(event.sideIndex) && [undefined, 0, 1].includes(event.value)
+        ? null
+        : createRejection('noSide');
     case 'fault':
-      return rejectUnless(!state.isSecondServe, 'secondFault');
+      return state.isSecondServe ? createRejection('secondFault') : null;
     case 'let':
       return null;
     case 'warm_up':
-      return (
-        rejectUnless(rules.warmUpMs > 0, 'notInRules') ?? rejectUnless(!hasPlayStarted(state), 'playStarted')
-      );
+      if (rules.warmUpMs === 0) return createRejection('notInRules');
+      return hasPlayStarted(state) ? createRejection('playStarted') : null;
     case 'break_end':
-      return rejectUnless(state.playBreak !== null, 'noBreak');
+      return state.playBreak === null ? createRejection('noBreak') : null;
     default:
-      return { key: 'tennis.rejection.notInRules' };
+      return createRejection('notInRules');
   }
 }
 

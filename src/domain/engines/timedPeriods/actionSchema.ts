@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CLOCK_ACTION_SCHEMAS } from '../commonActions';
+import { CLOCK_ACTION_SCHEMAS } from '../clockEvents';
 import {
   MAX_DOWN_COUNT,
   MAX_FIELD_LENGTH_YARDS,

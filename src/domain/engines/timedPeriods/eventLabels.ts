@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../../core/durations';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
-import { createLabelFactory } from '../commonActions';
+import { createLabelFactory, type Label } from '../../core/label';
+import { SIDE_INDEXES } from '../../core/sides';
 import type { EventCategory, EventDescription, Transition } from '../engine';
 import { isWonOnScore } from './decision';
 import { isGoalToGo } from './drive';
@@ -11,7 +11,7 @@ import { getPeriodLabel } from './periodLabels';
 import type { PenaltyType, ScoreType, TimedPeriodsRules } from './rules';
 import { findScoreType } from './scoring';
 import { getShootOutScores } from './shootOut';
-import { getScores, getSide, SIDE_INDEXES, type Drive, type TimedPeriodsState } from './state';
+import { getScores, getSide, type Drive, type TimedPeriodsState } from './state';
 import { getActiveSuspensions } from './suspensions';
 import { getRemainingTimeoutCount } from './timeouts';
 

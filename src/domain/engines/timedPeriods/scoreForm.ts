@@ -1,12 +1,13 @@
 import { createRange, sumItems } from '../../core/arrays';
 import type { MatchAction, MatchEvent } from '../../core/events';
 import type { Label } from '../../core/label';
+import { SIDE_INDEXES } from '../../core/sides';
 import type { ScoreFormRow } from '../engine';
 import { enterPeriod } from './periodChanges';
 import { getPeriodLabel } from './periodLabels';
 import { getLastPeriodIndex, getStage } from './periods';
 import type { TimedPeriodsRules } from './rules';
-import { getSide, SIDE_INDEXES, type TimedPeriodsContext, type TimedPeriodsState } from './state';
+import { getSide, type TimedPeriodsContext, type TimedPeriodsState } from './state';
 import { getTimeoutAllowance } from './timeouts';
 
 export const MAX_FORM_VALUE = 999;

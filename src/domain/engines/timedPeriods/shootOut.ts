@@ -1,7 +1,7 @@
-import { getOpponentIndex } from '../../core/sides';
+import { getOpponentIndex, SIDE_INDEXES } from '../../core/sides';
 import { getStage } from './periods';
 import type { TimedPeriodsRules } from './rules';
-import { getSide, SIDE_INDEXES, type TimedPeriodsContext, type TimedPeriodsState } from './state';
+import { getSide, type TimedPeriodsContext, type TimedPeriodsState } from './state';
 
 export const MAX_SHOOT_OUT_ATTEMPT_COUNT = 99;
 

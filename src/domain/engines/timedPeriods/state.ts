@@ -2,8 +2,6 @@ import { getItem, replaceItem } from '../../core/arrays';
 import type { EngineContext } from '../engine';
 import type { PenaltyType, TimedPeriodsRules } from './rules';
 
-export const SIDE_INDEXES = [0, 1] as const;
-
 /** A penalty that counts down in played time. It is waiting while its start is in the future. */
 export interface Suspension extends PenaltyType {
   /** The `seq` of the event that gave it. */

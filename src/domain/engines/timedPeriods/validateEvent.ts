@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../core/durations';
 import type { MatchEvent } from '../../core/events';
-import type { Label } from '../../core/label';
-import { createLabelFactory } from '../commonActions';
+import { createLabelFactory, type Label } from '../../core/label';
+import { isSideIndex } from '../../core/sides';
 import { isMatchDecided, isWonOnScore } from './decision';
 import { isOnField, parseDrive } from './drive';
 import { findPenaltyType, MAX_CARD_COUNT } from './penalties';
@@ -189,8 +189,7 @@ export function validateEvent(
   rules: TimedPeriodsRules,
 ): Label | null {
   if (event.type === 'set_score') return validateSetScore(event, rules);
-  const hasSide = event.sideIndex === 0 || event.sideIndex === 1;
-  if (!hasSide && SIDE_EVENT_TYPES.has(event.type)) return createRejection('noSide');
+  if (!isSideIndex(event.sideIndex) && SIDE_EVENT_TYPES.has(event.type)) return createRejection('noSide');
   const reason = isInRules(event, rules) ? findReason(state, event, rules) : 'notInRules';
   return reason === null ? null : createRejection(reason);
 }
