@@ -33,7 +33,7 @@ it('writes a schedule as text, with the date of a later day', () => {
 
 it('writes each score beside its name in Hebrew', () => {
   const { tournament } = new CompetitionDriver('knockout', ['אריות', 'נצים']).playFixtures();
-  expect(formatCompetitionText(tournament, 'bracket', he)).toContain('אריות 2, נצים 0');
+  expect(formatCompetitionText(tournament, 'bracket', he)).toContain('אריות: 2, נצים: 0');
 });
 
 it('writes every group in one CSV table', () => {

@@ -16,7 +16,7 @@ export interface PageLayout {
 /** Row heights, in multiples of the font size. */
 const MIN_ROW_HEIGHT = 1.45;
 const MIN_UPRIGHT_ROW_HEIGHT = 1.9;
-const MAX_ROW_HEIGHT = 2.6;
+const MAX_ROW_HEIGHT = 3.2;
 const ROW_GAP = 0.12;
 
 export function getPageLayout(width: number, height: number): PageLayout {

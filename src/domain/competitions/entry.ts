@@ -25,7 +25,7 @@ const enteredResultSchema = z.object({
 /** What an entry takes out of the competition, and its undo brings back. */
 const invalidationSchema = z.object({
   fixtureIds: z.array(idSchema).max(MAX_PARTICIPANT_COUNT),
-  matchIds: z.array(idSchema).max(2 * MAX_PARTICIPANT_COUNT),
+  matchIds: z.array(idSchema),
 });
 
 const commonFields = { seq: seqSchema, invalidates: invalidationSchema.optional() };

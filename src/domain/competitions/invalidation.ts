@@ -2,6 +2,7 @@ import type { MatchSummary } from '../match/summary';
 import type { EntryAction } from './entry';
 import { appendEntry } from './entryLog';
 import type { Fixture } from './fixture';
+import { isLinkedMatch } from './fixtureRecords';
 import { resolveTournament, type TournamentState } from './tournament';
 
 /** The played or live fixtures of `before` whose pairing no longer exists in `after`. */
@@ -30,32 +31,30 @@ export interface EntryPlan {
   invalidatedFixtures: Fixture[];
 }
 
-function addInvalidation(action: EntryAction, fixtures: readonly Fixture[]): EntryAction {
-  if (fixtures.length === 0) return action;
-  const fixtureIds = fixtures.map((fixture) => fixture.id);
-  const matchIds = fixtures.flatMap((fixture) => fixture.matchId ?? []);
-  return { ...action, invalidates: { fixtureIds, matchIds } };
-}
-
-/** Works out what `action` would invalidate. A typed result also replaces its own fixture's linked match. */
+/** Works out what `action` would invalidate. A typed result also replaces its own fixture's linked matches. */
 export function planEntry(
   state: TournamentState,
   summaries: readonly MatchSummary[],
   action: EntryAction,
 ): EntryPlan {
-  const replacedFixtures =
-    action.type === 'result'
-      ? state.fixtures.filter((fixture) => fixture.id === action.fixtureId && fixture.matchId)
-      : [];
-  const directAction = addInvalidation(action, replacedFixtures);
-  if (!state.bracket) return { action: directAction, invalidatedFixtures: [] };
+  const linkedMatches = summaries.filter((summary) => isLinkedMatch(summary, state.competition.id));
 
+  function addInvalidation(fixtures: readonly Fixture[]): EntryAction {
+    const fixtureIds = fixtures.map((fixture) => fixture.id);
+    const affectedIds = action.type === 'result' ? [action.fixtureId, ...fixtureIds] : fixtureIds;
+    const matchIds = linkedMatches
+      .filter(({ fixtureId = '' }) => affectedIds.includes(fixtureId))
+      .map(({ id }) => id);
+    return fixtureIds.length + matchIds.length === 0
+      ? action
+      : { ...action, invalidates: { fixtureIds, matchIds } };
+  }
+
+  const directAction = addInvalidation([]);
+  if (!state.bracket) return { action: directAction, invalidatedFixtures: [] };
   const nextState = resolveTournament(appendEntry(state.competition, directAction), summaries);
   const invalidatedFixtures = findInvalidatedFixtures(state, nextState);
   // An undo or redo is never live, so it cannot carry an invalidation. Its opposite restores the pairings.
-  if (action.type === 'undo' || action.type === 'redo') return { action, invalidatedFixtures };
-  return {
-    action: addInvalidation(action, [...replacedFixtures, ...invalidatedFixtures]),
-    invalidatedFixtures,
-  };
+  const isHistoryStep = action.type === 'undo' || action.type === 'redo';
+  return { action: isHistoryStep ? action : addInvalidation(invalidatedFixtures), invalidatedFixtures };
 }

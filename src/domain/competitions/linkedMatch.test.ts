@@ -66,3 +66,9 @@ it('names the later results that depend on the match', () => {
   const fixtures = findFixturesDependingOnMatch(tournament, summaries, summaries[0].id);
   expect(fixtures.map((fixture) => fixture.slots)).toEqual([[3, 1]]);
 });
+
+it('does not overrule a typed result when it was abandoned and is finished afterwards', () => {
+  const knockout = playSemiFinal({ state: 'abandoned' }).enterScore(0, 3, 2, 0);
+  knockout.summaries = [{ ...knockout.summaries[0], state: 'ended' }];
+  expect(getFinalist(knockout)).toBe(0);
+});

@@ -10,7 +10,7 @@ import { formatNames } from '../../translations/competitionText';
 import { useTranslator } from '../../translations/TranslatorContext';
 
 const TOP_LEFT = { x: 0, y: 0 };
-const BOTTOM_RIGHT = { x: 1.3, y: 1.3 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
 
 interface NextStepCardProps {
   caption: string;

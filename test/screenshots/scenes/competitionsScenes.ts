@@ -178,4 +178,5 @@ export const scenes: Scene[] = [
   createBoardScene('knockout-finished', createFinishedKnockout),
   createBoardScene('leaderboard', createLeaderboard),
   createBoardScene('sheet', createSheet),
+  createBoardScene('sheet-empty', createEmptySheet),
 ];
