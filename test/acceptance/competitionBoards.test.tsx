@@ -50,6 +50,12 @@ describe('the TV', () => {
     expect(pages.flat()).toEqual(['Group A', 'Group B', 'Group C', 'Group A']);
   });
 
+  it('follows the table with the schedule', async () => {
+    const schedule = { courtCount: 2, slotMinutes: 20, startEpochMs: 0 };
+    const pages = await readTvPages(new CompetitionDriver('league', 4, { schedule }), 'board-subtitle', 2);
+    expect(pages).toEqual([[], ['Schedule']]);
+  });
+
   it('pages through the sections of a large bracket', async () => {
     const pages = await readTvPages(new CompetitionDriver('knockout', 32), 'bracket-name', 4);
     expect(new Set(pages.flat()).size).toBe(32);
