@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../domain/core/durations';
+import { padDigits } from '../domain/core/timeText';
 import { getSideNames } from '../domain/match/match';
 import { getUncountedSeqs } from '../domain/match/replay';
 import type { MatchSession } from '../domain/match/session';
@@ -9,8 +10,8 @@ const COLUMNS = ['seq', 'wallTime', 'gameClock', 'period', 'type', 'side', 'play
 /** `mm:ss.t`, truncated. Minutes take more digits from 100 on. */
 function formatGameClock(gameClockMs: number): string {
   const readingMs = Math.max(0, gameClockMs);
-  const minutes = String(Math.floor(readingMs / MINUTE_MS)).padStart(2, '0');
-  const seconds = String(Math.floor((readingMs % MINUTE_MS) / SECOND_MS)).padStart(2, '0');
+  const minutes = padDigits(readingMs / MINUTE_MS, 2);
+  const seconds = padDigits((readingMs % MINUTE_MS) / SECOND_MS, 2);
   return `${minutes}:${seconds}.${Math.floor((readingMs % SECOND_MS) / 100)}`;
 }
 

@@ -1,3 +1,5 @@
+import { padDigits } from '../domain/core/timeText';
+
 /** At 3 UTF-8 bytes for a letter and 4 for an emoji, a name stays below the file systems' 255 bytes. */
 const MAX_TITLE_LENGTH = 56;
 const DEFAULT_TITLE = 'Scorebeam';
@@ -7,7 +9,7 @@ const UNSAFE_CHARACTERS = /[\u0000-\u001F\u007F\u200E\u200F\u202A-\u202E\u2066-\
 function formatLocalDate(epochMs: number): string {
   const date = new Date(epochMs);
   return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map((part) => String(part).padStart(2, '0'))
+    .map((part) => padDigits(part, 2))
     .join('-');
 }
 

@@ -1,5 +1,6 @@
 import type { Timer } from '../domain/core/clock';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/core/durations';
+import { formatElapsedTime, formatSeconds, padDigits } from '../domain/core/timeText';
 
 export interface ClockFormat {
   /** A countdown shows `59.9` in its last minute. */
@@ -15,18 +16,6 @@ export interface ClockFormat {
 const TENTH_MS = 100;
 const HOURS_THRESHOLD_MS = 100 * MINUTE_MS;
 
-export function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
-function formatSeconds(totalSeconds: number, showHours: boolean): string {
-  const minutes = Math.floor(totalSeconds / 60);
-  const seconds = padTwoDigits(totalSeconds % 60);
-  return showHours
-    ? `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}:${seconds}`
-    : `${minutes}:${seconds}`;
-}
-
 /** A countdown rounds up, so that it shows zero only at expiry. A count-up clock rounds down. */
 export function formatClock(
   readingMs: number,
@@ -37,7 +26,7 @@ export function formatClock(
   const showHours = format.showHours === true && readingMs >= HOURS_THRESHOLD_MS;
   if (format.showHundredths) {
     const hundredths = round(readingMs / 10);
-    return `${formatSeconds(Math.floor(hundredths / 100), showHours)}.${padTwoDigits(hundredths % 100)}`;
+    return `${formatSeconds(Math.floor(hundredths / 100), showHours)}.${padDigits(hundredths % 100, 2)}`;
   }
   const tenths = round(readingMs / TENTH_MS);
   if (format.showTenths && direction === 'down' && tenths * TENTH_MS < MINUTE_MS) {
@@ -55,15 +44,12 @@ export function formatDuration(durationMs: number): string {
 
 /** A position in a recording: `12:05`, `1:02:05`, or `-0:30` before its start. */
 export function formatVideoPosition(positionMs: number): string {
-  const distanceMs = Math.abs(positionMs);
-  return (
-    (positionMs < 0 ? '-' : '') + formatSeconds(Math.floor(distanceMs / SECOND_MS), distanceMs >= HOUR_MS)
-  );
+  return (positionMs < 0 ? '-' : '') + formatElapsedTime(Math.abs(positionMs), 0);
 }
 
 /** Local 24-hour time: `19:41`, or `19:41:07` with `showSeconds`. */
 export function formatTimeOfDay(epochMs: number, showSeconds = false): string {
   const date = new Date(epochMs);
   const parts = [date.getHours(), date.getMinutes(), ...(showSeconds ? [date.getSeconds()] : [])];
-  return parts.map(padTwoDigits).join(':');
+  return parts.map((part) => padDigits(part, 2)).join(':');
 }

@@ -5,7 +5,6 @@ import { getAnnouncement, getScoreCall, getServeLabels } from '../../domain/engi
 import { getSetLabel, type RallyRules } from '../../domain/engines/rallySets/rules';
 import { getSetIndex, type RallyState } from '../../domain/engines/rallySets/state';
 import { getSideNames } from '../../domain/match/match';
-import { getResultLabel } from '../../domain/match/resultLabel';
 import type { MatchSession } from '../../domain/match/session';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardBanner } from '../parts/BoardBanner';
@@ -13,6 +12,7 @@ import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardText } from '../parts/BoardText';
 import { ClockDigits } from '../parts/ClockDigits';
 import { insetRect, splitRows, type Rect } from '../parts/rect';
+import { useResultText } from '../parts/useResultText';
 
 interface RallyStatusProps {
   session: MatchSession<RallyRules, RallyState>;
@@ -25,13 +25,13 @@ export function RallyStatus({ session, rect }: RallyStatusProps): ReactElement {
   const { translateLabel } = useTranslator();
   const { theme } = useBoardAppearance();
   const countdown = useBreakCountdown(session);
+  const resultText = useResultText(session);
   const sideNames = getSideNames(session.match);
   const formatLabels = (labels: Label[]): string =>
     labels.map((label) => translateLabel(label, sideNames)).join(' · ');
   const middleRow = insetRect(rect, 0, rect.height * 0.22);
 
-  const result = getResultLabel(session);
-  if (result) return <BoardBanner text={formatLabels([result])} rect={middleRow} testID="board-banner" />;
+  if (resultText) return <BoardBanner text={resultText} rect={middleRow} testID="board-banner" />;
 
   if (countdown) {
     const [labelRow, clockRow] = splitRows(rect, [38, 56], rect.height * 0.06);

@@ -11,6 +11,7 @@ import { BoardBanner } from '../parts/BoardBanner';
 import { BoardText } from '../parts/BoardText';
 import { ClockDigits } from '../parts/ClockDigits';
 import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+import { useResultText } from '../parts/useResultText';
 import { HeaderCounter } from './HeaderCounter';
 import { SecondaryClock } from './SecondaryClock';
 import type { TimedSession } from './session';
@@ -51,20 +52,15 @@ function PeriodCounter({ session: { state, rules, hasGameClock }, rect }: Header
 function HeaderTitle({ session, rect }: HeaderProps): ReactElement {
   const { translate, translateLabel } = useTranslator();
   const { rules, match, sport } = session;
-  const resultLabel = getResultLabel(session);
+  const resultText = useResultText(session);
   const lineRect = insetRect(rect, 0, rect.height * 0.24);
-  if (resultLabel) {
-    const sideNames = getSideNames(match);
+  if (resultText) {
     const note = isShootOut(session) ? undefined : getMatchOutcome(session).note;
     const [bannerRect, noteRect] = splitRows(rect, [58, 36], rect.height * 0.06);
     return (
       <>
-        <BoardBanner
-          text={translateLabel(resultLabel, sideNames)}
-          rect={note ? bannerRect : lineRect}
-          testID="board-result"
-        />
-        {note && <BoardText text={translateLabel(note, sideNames)} rect={noteRect} />}
+        <BoardBanner text={resultText} rect={note ? bannerRect : lineRect} testID="board-result" />
+        {note && <BoardText text={translateLabel(note, getSideNames(match))} rect={noteRect} />}
       </>
     );
   }

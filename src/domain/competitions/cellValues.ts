@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../core/durations';
+import { SECOND_MS } from '../core/durations';
+import { formatElapsedTime } from '../core/timeText';
 
 export type ValueKind = 'points' | 'time';
 
@@ -20,17 +21,7 @@ export function parseCellValue(text: string, valueKind: ValueKind): number | nul
   return Math.round(seconds * SECOND_MS);
 }
 
-function formatTime(durationMs: number): string {
-  const padDigits = (value: number, length: number): string =>
-    String(Math.floor(value)).padStart(length, '0');
-  const hours = Math.floor(durationMs / HOUR_MS);
-  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
-  const leadingText = hours > 0 ? `${hours}:${padDigits(minutes, 2)}` : String(minutes);
-  const fraction = padDigits(durationMs % SECOND_MS, 3).replace(/0$/, '');
-  return `${leadingText}:${padDigits((durationMs % MINUTE_MS) / SECOND_MS, 2)}.${fraction}`;
-}
-
-/** Text that `parseCellValue` reads back as `value`. */
+/** Text that `parseCellValue` reads back as `value`. A time has two decimal places, or three where needed. */
 export function formatCellValue(value: number, valueKind: ValueKind): string {
-  return valueKind === 'time' ? formatTime(value) : String(value);
+  return valueKind === 'time' ? formatElapsedTime(value, 3).replace(/0$/, '') : String(value);
 }
