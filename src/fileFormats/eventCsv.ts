@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../domain/core/durations';
 import { padDigits } from '../domain/core/timeText';
 import { getSideNames } from '../domain/match/match';
-import { getUncountedSeqs } from '../domain/match/replay';
+import { getUncountedSeqs, listEventsWithReplayedPeriods } from '../domain/match/replay';
 import type { MatchSession } from '../domain/match/session';
 import { formatCsv } from './csv';
 
@@ -19,7 +19,7 @@ function formatGameClock(gameClockMs: number): string {
 export function formatEventCsv(session: MatchSession): string {
   const sideNames = getSideNames(session.match);
   const uncountedSeqs = getUncountedSeqs(session);
-  const rows = session.events.map((event) => [
+  const rows = listEventsWithReplayedPeriods(session).map((event) => [
     event.seq,
     new Date(event.wallTime).toISOString(),
     formatGameClock(event.gameClockMs),

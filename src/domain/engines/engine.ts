@@ -145,6 +145,8 @@ export interface Engine<EngineRules extends Rules = Rules, State = unknown> {
 
   getMatchResult(state: State, rules: EngineRules): MatchResult;
   getRunningScore(state: State, rules: EngineRules): RunningScore;
+  /** Present where the score alone decides the period, so that a correction can move later events to another one. */
+  getPeriodIndex?(state: State, rules: EngineRules): number;
   /** The heading of a period in the Log: "Quarter 3", "Set 2". */
   getPeriodLabel(periodIndex: number, rules: EngineRules): Label;
   /** The index in `MatchResult.periods` of a period's column, where that is not `periodIndex`. */
@@ -159,7 +161,7 @@ export interface Engine<EngineRules extends Rules = Rules, State = unknown> {
 
   /** The clock before any event. Absent, or null, for a match without a game clock. */
   createClock?(rules: EngineRules): ClockState | null;
-  /** Replaces the timing that the clock gives a new event, for example with the index of the current set. */
+  /** Replaces the timing that the clock gives a new event, for example with the index of the current innings. */
   getEventTiming?(
     context: EngineContext<EngineRules, State>,
     action: MatchAction,

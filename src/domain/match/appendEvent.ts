@@ -9,7 +9,7 @@ function getEventTiming(session: MatchSession, action: MatchAction, nowMs: numbe
   const timing = {
     gameClockMs: hasGameClock ? getReadingMs(clock, nowMs) : sinceStartMs,
     playedTimeMs: hasGameClock ? getPlayedTimeMs(clock, nowMs) : sinceStartMs,
-    periodIndex: clock.periodIndex,
+    periodIndex: session.sport.engine.getPeriodIndex?.(session.state, session.rules) ?? clock.periodIndex,
   };
   return session.sport.engine.getEventTiming?.(session, action, timing, nowMs) ?? timing;
 }

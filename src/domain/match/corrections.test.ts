@@ -89,3 +89,10 @@ test('the log lists corrections and missed events where they belong', () => {
   driver.correctEvent({ kind: 'replace', seq: 1, action: createScore(0, 3) });
   expect(listLogEntries(driver.session).map((entry) => entry.event.seq)).toEqual([1, 4, 3, 2]);
 });
+
+test('a correction that reopens a set moves the later points back into it', () => {
+  const setPoints = Array.from({ length: 25 }, () => createScore(0, 1));
+  const driver = new MatchDriver('volleyball').recordActions(...setPoints, createScore(1, 1));
+  driver.correctEvent({ kind: 'replace', seq: 25, action: createScore(1, 1) });
+  expect(listLogEntries(driver.session).at(-1)?.event).toMatchObject({ seq: 26, periodIndex: 0 });
+});

@@ -1,6 +1,6 @@
 import type { MatchEvent } from '../core/events';
 import { findEntry, isUndoOrRedo } from '../core/undo';
-import { sortInMatchOrder } from './replay';
+import { listEventsWithReplayedPeriods, sortInMatchOrder } from './replay';
 import type { MatchSession, ReplayStep } from './session';
 
 /** One event of the Log, with the entries that refer to it. */
@@ -18,8 +18,9 @@ function getReversedSeq(events: readonly MatchEvent[], event: MatchEvent): numbe
 }
 
 /** Every event except undos and redos, in match order, oldest first. */
-export function listLogEntries({ events, steps }: MatchSession): MatchLogEntry[] {
-  const stepsBySeq = new Map(steps.map((step) => [step.event.seq, step]));
+export function listLogEntries(session: MatchSession): MatchLogEntry[] {
+  const events = listEventsWithReplayedPeriods(session);
+  const stepsBySeq = new Map(session.steps.map((step) => [step.event.seq, step]));
   const entriesBySeq = new Map<number | undefined, MatchLogEntry>();
   for (const event of events) {
     if (!isUndoOrRedo(event))

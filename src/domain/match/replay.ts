@@ -61,6 +61,16 @@ function applyOriginalPosition(events: readonly MatchEvent[], event: MatchEvent)
   };
 }
 
+function applyPeriodIndex(event: MatchEvent, periodIndex: number): MatchEvent {
+  return periodIndex === event.periodIndex ? event : { ...event, periodIndex };
+}
+
+/** The log, with each live event in the period where it counts after corrections. */
+export function listEventsWithReplayedPeriods({ events, steps }: MatchSession): MatchEvent[] {
+  const periodIndexes = new Map(steps.map(({ event }) => [event.seq, event.periodIndex]));
+  return events.map((event) => applyPeriodIndex(event, periodIndexes.get(event.seq) ?? event.periodIndex));
+}
+
 export function createReplayStep(
   engine: Engine,
   before: unknown,
@@ -83,7 +93,9 @@ export function replayMatch(match: Match, events: readonly MatchEvent[]): MatchS
   const steps: ReplayStep[] = [];
   let state = sport.engine.createInitialState(rules, match.sides.length);
   for (const event of sortInMatchOrder(events, liveEvents, (liveEvent) => liveEvent)) {
-    const step = createReplayStep(sport.engine, state, applyOriginalPosition(events, event), rules);
+    const periodIndex = sport.engine.getPeriodIndex?.(state, rules) ?? event.periodIndex;
+    const replayedEvent = applyPeriodIndex(applyOriginalPosition(events, event), periodIndex);
+    const step = createReplayStep(sport.engine, state, replayedEvent, rules);
     steps.push(step);
     state = step.after;
   }

@@ -87,7 +87,7 @@ export const backgammonEngine: Engine<BackgammonRules, BackgammonState> = {
       needsSide: true,
     })),
   getScoreForm: ({ state, rules }) => getBackgammonForm(state, rules),
-  getEventTiming: ({ state }, _action, timing) => ({ ...timing, periodIndex: state.roundCount }),
+  getPeriodIndex: (state) => state.roundCount,
 
   getPlayerCredit: ({ type, sideIndex = 0 }) =>
     type === 'score' ? { sideIndex, prompt: createFramesLabel('credit.game') } : null,

@@ -168,7 +168,7 @@ export const petanqueEngine: Engine<PetanqueRules, PetanqueState> = {
   getScoreForm: ({ state, rules }) => getForm(state, rules),
 
   createClock: (rules) => (rules.timeLimitMs > 0 ? createClock('down', rules.timeLimitMs) : null),
-  getEventTiming: ({ state }, _action, timing) => ({ ...timing, periodIndex: state.roundCount }),
+  getPeriodIndex: (state) => state.roundCount,
   getNextClockState: (clock, event, rules, { after }) => {
     const nextClock = applyClockEvent(clock, event);
     return isDecided(after, rules) ? stopClock(nextClock, event.wallTime) : nextClock;

@@ -95,10 +95,7 @@ export const snookerEngine: Engine<SnookerRules, SnookerState> = {
   ],
   getCorrectionChoices: getSnookerCorrectionChoices,
   getScoreForm: ({ state, rules }) => getSnookerForm(state, rules),
-  getEventTiming: ({ state, rules }, _action, timing) => ({
-    ...timing,
-    periodIndex: getFrameIndex(state, rules),
-  }),
+  getPeriodIndex: getFrameIndex,
 
   getPlayerCredit: ({ type, sideIndex = 0 }) =>
     type === 'score' || type === 'foul'

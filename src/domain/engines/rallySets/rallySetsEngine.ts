@@ -131,10 +131,7 @@ export const rallySetsEngine: Engine<RallyRules, RallyState> = {
   getRulesSummary,
   getCorrectionChoices,
   getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
-  getEventTiming: ({ state, rules }, _action, timing) => ({
-    ...timing,
-    periodIndex: getSetIndex(state, rules),
-  }),
+  getPeriodIndex: getSetIndex,
   getBreakCountdown,
   getPlayerCredit({ type, sideIndex = 0 }, rules, { before }) {
     if (type !== 'score' || !canScore(before, sideIndex, rules)) return null;

@@ -121,10 +121,7 @@ export const tennisEngine: Engine<TennisRules, TennisState> = {
     },
   ],
   getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
-  getEventTiming: ({ state, rules }, _action, timing) => ({
-    ...timing,
-    periodIndex: getSetIndex(state, rules),
-  }),
+  getPeriodIndex: getSetIndex,
   getBreakCountdown,
   getPlayerCredit: ({ type, sideIndex = 0 }) =>
     type === 'score' ? { sideIndex, prompt: { key: 'tennis.creditPrompt' } } : null,
