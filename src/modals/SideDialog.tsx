@@ -31,6 +31,7 @@ interface SideDialogProps {
   side: SideDraft;
   /** The title, and the name when the field is left empty. */
   defaultName: string;
+  nameHint?: string;
   savedSides: readonly SavedSide[];
   saveLabel: string;
   onSelect: (side: SideDraft) => void;
@@ -42,6 +43,7 @@ interface SideDialogProps {
 export function SideDialog({
   side,
   defaultName,
+  nameHint,
   savedSides,
   saveLabel,
   onSelect,
@@ -120,6 +122,8 @@ export function SideDialog({
           <NameField
             label={translate('teams.name')}
             placeholder={defaultName}
+            hint={nameHint}
+            autoFocus={name === ''}
             value={name}
             onChangeText={setName}
             onSubmitEditing={confirmEntry}

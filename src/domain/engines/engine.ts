@@ -185,6 +185,8 @@ export interface Engine<EngineRules extends Rules = Rules, State = unknown> {
   /** Epoch instants at which the horn sounds without an event or break: a shot clock at zero, a warning. */
   getSignalTimes?(context: EngineContext<EngineRules, State>): number[];
 
+  /** True when each side is two players, whose names the serve calls take from the side's name. */
+  hasPairs?(rules: EngineRules): boolean;
   /** Who can be credited with `event`, or null. */
   getPlayerCredit?(event: MatchEvent, rules: EngineRules, transition: Transition<State>): PlayerCredit | null;
   /** What `event` adds to its player. `points` and `fouls` are shared names; each name is `<id>.tally.<name>`. */

@@ -64,7 +64,12 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
 
   const presetSetsSideCount = sport.presets.some(({ sideCount }) => sideCount !== undefined);
   const sidesSection = sport.sides.maxCount > 0 && (
-    <SidesSection setup={sport.sides} choices={choices} onChange={setChoices} />
+    <SidesSection
+      setup={sport.sides}
+      choices={choices}
+      hasPairs={sport.engine.hasPairs?.(rules)}
+      onChange={setChoices}
+    />
   );
   const startButton = (
     <Button

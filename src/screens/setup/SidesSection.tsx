@@ -31,10 +31,11 @@ const MAX_TYPED_SIDE_COUNT = 4;
 interface SidesSectionProps {
   setup: SideSetup;
   choices: readonly SideChoice[];
+  hasPairs?: boolean;
   onChange: (choices: SideChoice[]) => void;
 }
 
-export function SidesSection({ setup, choices, onChange }: SidesSectionProps): ReactElement {
+export function SidesSection({ setup, choices, hasPairs, onChange }: SidesSectionProps): ReactElement {
   const translator = useTranslator();
   const { translate } = translator;
   const { createId, time } = useAdapters();
@@ -160,6 +161,7 @@ export function SidesSection({ setup, choices, onChange }: SidesSectionProps): R
       {editedIndex !== null && editedSide && (
         <SideDialog
           defaultName={getDefaultSideName(setup, editedIndex, translator)}
+          nameHint={hasPairs ? translate('setup.side.pairHint') : undefined}
           side={editedSide}
           savedSides={listSavedSides(editedIndex)}
           saveLabel={translate(setup.kind === 'team' ? 'setup.side.saveTeam' : 'setup.side.savePlayer')}

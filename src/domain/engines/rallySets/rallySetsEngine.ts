@@ -131,6 +131,7 @@ export const rallySetsEngine: Engine<RallyRules, RallyState> = {
   getRulesSummary,
   getCorrectionChoices,
   getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
+  hasPairs: (rules) => rules.playerCount === 2,
   getPeriodIndex: getSetIndex,
   getBreakCountdown,
   getPlayerCredit({ type, sideIndex = 0 }, rules, { before }) {

@@ -123,6 +123,7 @@ export const tennisEngine: Engine<TennisRules, TennisState> = {
   getScoreForm: ({ state, rules }) => getScoreForm(state, rules),
   getPeriodIndex: getSetIndex,
   getBreakCountdown,
+  hasPairs: (rules) => rules.isDoubles,
   getPlayerCredit: ({ type, sideIndex = 0 }) =>
     type === 'score' ? { sideIndex, prompt: { key: 'tennis.creditPrompt' } } : null,
   getPlayerTallies: (event, _rules, transition) => ({
