@@ -1,10 +1,10 @@
 import { FakeDevice } from '../../test/fakes/FakeDevice';
+import { launchMatchesStore } from '../../test/support/launchMatchesStore';
 import { MatchDriver } from '../../test/support/MatchDriver';
 import { seedStorage } from '../../test/support/seedStorage';
 import { createRange } from '../domain/core/arrays';
 import { createEndAction } from '../domain/match/outcome';
-import { createMatchesStore, RECENT_SUMMARY_COUNT } from './matchesStore';
-import { createServices } from './services';
+import { RECENT_SUMMARY_COUNT } from './matchesStore';
 
 const BASKET = { type: 'score', sideIndex: 0, value: 2 };
 
@@ -14,13 +14,6 @@ function playMatch(basketCount: number, startEpochMs?: number) {
 
 function playEndedMatch(basketCount: number, startEpochMs?: number) {
   return playMatch(basketCount, startEpochMs).recordActions(createEndAction()).session;
-}
-
-async function launchStore(device: FakeDevice) {
-  const services = createServices(device.createAdapters());
-  const store = createMatchesStore(services);
-  await store.getState().load();
-  return { ...services, getState: store.getState };
 }
 
 async function createDevice(...matches) {
@@ -37,7 +30,7 @@ function corruptRecord(device: FakeDevice, keyPrefix: string) {
 
 test('launch reads only the newest summaries', async () => {
   const sessions = createRange(RECENT_SUMMARY_COUNT + 5).map((index) => playEndedMatch(1, 1000 * index));
-  const { getState } = await launchStore(await createDevice(...sessions));
+  const { getState } = await launchMatchesStore(await createDevice(...sessions));
 
   expect(getState().summaries.map((summary) => summary.id)).toEqual(
     sessions
@@ -49,7 +42,7 @@ test('launch reads only the newest summaries', async () => {
 
 test('the older summaries load on demand', async () => {
   const sessions = createRange(RECENT_SUMMARY_COUNT + 5).map((index) => playEndedMatch(1, 1000 * index));
-  const { getState } = await launchStore(await createDevice(...sessions));
+  const { getState } = await launchMatchesStore(await createDevice(...sessions));
 
   await getState().loadAllSummaries();
 
@@ -60,7 +53,7 @@ test('the bytes written for a tap do not grow with the match', async () => {
   async function measureTapBytes(basketCount: number) {
     const { session } = playMatch(basketCount);
     const device = await createDevice(session);
-    const { getState, saveQueue } = await launchStore(device);
+    const { getState, saveQueue } = await launchMatchesStore(device);
     device.storage.writtenByteCount = 0;
     getState().recordAction(session.match.id, BASKET);
     await saveQueue.flush();
@@ -76,7 +69,7 @@ test('an unreadable match is reported and left untouched while the others load',
   const key = corruptRecord(device, `match:${damaged.match.id}`);
   const itemsBefore = new Map(device.storage.items);
 
-  const { getState, storageStatus, saveQueue } = await launchStore(device);
+  const { getState, storageStatus, saveQueue } = await launchMatchesStore(device);
   await saveQueue.flush();
 
   expect(Object.keys(getState().sessions)).toEqual([intact.match.id]);
@@ -88,7 +81,7 @@ test('a match with an unreadable page is not opened with a wrong score', async (
   const session = playEndedMatch(120);
   const device = await createDevice(session);
   corruptRecord(device, 'events:');
-  const { getState } = await launchStore(device);
+  const { getState } = await launchMatchesStore(device);
 
   expect(await getState().openMatch(session.match.id)).toBeNull();
 });
@@ -96,7 +89,7 @@ test('a match with an unreadable page is not opened with a wrong score', async (
 test('a match with an unreadable summary is still listed', async () => {
   const device = await createDevice(playEndedMatch(3));
   corruptRecord(device, 'summary:');
-  const { getState } = await launchStore(device);
+  const { getState } = await launchMatchesStore(device);
 
   expect(getState().summaries[0].scores).toEqual([6, 0]);
 });
@@ -104,7 +97,7 @@ test('a match with an unreadable summary is still listed', async () => {
 test('deleting a match removes all its records', async () => {
   const session = playEndedMatch(120);
   const device = await createDevice(session);
-  const { getState, saveQueue } = await launchStore(device);
+  const { getState, saveQueue } = await launchMatchesStore(device);
 
   getState().deleteMatch(session.match.id);
   await saveQueue.flush();
@@ -115,7 +108,7 @@ test('deleting a match removes all its records', async () => {
 test('a match whose deletion is not saved yet cannot be opened', async () => {
   const session = playEndedMatch(1);
   const device = await createDevice(session);
-  const { getState } = await launchStore(device);
+  const { getState } = await launchMatchesStore(device);
   device.storage.shouldFailWrite = () => true;
 
   getState().deleteMatch(session.match.id);
@@ -126,7 +119,7 @@ test('a match whose deletion is not saved yet cannot be opened', async () => {
 test('a match that is deleted while the older summaries load stays deleted', async () => {
   const sessions = createRange(RECENT_SUMMARY_COUNT + 1).map((index) => playEndedMatch(1, 1000 * index));
   const oldestId = sessions[0].match.id;
-  const { getState } = await launchStore(await createDevice(...sessions));
+  const { getState } = await launchMatchesStore(await createDevice(...sessions));
   await getState().openMatch(oldestId);
 
   const loading = getState().loadAllSummaries();
@@ -138,7 +131,7 @@ test('a match that is deleted while the older summaries load stays deleted', asy
 
 test('a deleted match that is added again can be read', async () => {
   const session = playEndedMatch(120);
-  const { getState, saveQueue } = await launchStore(await createDevice(session));
+  const { getState, saveQueue } = await launchMatchesStore(await createDevice(session));
 
   getState().deleteMatch(session.match.id);
   await saveQueue.flush();
@@ -150,7 +143,7 @@ test('a deleted match that is added again can be read', async () => {
 
 test('older matches are listed once the recent ones are deleted', async () => {
   const sessions = createRange(RECENT_SUMMARY_COUNT + 1).map((index) => playEndedMatch(1, 1000 * index));
-  const { getState, saveQueue } = await launchStore(await createDevice(...sessions));
+  const { getState, saveQueue } = await launchMatchesStore(await createDevice(...sessions));
 
   for (const { match } of sessions.slice(1)) getState().deleteMatch(match.id);
   await saveQueue.flush();
@@ -161,27 +154,29 @@ test('older matches are listed once the recent ones are deleted', async () => {
 test('a player credited after the tap is stored', async () => {
   const { session } = playMatch(149);
   const device = await createDevice(session);
-  const { getState, saveQueue } = await launchStore(device);
+  const { getState, saveQueue } = await launchMatchesStore(device);
 
   getState().recordAction(session.match.id, BASKET);
   await saveQueue.flush();
   getState().creditPlayer(session.match.id, 150, { playerId: 'p7', playerSnapshot: { name: 'Guard' } });
   await saveQueue.flush();
 
-  expect((await launchStore(device)).getState().sessions[session.match.id].events[149].playerId).toBe('p7');
+  expect((await launchMatchesStore(device)).getState().sessions[session.match.id].events[149].playerId).toBe(
+    'p7',
+  );
 });
 
 test('launch finishes a deletion that a force-quit interrupted', async () => {
   const session = playEndedMatch(120);
   const device = await createDevice(session);
-  const firstRun = await launchStore(device);
+  const firstRun = await launchMatchesStore(device);
   const firstFailingWrite = device.storage.writeCount + 2;
   device.storage.shouldFailWrite = (writeIndex) => writeIndex >= firstFailingWrite;
   firstRun.getState().deleteMatch(session.match.id);
   await firstRun.saveQueue.flush();
 
   device.storage.shouldFailWrite = () => false;
-  await (await launchStore(device)).saveQueue.flush();
+  await (await launchMatchesStore(device)).saveQueue.flush();
 
   expect([...device.storage.items.keys()]).toEqual([]);
 });

@@ -3,10 +3,9 @@ import { createEndAction } from '../../src/domain/match/outcome';
 import type { MatchSession } from '../../src/domain/match/session';
 import { createMatchSummary } from '../../src/domain/match/summary';
 import { EVENTS_PER_PAGE } from '../../src/storage/matchRepository';
-import { createMatchesStore } from '../../src/stores/matchesStore';
-import { createServices } from '../../src/stores/services';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { FakeStorage } from '../fakes/FakeStorage';
+import { launchMatchesStore } from '../support/launchMatchesStore';
 import { createSetup } from '../support/MatchDriver';
 import {
   createStepsArbitrary,
@@ -19,20 +18,13 @@ import {
 const OPTIONS = { seed: PROPERTY_SEED, numRuns: 2, endOnFailure: true };
 const stepsArbitrary = createStepsArbitrary(3.4 * EVENTS_PER_PAGE, 3 * EVENTS_PER_PAGE);
 
-async function launchStore(device: FakeDevice) {
-  const services = createServices(device.createAdapters());
-  const store = createMatchesStore(services);
-  await store.getState().load();
-  return { ...services, store };
-}
-
 /** Plays `steps`, ends the match, reopens it and ends it again. Calls `onChange` before each save. */
 async function playMatch(
   device: FakeDevice,
   steps: RandomStep[],
   onChange: (session: MatchSession) => void = () => {},
 ) {
-  const app = await launchStore(device);
+  const app = await launchMatchesStore(device);
   const actions = app.store.getState();
   app.store.subscribe(({ sessions }) => Object.values(sessions).forEach(onChange));
   const matchId = actions.startMatch(createSetup('basketball', { rules: { periodCount: 10 } }));
@@ -81,7 +73,7 @@ async function checkEachInterruption(steps: RandomStep[], shouldFail: (writeInde
   for (const interruptedDevice of interruptedDevices) {
     const committedCount = countCommittedEvents(interruptedDevice.storage);
     const committed = committedCount === null ? undefined : sessionsByEventCount.get(committedCount);
-    const { store, storageStatus } = await launchStore(interruptedDevice);
+    const { store, storageStatus } = await launchMatchesStore(interruptedDevice);
     expect(storageStatus.getState().unreadableKeys).toEqual([]);
     expect(store.getState().summaries).toEqual(committed ? [createMatchSummary(committed)] : []);
     const relaunched = committed && (await store.getState().readMatch(committed.match.id));
@@ -115,7 +107,7 @@ test('a retry saves everything when each write fails at its first attempt', asyn
       device.storage.shouldFailWrite = () => false;
       await saveQueue.flush();
 
-      const { store } = await launchStore(device);
+      const { store } = await launchMatchesStore(device);
       expect((await store.getState().readMatch(session.match.id))?.events).toEqual(session.events);
     }),
     OPTIONS,
