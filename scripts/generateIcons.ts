@@ -36,12 +36,12 @@ const LIT_SEGMENTS = [
 const UNLIT_SEGMENTS =
   drawVerticalSegment(HALF_WIDTH, -HALF_HEIGHT / 2) + drawVerticalSegment(-HALF_WIDTH, HALF_HEIGHT / 2);
 
-function placeDigit(content: string, scale: number): string {
+function transformDigit(content: string, scale: number): string {
   return `<g transform="translate(512 512) scale(${scale}) skewX(-6)">${content}</g>`;
 }
 
 function drawDigit(scale: number): string {
-  return placeDigit(
+  return transformDigit(
     `<filter id="glow" x="-50%" y="-50%" width="200%" height="200%"><feGaussianBlur stdDeviation="26"/></filter>
     <g fill="#FFFFFF" opacity="0.1">${UNLIT_SEGMENTS}</g>
     <g fill="${LIT_COLOR}" opacity="0.4" filter="url(#glow)">${LIT_SEGMENTS}</g>
@@ -61,7 +61,7 @@ const IMAGES = {
   icon: BACKGROUND + drawDigit(1.08),
   'adaptive-background': BACKGROUND,
   'adaptive-foreground': drawDigit(0.68),
-  'adaptive-monochrome': placeDigit(LIT_SEGMENTS, 0.68),
+  'adaptive-monochrome': transformDigit(LIT_SEGMENTS, 0.68),
   splash: drawDigit(1.1),
 };
 

@@ -15,7 +15,7 @@ const VARIANTS = {
   light: { backgroundColor: colors.white, borderColor: colors.white, textColor: colors.black },
 };
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

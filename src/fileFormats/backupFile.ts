@@ -35,9 +35,9 @@ const manifestSchema = z.object({
 
 /** Everything but the matches and crests, which have entries of their own. */
 export type BackupManifest = z.infer<typeof manifestSchema>;
-export type BackupRecords = Omit<BackupManifest, 'matchIds' | 'crestFileNames'>;
+type BackupRecords = Omit<BackupManifest, 'matchIds' | 'crestFileNames'>;
 
-export interface BackupWriter {
+interface BackupWriter {
   /** Throws `FileError` for a match that restore would refuse. */
   addMatch(session: MatchSession): Promise<void>;
   finish(records: BackupRecords, crests: Crests): Promise<Uint8Array>;

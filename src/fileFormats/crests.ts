@@ -18,7 +18,7 @@ const MAX_CREST_PIXELS = 2048;
 const MAX_CREST_BYTES = 5 * MEGABYTE;
 
 /** True for a complete PNG that is small enough to decode on a phone. */
-export function isValidCrest(bytes: Uint8Array): boolean {
+function isValidCrest(bytes: Uint8Array): boolean {
   const endOffset = bytes.length - PNG_END.length;
   const isComplete =
     PNG_START.every((byte, index) => bytes[index] === byte) &&

@@ -24,14 +24,14 @@ export interface ReportSide {
   periodTexts: string[];
 }
 
-export interface ReportPlayer {
+interface ReportPlayer {
   playerId: string;
   name: string;
   /** One for each of `tallyHeadings`. */
   tallies: number[];
 }
 
-export interface ReportFact {
+interface ReportFact {
   name: string;
   value: string;
 }

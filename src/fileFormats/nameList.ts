@@ -11,7 +11,7 @@ import {
   type RowError,
 } from './nameListRows';
 
-export const MAX_NAME_LIST_ROW_COUNT = 500;
+const MAX_NAME_LIST_ROW_COUNT = 500;
 /** Far above 500 rows of a spreadsheet. Check a file's size against it before reading the file. */
 export const MAX_NAME_LIST_BYTE_COUNT = 1_000_000;
 const MAX_HEADING_ROW_COUNT = 6;
@@ -23,7 +23,7 @@ export interface NameEntry {
   number?: number;
 }
 
-export interface SkippedRow {
+interface SkippedRow {
   /** 1-based, counting blank rows. */
   rowNumber: number;
   text: string;
@@ -33,7 +33,7 @@ export interface SkippedRow {
 }
 
 /** Each row that is not blank is in `entries` or in `skippedRows`. Both are empty when `refusal` is set. */
-export interface NameList {
+interface NameList {
   entries: NameEntry[];
   skippedRows: SkippedRow[];
   refusal: Label | null;
@@ -57,7 +57,7 @@ export const TOO_MANY_ROWS: Label = {
 };
 
 /** Removes byte-order, direction and zero-width marks and Markdown fences, and unifies line endings. */
-function cleanText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .replace(/[\uFEFF\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g, '')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
@@ -150,7 +150,7 @@ export function parseNameList(text: string, options: NameListOptions = {}): Name
   if (text.includes('\uFFFD') || text.includes('\0')) {
     return { ...emptyList, refusal: { key: 'teams.nameList.notUtf8' } };
   }
-  const rows = splitRows(cleanText(text));
+  const rows = splitRows(normalizeText(text));
   const heading = findHeading(rows, !digitsBelongToName);
   const nameRows = rows.slice(heading.rowCount);
   if (nameRows.length > MAX_NAME_LIST_ROW_COUNT) return { ...emptyList, refusal: TOO_MANY_ROWS };

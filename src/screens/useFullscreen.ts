@@ -5,7 +5,7 @@ import { useWindowSize } from '../components/WindowSizeProvider';
 import { useAppStore } from '../stores/StoresContext';
 import { sizes } from '../theme/tokens';
 
-export interface Fullscreen {
+interface Fullscreen {
   isFullscreen: boolean;
   enterFullscreen(): void;
   exitFullscreen(): void;

@@ -8,7 +8,7 @@ import { useStores } from '../stores/StoresContext';
 import { useTranslator } from '../translations/TranslatorContext';
 
 /** Each returns true when it was logged. */
-export interface MatchCommands {
+interface MatchCommands {
   dispatchAction(action: MatchAction): boolean;
   dispatchCorrection(correction: Correction): boolean;
   undoEvent(): boolean;

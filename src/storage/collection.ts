@@ -3,7 +3,7 @@ import type { RecordStorage } from './records';
 import type { SaveQueue } from './saveQueue';
 
 /** Records of one kind, each under the key `<kind>:<id>`. Writes go through the save queue. */
-export interface Collection<Item extends { id: string }> {
+interface Collection<Item extends { id: string }> {
   loadAll(): Promise<Item[]>;
   saveItem(item: Item): void;
   removeItem(id: string): void;

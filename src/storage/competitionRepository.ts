@@ -3,7 +3,7 @@ import { competitionSchema, type Competition } from '../domain/competitions/comp
 import { createRange } from '../domain/core/arrays';
 import type { RecordStorage } from './records';
 
-export const ENTRIES_PER_PAGE = 50;
+const ENTRIES_PER_PAGE = 50;
 
 const COMPETITION_PREFIX = 'competition:';
 const getPagePrefix = (competitionId: string): string => `competitionEntries:${competitionId}:`;
@@ -16,7 +16,7 @@ const headerRecordSchema = z.looseObject({
   entries: pageSchema,
 });
 
-export interface CompetitionRepository {
+interface CompetitionRepository {
   /** Leaves out, and reports, each competition that is unreadable. */
   readCompetitions(): Promise<Competition[]>;
   /** Writes new full pages of entries, then the header record that commits them. */

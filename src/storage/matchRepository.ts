@@ -27,7 +27,7 @@ const getSummaryKey = (match: MatchHeader): string =>
   `${SUMMARY_PREFIX}${String(match.createdAt).padStart(14, '0')}:${match.id}`;
 const getLastKeyPart = (key: string): string => key.slice(key.lastIndexOf(':') + 1);
 
-export interface MatchIndex {
+interface MatchIndex {
   /** Matches in progress, and matches whose last save was interrupted. */
   staleMatchIds: string[];
   /** Matches without a match record, whose first save or deletion was interrupted. */
@@ -36,7 +36,7 @@ export interface MatchIndex {
   summaryKeys: string[];
 }
 
-export interface MatchRepository {
+interface MatchRepository {
   readIndex(): Promise<MatchIndex>;
   readSummaries(summaryKeys: readonly string[]): Promise<MatchSummary[]>;
   /** Null when the match is missing or unreadable. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { KeyValueStorage } from '../adapters/adapters';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const envelopeSchema = z.compile(z.object({ schemaVersion: z.literal(SCHEMA_VERSION), data: z.unknown() }));
 

@@ -1,4 +1,4 @@
-export type SaveTask = () => Promise<void>;
+type SaveTask = () => Promise<void>;
 
 /** Runs saves one at a time, in order, and stops at the first failure. */
 export interface SaveQueue {

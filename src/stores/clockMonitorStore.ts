@@ -15,12 +15,12 @@ const MAX_HORN_DELAY_MS = 1500;
 /** The device clock may differ from the monotonic clock by this much between two checks. */
 const MAX_DRIFT_MS = 2000;
 
-export interface BackgroundReading {
+interface BackgroundReading {
   periodIndex: number;
   readingMs: number;
 }
 
-export interface ClockMonitorState {
+interface ClockMonitorState {
   /** True after the device clock changed while a match clock was running. */
   hasDeviceClockChanged: boolean;
   /** By match id, the reading of each running clock when the app last went to the background. */

@@ -5,7 +5,7 @@ import { appendEntry } from '../domain/competitions/entryLog';
 import { createCompetitionRepository } from '../storage/competitionRepository';
 import type { Services } from './services';
 
-export interface CompetitionsState {
+interface CompetitionsState {
   /** Newest first. */
   competitions: readonly Competition[];
   load(): Promise<void>;

@@ -5,7 +5,7 @@ export interface BoardSource {
   id: string;
 }
 
-export interface DisplayState {
+interface DisplayState {
   isConnected: boolean;
   /** What the TV shows, or would show once connected. Null is the idle board. */
   source: BoardSource | null;

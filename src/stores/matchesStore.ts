@@ -16,7 +16,7 @@ import type { Services } from './services';
 /** How many summaries launch reads. */
 export const RECENT_SUMMARY_COUNT = 20;
 
-export interface MatchesState {
+interface MatchesState {
   /** Every match in progress, and each other match that `openMatch` loaded, by id. */
   sessions: Readonly<Record<string, MatchSession>>;
   /**

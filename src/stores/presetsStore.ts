@@ -3,7 +3,7 @@ import { rulePresetSchema, type RulePreset } from '../domain/sports/rulePreset';
 import { createCollection } from '../storage/collection';
 import type { Services } from './services';
 
-export interface PresetsState {
+interface PresetsState {
   /** Oldest first. */
   presets: readonly RulePreset[];
   load(): Promise<void>;

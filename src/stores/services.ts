@@ -3,7 +3,7 @@ import type { Adapters } from '../adapters/adapters';
 import { createRecordStorage, type RecordStorage } from '../storage/records';
 import { createSaveQueue, type SaveQueue } from '../storage/saveQueue';
 
-export interface StorageStatus {
+interface StorageStatus {
   /** True from a failed write until nothing is unsaved. */
   hasSaveFailed: boolean;
   /** The keys of stored records that failed validation. */

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createDefaultSettings, SETTINGS_KEY, settingsSchema, type Settings } from '../storage/settings';
 import type { Services } from './services';
 
-export interface SettingsState {
+interface SettingsState {
   settings: Settings;
   load(): Promise<void>;
   updateSettings(changes: Partial<Settings>): void;

@@ -7,7 +7,7 @@ import type { CompetitionsStore } from './competitionsStore';
 import type { MatchesStore } from './matchesStore';
 import type { Services } from './services';
 
-export interface TeamsState {
+interface TeamsState {
   /** By name. */
   teams: readonly Team[];
   /** Team members and individual players, in no particular order. */

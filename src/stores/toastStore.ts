@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'neutral' | 'success' | 'danger';
 }
 
-export interface ToastState {
+interface ToastState {
   toast: Toast | null;
   showToast(message: string, tone?: Toast['tone']): void;
   hideToast(): void;

@@ -16,7 +16,7 @@ import { yieldToRenderer } from './transfer/yieldToRenderer';
 /** How many matches of a backup are validated between two paints. */
 const VALIDATION_BATCH_SIZE = 10;
 
-export interface ExportedFile {
+interface ExportedFile {
   /** With the date of `epochMs`, it makes the file name. */
   title: string;
   epochMs: number;
@@ -25,7 +25,7 @@ export interface ExportedFile {
 }
 
 /** `progress` is a fraction, or null while it is unknown. */
-export type ImportStatus =
+type ImportStatus =
   | { kind: 'idle' }
   | { kind: 'opening' | 'restoring'; progress: number | null }
   | { kind: 'refused'; reason: FileErrorReason | 'unreadable' }
@@ -34,7 +34,7 @@ export type ImportStatus =
   | { kind: 'restored'; addedCounts: RecordCounts }
   | { kind: 'restoreInterrupted' };
 
-export interface TransferState {
+interface TransferState {
   importStatus: ImportStatus;
 
   /** Deletes the exports of earlier launches. */

@@ -11,7 +11,7 @@ import type { Services } from './services';
 /** A phone keeps the app in memory for days, so a return after this long counts as an open. */
 export const NEW_OPEN_AFTER_MS = 30 * MINUTE_MS;
 
-export interface UsageStatsState {
+interface UsageStatsState {
   /** Reports this launch, and later opens and boards. Call it only after the settings have been read. */
   load(): Promise<void>;
 }

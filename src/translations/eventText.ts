@@ -33,7 +33,7 @@ export function formatReversal(
   });
 }
 
-export interface EntryText {
+interface EntryText {
   title: string;
   /** The player and the event's effect; empty when it has neither. */
   caption: string;

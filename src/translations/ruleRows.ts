@@ -4,7 +4,7 @@ import { getSportRuleField, isRuleActive } from '../domain/sports/sportRules';
 import { formatDuration } from './formatClock';
 import type { Translator } from './translator';
 
-export interface RuleRow {
+interface RuleRow {
   name: string;
   value: string;
 }

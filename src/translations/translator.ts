@@ -15,7 +15,7 @@ type KeysOf<Node> = {
 }[keyof Node & string];
 
 export type TranslationKey = KeysOf<typeof en>;
-export type TranslationParameters = Record<string, LabelParameter>;
+type TranslationParameters = Record<string, LabelParameter>;
 
 export interface Translator {
   language: Language;

@@ -5,7 +5,7 @@ import { createRecordStorage } from '../storage/records';
 import { createSaveQueue } from '../storage/saveQueue';
 
 export const PING_QUEUE_KEY = 'pingQueue';
-export const MAX_QUEUE_LENGTH = 50;
+const MAX_QUEUE_LENGTH = 50;
 
 /** Pings that wait for the server, stored across launches. No function throws or waits for the network. */
 export interface PingQueue {

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 /** Runs in the page. It is a string because the test runners add helpers to compiled functions. */
 const AUDIT_SCRIPT = `(() => {
   const problems = new Set();
-  const describe = (element) => '"' + (element.dataset.testid || element.ariaLabel || element.textContent).slice(0, 40) + '"';
+  const describeElement = (element) => '"' + (element.dataset.testid || element.ariaLabel || element.textContent).slice(0, 40) + '"';
   const findAll = (selector) => [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
   const isInScroller = (element) => {
     for (let parent = element.parentElement; parent; parent = parent.parentElement) {
@@ -21,16 +21,16 @@ const AUDIT_SCRIPT = `(() => {
 
   for (const element of findAll('button, [role=button], [role=radio], [role=tab], [role=switch], [role=checkbox], input, textarea')) {
     const box = element.getBoundingClientRect();
-    if (box.width < 43.5 || box.height < 43.5) problems.add('target under 44 pt: ' + describe(element));
-    if (!isInScroller(element) && isOutside(box, viewport)) problems.add('control outside the window: ' + describe(element));
+    if (box.width < 43.5 || box.height < 43.5) problems.add('target under 44 pt: ' + describeElement(element));
+    if (!isInScroller(element) && isOutside(box, viewport)) problems.add('control outside the window: ' + describeElement(element));
     const frame = element.closest('[data-testid^=side-column]') ?? element.closest('[data-testid=control-panel]');
-    if (frame && !isInScroller(element) && isOutside(box, frame.getBoundingClientRect())) problems.add('control outside its panel: ' + describe(element));
+    if (frame && !isInScroller(element) && isOutside(box, frame.getBoundingClientRect())) problems.add('control outside its panel: ' + describeElement(element));
   }
 
   for (const element of findAll('[data-testid$=-board] [dir]')) {
     const fontSize = parseFloat(getComputedStyle(element).fontSize);
     if (element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + fontSize / 2) {
-      problems.add('board text is cut: ' + describe(element));
+      problems.add('board text is cut: ' + describeElement(element));
     }
   }
   return [...problems];

@@ -9,9 +9,9 @@ import { FakeStorage } from '../fakes/FakeStorage';
 import { START_EPOCH_MS } from '../support/MatchDriver';
 import { seedStorage, type StorageSeed } from '../support/seedStorage';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 
-export interface PageOptions extends BrowserContextOptions {
+interface PageOptions extends BrowserContextOptions {
   language?: Language;
   showsTv?: boolean;
   seed?: StorageSeed;
@@ -19,7 +19,7 @@ export interface PageOptions extends BrowserContextOptions {
   nowMs?: number;
 }
 
-export interface PreviewPage {
+interface PreviewPage {
   page: Page;
   /** Uncaught errors and `console.error` messages. */
   errors: string[];

@@ -31,7 +31,7 @@ export function createResultAction(fixtureId: string, scores: [number, number]):
 }
 
 /** A 2-0 win for the participant with the lower index. */
-export function getSeededScores({ slots }: Fixture): [number, number] {
+function getSeededScores({ slots }: Fixture): [number, number] {
   return slots[0] < slots[1] ? [2, 0] : [0, 2];
 }
 

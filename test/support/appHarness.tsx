@@ -9,7 +9,7 @@ import { FakeDevice } from '../fakes/FakeDevice';
 import type { MatchDriver } from './MatchDriver';
 import { seedStorage, type StorageSeed } from './seedStorage';
 
-export type BoardName = 'preview-board' | 'fullscreen-board' | 'external-board';
+type BoardName = 'preview-board' | 'fullscreen-board' | 'external-board';
 
 const TICK_MS = 100;
 /** Timers run for at most this long in one `advanceTime`, which is enough for any redraw or animation. */

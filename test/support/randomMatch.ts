@@ -69,7 +69,7 @@ export function pickCorrection(
   return { kind, seq: target.seq, action: { ...choice.action, value, sideIndex } };
 }
 
-export function applyRandomStep(driver: MatchDriver, step: RandomStep) {
+function applyRandomStep(driver: MatchDriver, step: RandomStep) {
   driver.advanceTime(step.gapMs);
   if (step.kind === 'undo') driver.undoEvent();
   if (step.kind === 'redo') driver.redoEvent();

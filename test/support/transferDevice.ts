@@ -9,11 +9,11 @@ import { playBasketballGame } from './playBasketballGame';
 import { createTeamRecords, createTeamSides, DANA, HAWKS, LIONS, OMAR } from './savedTeams';
 import { seedStorage, type StorageSeed } from './seedStorage';
 
-export interface DeviceSeed extends StorageSeed {
+interface DeviceSeed extends StorageSeed {
   crests?: Record<string, Uint8Array>;
 }
 
-export const LIONS_WITH_CREST = { ...LIONS, crestFileName: 'lions.png' };
+const LIONS_WITH_CREST = { ...LIONS, crestFileName: 'lions.png' };
 
 /** One record of every kind, a crest, and settings that differ from the defaults. */
 export function createFullSeed(): DeviceSeed {

@@ -1,7 +1,7 @@
 import { alignRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 import type { SideLayout } from '../parts/twoSidedLayout';
 
-export interface BaseballLayout {
+interface BaseballLayout {
   /** Home first. */
   sides: Pick<SideLayout, 'name' | 'score'>[];
   inning: Rect;

@@ -5,7 +5,7 @@ import { isGameOver, type ChessState } from '../../domain/engines/chessClock/che
 import { getDelayTimer, getSideTimer } from '../../domain/engines/chessClock/chessTimers';
 import type { MatchSession } from '../../domain/match/session';
 
-export interface ChessSide {
+interface ChessSide {
   timer: Timer;
   /** Present while the side's turn has some delay left. */
   delayTimer: Timer | null;

@@ -2,7 +2,7 @@ import { colord } from 'colord';
 import { DEFAULT_THEME, type BoardTheme } from '../../theme/boardThemes';
 import { competitionColors } from '../../theme/tokens';
 
-export interface RowColors {
+interface RowColors {
   row: string;
   highlightedRow: string;
   connector: string;

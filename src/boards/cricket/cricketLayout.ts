@@ -1,6 +1,6 @@
 import { alignRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 
-export interface CricketLayout {
+interface CricketLayout {
   battingName: Rect;
   /** The innings, powerplay or free hit. */
   phase: Rect;

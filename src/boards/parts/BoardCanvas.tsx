@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LEFT_TO_RIGHT } from '../../components/sharedStyles';
 import { DEFAULT_THEME, type BoardTheme } from '../../theme/boardThemes';
 
-export interface BoardAppearance {
+interface BoardAppearance {
   theme: BoardTheme;
   isSevenSegment: boolean;
   /** Off on the TV, which is drawn from plain state. */

@@ -12,7 +12,7 @@ const SEGMENT_LINE_HEIGHT = 1.1;
 const SCORE_TRACKING = -0.11;
 const CLOCK_TRACKING = -0.02;
 
-export interface DigitLayout {
+interface DigitLayout {
   /** Every segment of every position, or null for the plain face. */
   unlitText: string | null;
   fontSize: number;
@@ -21,7 +21,7 @@ export interface DigitLayout {
   width: number;
 }
 
-export function canUseSegments(text: string): boolean {
+function canUseSegments(text: string): boolean {
   return SEGMENT_TEXT.test(text);
 }
 

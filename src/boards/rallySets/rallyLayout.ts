@@ -8,7 +8,7 @@ interface RallySideLayout {
   timeoutsAlignment: Alignment;
 }
 
-export interface RallyLayout {
+interface RallyLayout {
   scores: TwoSidedLayout;
   /** The banner, the set number, the serve and the countdown. */
   status: Rect;

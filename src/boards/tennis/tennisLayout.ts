@@ -2,7 +2,7 @@ import { createRange } from '../../domain/core/arrays';
 import { alignRect, insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 
 /** One cell of each numeric column. `games` has no width on a board without games. */
-export interface ScoreCells {
+interface ScoreCells {
   sets: Rect[];
   games: Rect;
   points: Rect;
@@ -16,13 +16,13 @@ export interface TennisSideLayout extends ScoreCells {
   serve: Rect;
 }
 
-export interface TennisLayout {
+interface TennisLayout {
   banner: Rect;
   headings: ScoreCells;
   sides: TennisSideLayout[];
 }
 
-export interface TennisColumns {
+interface TennisColumns {
   /** The number of finished sets. */
   setCount: number;
   hasGames: boolean;
@@ -74,7 +74,7 @@ function getRowLayout(area: Rect, { setCount, hasGames }: TennisColumns): Tennis
     rowHeight * 0.46,
     isNameBesideSets ? 0.5 : 0.66,
   );
-  const placeCell = (column: Rect, row: Rect, heightShare: number): Rect =>
+  const getCellRect = (column: Rect, row: Rect, heightShare: number): Rect =>
     alignRect({ ...column, y: row.y, height: row.height }, column.width, row.height * heightShare);
 
   const sides = panels.map((panel): TennisSideLayout => {
@@ -83,21 +83,21 @@ function getRowLayout(area: Rect, { setCount, hasGames }: TennisColumns): Tennis
     return {
       panel,
       stripe: getStripe(panel),
-      name: isNameBesideSets ? placeCell(beforeSets, nameRow, 1) : placeCell(details, upperRow, 0.9),
-      serve: isNameBesideSets ? placeCell(beforeSets, serveRow, 1) : placeCell(beforeSets, lowerRow, 0.4),
+      name: isNameBesideSets ? getCellRect(beforeSets, nameRow, 1) : getCellRect(details, upperRow, 0.9),
+      serve: isNameBesideSets ? getCellRect(beforeSets, serveRow, 1) : getCellRect(beforeSets, lowerRow, 0.4),
       sets: sets.map((column) =>
-        isNameBesideSets ? placeCell(column, panel, 0.52) : placeCell(column, lowerRow, 0.85),
+        isNameBesideSets ? getCellRect(column, panel, 0.52) : getCellRect(column, lowerRow, 0.85),
       ),
-      games: placeCell(games, panel, 0.58),
-      points: placeCell(points, panel, 0.82),
+      games: getCellRect(games, panel, 0.58),
+      points: getCellRect(points, panel, 0.82),
     };
   });
   return {
     banner: { ...header, width: beforeSets.x + beforeSets.width - header.x },
     headings: {
-      sets: sets.map((column) => placeCell(column, header, 0.62)),
-      games: placeCell(insetRect(games, games.width * 0.05, 0), header, 0.62),
-      points: placeCell(points, header, 0.62),
+      sets: sets.map((column) => getCellRect(column, header, 0.62)),
+      games: getCellRect(insetRect(games, games.width * 0.05, 0), header, 0.62),
+      points: getCellRect(points, header, 0.62),
     },
     sides,
   };

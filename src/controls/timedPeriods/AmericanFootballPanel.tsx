@@ -32,15 +32,15 @@ function SnapButton(): ReactElement {
 
 function listPlayClockButtons(
   { state, rules }: TimedSession,
-  endBreakButton: ReactElement | false,
+  skipBreakButton: ReactElement | false,
 ): (ReactElement | false)[] {
-  if (rules.playClockMs === 0 || state.isPeriodEnded) return [endBreakButton];
+  if (rules.playClockMs === 0 || state.isPeriodEnded) return [skipBreakButton];
   return [
     <CountdownButton key="full" type="play_clock" durationMs={rules.playClockMs} />,
     rules.shortPlayClockMs > 0 && (
       <CountdownButton key="short" type="play_clock" durationMs={rules.shortPlayClockMs} />
     ),
-    endBreakButton || <SnapButton key="snap" />,
+    skipBreakButton || <SnapButton key="snap" />,
   ];
 }
 
@@ -96,7 +96,7 @@ export function AmericanFootballPanel({ session }: { session: TimedSession }): R
       <PeriodToolbar session={session} />
       <ClockRow
         session={session}
-        listButtons={(endBreakButton) => listPlayClockButtons(session, endBreakButton)}
+        listButtons={(skipBreakButton) => listPlayClockButtons(session, skipBreakButton)}
       />
       {hasDowns && <DriveRow session={session} />}
       <SideColumns

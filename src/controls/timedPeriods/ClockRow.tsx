@@ -22,8 +22,8 @@ const NARROW_FONT_SIZE = 18;
 
 interface ClockRowProps {
   session: TimedSession;
-  /** The sport's small buttons, each with a `key`. `endBreakButton` is given while a break counts down. */
-  listButtons(endBreakButton: ReactElement | false): (ReactElement | false)[];
+  /** The sport's small buttons, each with a `key`. `skipBreakButton` is given while a break counts down. */
+  listButtons(skipBreakButton: ReactElement | false): (ReactElement | false)[];
 }
 
 /** The one button that starts play: the clock, or between periods the next period. */
@@ -65,7 +65,7 @@ function MainButton({ session, buttonCount }: { session: TimedSession; buttonCou
   );
 }
 
-function EndBreakButton(): ReactElement {
+function SkipBreakButton(): ReactElement {
   const { translate } = useTranslator();
   return (
     <ActionButton
@@ -80,7 +80,7 @@ function EndBreakButton(): ReactElement {
 
 export function ClockRow({ session, listButtons }: ClockRowProps): ReactElement | null {
   const isBreakCounting = useBreakCountdown(session) !== null;
-  const buttons = listButtons(isBreakCounting && <EndBreakButton key="endBreak" />).filter(
+  const buttons = listButtons(isBreakCounting && <SkipBreakButton key="endBreak" />).filter(
     (button) => button !== false,
   );
   const hasMainButton = session.hasGameClock || isInterval(session.state, session.rules);

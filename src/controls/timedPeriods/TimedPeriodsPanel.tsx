@@ -14,7 +14,7 @@ import { SuspensionsButton } from './SuspensionsButton';
 
 function listClockButtons(
   session: TimedSession,
-  endBreakButton: ReactElement | false,
+  skipBreakButton: ReactElement | false,
 ): (ReactElement | false)[] {
   const { state, rules, hasGameClock } = session;
   const showsShotClock = hasShotClock(rules) && !state.isPeriodEnded;
@@ -24,7 +24,7 @@ function listClockButtons(
     showsShotClock && rules.shortShotClockMs > 0 && (
       <CountdownButton key="short" type="shot_clock_reset" durationMs={rules.shortShotClockMs} />
     ),
-    endBreakButton ||
+    skipBreakButton ||
       (showsShotClock && <HoldShotClockButton key="hold" isHeld={state.shotClock.heldReadingMs !== null} />),
     hasAddedTime(rules) && !state.isPeriodEnded && (
       <AddedTimeButton key="addedTime" addedMinutes={state.addedMinutes} />
@@ -41,7 +41,7 @@ export function TimedPeriodsPanel({ session }: { session: TimedSession }): React
       <PeriodToolbar session={session} />
       <ClockRow
         session={session}
-        listButtons={(endBreakButton) => listClockButtons(session, endBreakButton)}
+        listButtons={(skipBreakButton) => listClockButtons(session, skipBreakButton)}
       />
       <SideColumns
         renderColumn={(sideIndex, sideName) => (

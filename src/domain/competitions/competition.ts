@@ -66,7 +66,7 @@ export type Participant = z.infer<typeof participantSchema>;
 export type League = Extract<Competition, { kind: 'league' }>;
 export type Knockout = Extract<Competition, { kind: 'knockout' }>;
 export type Leaderboard = Extract<Competition, { kind: 'leaderboard' }>;
-export type ScoreSheet = Extract<Competition, { kind: 'sheet' }>;
+type ScoreSheet = Extract<Competition, { kind: 'sheet' }>;
 /** A competition of fixtures. */
 export type Tournament = League | Knockout;
 /** A competition of values by participant and round. */

@@ -73,5 +73,4 @@ export type TieBreak = (typeof TIE_BREAKS)[number];
 export type LeagueScoring = z.infer<typeof leagueScoringSchema>;
 export type LeagueFormat = z.infer<typeof leagueFormatSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
-export type LeaderboardRules = z.infer<typeof leaderboardRulesSchema>;
 export type SheetRules = z.infer<typeof sheetRulesSchema>;

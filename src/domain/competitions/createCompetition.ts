@@ -9,7 +9,7 @@ import { getDefaultScoring, hasSameRules, SHEET_PRESETS } from './presets';
 
 const DEFAULT_SPORT_ID: SportId = 'football';
 
-export type CompetitionBasics = Pick<Competition, 'id' | 'name' | 'themeId' | 'createdAt' | 'participants'>;
+type CompetitionBasics = Pick<Competition, 'id' | 'name' | 'themeId' | 'createdAt' | 'participants'>;
 
 /** The sports in which two sides play each other. */
 export function getFixtureSports(): SportDef[] {

@@ -4,7 +4,7 @@ import { createRange, getItem } from '../core/arrays';
 export type Draw = (number | null)[];
 
 /** The smallest power of two, at least 2, that holds `entrantCount`. */
-export function getBracketSize(entrantCount: number): number {
+function getBracketSize(entrantCount: number): number {
   let bracketSize = 2;
   while (bracketSize < entrantCount) bracketSize *= 2;
   return bracketSize;

@@ -6,7 +6,7 @@ import { MAX_PARTICIPANT_COUNT, MAX_ROUND_COUNT } from './competitionRules';
 export const MAX_RESULT_SCORE = 9999;
 export const MAX_ADJUSTMENT = 99;
 /** The largest magnitude of a cell, in points or milliseconds. */
-export const MAX_CELL_VALUE = 999_999_999;
+const MAX_CELL_VALUE = 999_999_999;
 
 const seqSchema = z.int().min(1);
 const participantIndexSchema = z

@@ -12,7 +12,7 @@ export function getLiveEntries(competition: Competition): Entry[] {
   return competition.entries.filter((entry) => isLiveEntry(entry, undoneBy));
 }
 
-export interface HistoryStep {
+interface HistoryStep {
   action: EntryAction;
   /** The entry that `action` takes back or restores. */
   target: Entry;

@@ -8,7 +8,7 @@ import { getLiveEntries } from './entryLog';
 /** Values have at most three decimal places. */
 const VALUE_PRECISION = 1000;
 
-export interface GridRow {
+interface GridRow {
   participantIndex: number;
   /** Null for a participant without a value. */
   rank: number | null;

@@ -3,7 +3,7 @@ import type { LeagueScoring } from './competitionRules';
 import { createSeededDraw, swapItems, type Draw } from './draw';
 import { compareSortKeys, getTieBreakValue, isHeadToHead, type StandingsRow } from './standings';
 
-export interface Qualifier {
+interface Qualifier {
   participantIndex: number;
   groupIndex: number;
 }

@@ -10,7 +10,7 @@ export interface ResultDraft {
   winnerSideIndex: 0 | 1 | null;
 }
 
-export interface ResultEvaluation {
+interface ResultEvaluation {
   scoreErrors: (Label | null)[];
   /** True when the draft asks for a winner: a forfeit, or a knockout match with level or empty scores. */
   needsWinner: boolean;

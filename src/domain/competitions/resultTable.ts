@@ -7,7 +7,7 @@ import { getValueKind, type GridState } from './grid';
 import type { Outcome, StandingsRow } from './standings';
 import type { TournamentState } from './tournament';
 
-export interface ResultColumn {
+interface ResultColumn {
   /** The short heading. */
   heading: Label;
   /** The full name, for screen readers and CSV. */

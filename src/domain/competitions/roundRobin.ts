@@ -1,6 +1,6 @@
 import { createRange, getItem } from '../core/arrays';
 
-export interface RoundRobinRound {
+interface RoundRobinRound {
   /** Home, then away. */
   pairs: [number, number][];
   /** The member without an opponent, for an odd count. */

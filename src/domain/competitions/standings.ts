@@ -7,7 +7,7 @@ const FORM_LENGTH = 5;
 
 export type Outcome = 'won' | 'drawn' | 'lost';
 
-export interface Tally extends Record<Outcome, number> {
+interface Tally extends Record<Outcome, number> {
   participantIndex: number;
   played: number;
   scored: number;

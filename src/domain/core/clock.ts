@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const timerSchema = z.object({
+const timerSchema = z.object({
   running: z.boolean(),
   /** The instant at which `elapsedAtAnchorMs` was true. Null while stopped, and in a snapshot. */
   anchorEpochMs: z.number().nullable(),

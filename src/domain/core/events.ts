@@ -15,7 +15,7 @@ const detailValueSchema = z.union([
 const seqSchema = z.int().min(1);
 
 /** What the operator did. */
-export const matchActionSchema = z.object({
+const matchActionSchema = z.object({
   /** In snake_case: `score`, `foul`, `timeout`, `clock_start`, or a type of one engine. */
   type: z.string().regex(/^[a-z][a-z_]{0,31}$/),
   sideIndex: z

@@ -1,4 +1,4 @@
-export interface RankedItem<Item> {
+interface RankedItem<Item> {
   item: Item;
   /** 1-based. Tied items share a rank and the following ranks are skipped: 1, 2, 2, 4. */
   rank: number;

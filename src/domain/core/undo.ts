@@ -1,5 +1,5 @@
 /** The fields by which undo resolves an append-only log. The entry at index `i` has `seq` `i + 1`. */
-export interface LogEntry {
+interface LogEntry {
   seq: number;
   type: string;
   targetSeq?: number;

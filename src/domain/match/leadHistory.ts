@@ -1,6 +1,6 @@
 import type { MatchSession } from './session';
 
-export interface LeadPeriod {
+interface LeadPeriod {
   periodIndex: number;
   /** The index in `leads` of the period's first value. */
   startIndex: number;

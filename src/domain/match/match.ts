@@ -5,7 +5,7 @@ import { MAX_SIDE_COUNT } from '../core/events';
 import { colorSchema, crestFileNameSchema, epochMsSchema, idSchema, nameSchema } from '../core/fieldSchemas';
 import { getSport } from '../sports/catalog';
 
-export const teamSnapshotSchema = z.object({
+const teamSnapshotSchema = z.object({
   name: nameSchema,
   colorPrimary: colorSchema,
   colorSecondary: colorSchema,

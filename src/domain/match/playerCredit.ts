@@ -10,7 +10,7 @@ export interface CreditedPlayer {
   playerSnapshot: PlayerSnapshot;
 }
 
-export interface PlayerLine extends CreditedPlayer {
+interface PlayerLine extends CreditedPlayer {
   sideIndex: number;
   tallies: Record<string, number>;
 }

@@ -6,13 +6,13 @@ import type { SportDef } from './sportDef';
 
 type FieldOfKind<Kind> = RuleField & { kind: Kind };
 
-export type NumberUnit = 'count' | 'hours' | 'minutes' | 'seconds';
+type NumberUnit = 'count' | 'hours' | 'minutes' | 'seconds';
 
 export type NumberDraft = FieldOfKind<'integer' | 'duration'> & {
   parts: { unit: NumberUnit; text: string }[];
 };
-export type ListDraft = FieldOfKind<'list'> & { items: RuleDraft[] };
-export type TableDraft = FieldOfKind<'table'> & { rows: RuleDrafts[] };
+type ListDraft = FieldOfKind<'list'> & { items: RuleDraft[] };
+type TableDraft = FieldOfKind<'table'> & { rows: RuleDrafts[] };
 
 /** A rule's field together with what the user has typed into it, which may be invalid. */
 export type RuleDraft =
@@ -22,9 +22,9 @@ export type RuleDraft =
   | ListDraft
   | TableDraft;
 
-export type RuleDrafts = Record<string, RuleDraft>;
+type RuleDrafts = Record<string, RuleDraft>;
 
-export interface DraftValidation {
+interface DraftValidation {
   /** The complete rules, or null while any rule is invalid. */
   rules: Rules | null;
   /** The names of the rules that the editor shows, in order. */

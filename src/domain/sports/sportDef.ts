@@ -2,7 +2,7 @@ import type { BoardId, SportId } from '../core/boardIds';
 import type { Engine } from '../engines/engine';
 import type { Rules } from '../engines/ruleFields';
 
-export type BoardCategory = 'team' | 'racket' | 'target' | 'timing' | 'competition';
+type BoardCategory = 'team' | 'racket' | 'target' | 'timing' | 'competition';
 
 export type BoardLayout =
   | 'timedPeriods'
@@ -30,7 +30,7 @@ export interface BoardDef {
   icon: string;
 }
 
-export interface BuiltInPreset<SportRules extends Rules = Rules> {
+interface BuiltInPreset<SportRules extends Rules = Rules> {
   /** Its name is `<engine id>.preset.<sport id>.<id>`. */
   id: string;
   /** The differences from `defaultRules`. */

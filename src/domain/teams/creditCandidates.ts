@@ -51,7 +51,7 @@ export function getCreditCandidates(
     .sort((first, second) => comparePlayers(first.playerSnapshot, second.playerSnapshot));
 }
 
-export interface PendingCredit {
+interface PendingCredit {
   step: ReplayStep;
   credit: PlayerCredit;
   side: MatchSide;

@@ -8,7 +8,7 @@ import { findCompetition } from '../../stores/competitionsStore';
 import { useStores } from '../../stores/StoresContext';
 import { useTranslator } from '../../translations/TranslatorContext';
 
-export interface LinkedResultGuard {
+interface LinkedResultGuard {
   /** Calls `proceed` at once, or after confirmation when changing the match's result invalidates a later one. */
   guardResultChange(matchId: string, proceed: () => void): void;
   /** Render it inside the screen. */

@@ -7,7 +7,7 @@ import { spacing } from '../../theme/tokens';
 /** Keeps the height of an empty cell. */
 const NO_BREAK_SPACE = '\u00A0';
 
-export interface ReportTableRow {
+interface ReportTableRow {
   name: string;
   cells: readonly (string | number)[];
   total?: string;

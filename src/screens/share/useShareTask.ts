@@ -4,7 +4,7 @@ import { useStores } from '../../stores/StoresContext';
 import { yieldToRenderer } from '../../stores/transfer/yieldToRenderer';
 import { useTranslator } from '../../translations/TranslatorContext';
 
-export interface ShareTask<TaskId> {
+interface ShareTask<TaskId> {
   runningTaskId: TaskId | null;
   /** Ignored while another task runs, because the system allows one share sheet at a time. */
   runTask(taskId: TaskId, share: () => Promise<void>): Promise<void>;

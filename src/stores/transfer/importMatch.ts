@@ -5,7 +5,7 @@ import { loadMatchFile } from '../../fileFormats/onDemand';
 import type { DataStores } from '../dataStores';
 import type { Services } from '../services';
 
-export interface ImportedMatch {
+interface ImportedMatch {
   matchId: string;
   /** False when the device already had this copy. */
   isNew: boolean;

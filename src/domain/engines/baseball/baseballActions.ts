@@ -31,7 +31,7 @@ export const baseballActionSchema = z.discriminatedUnion('type', [
 ]);
 
 /** The runs that `play` usually brings in. None scores on the last out, and only a home run scores past a walk-off. */
-export function getUsualRunCount(state: BaseballState, play: Play, rules: BaseballRules): number {
+function getUsualRunCount(state: BaseballState, play: Play, rules: BaseballRules): number {
   const { outCount, moveRunners } = getPlayDefinition(play);
   if (state.outCount + outCount >= rules.outsPerHalfInning) return 0;
   const { runCount } = moveRunners(state.bases);

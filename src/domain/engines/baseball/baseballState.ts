@@ -9,7 +9,7 @@ export const MAX_INNING_COUNT = 50;
 /** The line score's mark for a bottom half that the home side did not need. */
 export const UNPLAYED_HALF_MARK = 'X';
 
-export type GameEnding = 'final' | 'walkOff' | 'mercy';
+type GameEnding = 'final' | 'walkOff' | 'mercy';
 
 export interface BaseballState {
   /** Half-innings from 0: an even index is a top half, in which the away side bats. */

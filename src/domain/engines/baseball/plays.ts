@@ -3,12 +3,12 @@ export type Bases = readonly [boolean, boolean, boolean];
 
 export const EMPTY_BASES: Bases = [false, false, false];
 
-export interface RunnerMovement {
+interface RunnerMovement {
   bases: Bases;
   runCount: number;
 }
 
-export interface PlayDefinition {
+interface PlayDefinition {
   /** False for a play between pitches, after which the count stands. */
   endsPlateAppearance: boolean;
   outCount: number;

@@ -8,7 +8,7 @@ import { BLACK_INDEX, getStageTimeMs, getTimeControl, WHITE_INDEX, type ChessRul
 import { createChessLabel, isGameOver, type ChessState } from './chessState';
 
 /** Null for a draw, and while the game goes on. */
-export function getChessWinner(state: ChessState, rules: ChessRules): number | null {
+function getChessWinner(state: ChessState, rules: ChessRules): number | null {
   if (state.result) return state.result.winnerSideIndex ?? (rules.blackWinsDraw ? BLACK_INDEX : null);
   return state.flaggedSideIndex === null ? null : getOpponentIndex(state.flaggedSideIndex);
 }

@@ -34,7 +34,7 @@ export const chessRulesSchema = z.object({
 
 export type ChessRules = z.infer<typeof chessRulesSchema>;
 
-export interface TimeControl {
+interface TimeControl {
   initialTimeMs: number;
   /** The increment or delay of each move; 0 in the mode `none`. */
   incrementMs: number;

@@ -12,7 +12,7 @@ import {
   type Innings,
 } from './cricketState';
 
-export interface Chase {
+interface Chase {
   runsNeeded: number;
   ballCount: number;
   requiredRunRate: number;

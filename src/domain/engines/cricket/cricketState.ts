@@ -48,8 +48,7 @@ export interface CricketState {
 }
 
 /** `margin` is in runs when the side batting first won, and in wickets otherwise. */
-export type PairResult =
-  { kind: 'runs' | 'wickets'; winnerSideIndex: number; margin: number } | { kind: 'tie' };
+type PairResult = { kind: 'runs' | 'wickets'; winnerSideIndex: number; margin: number } | { kind: 'tie' };
 
 export function createInningsPair(firstSideIndex: number, overLimit: number, wicketLimit: number): Innings[] {
   return [firstSideIndex, getOpponentIndex(firstSideIndex)].map((sideIndex) => ({

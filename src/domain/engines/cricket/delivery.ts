@@ -17,7 +17,7 @@ export const MAX_DELIVERY_RUNS = 9;
 
 export type Call = (typeof CALLS)[number];
 export type ByeKind = (typeof BYE_KINDS)[number];
-export type Dismissal = (typeof DISMISSALS)[number];
+type Dismissal = (typeof DISMISSALS)[number];
 
 export interface Delivery {
   /** Runs completed or the boundary, without the runs awarded for `call`. */

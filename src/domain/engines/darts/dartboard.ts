@@ -14,8 +14,8 @@ export interface Dart {
 export const DARTS_PER_VISIT = 3;
 export const MAX_DART_POINTS = 60;
 export const MAX_VISIT_TOTAL = DARTS_PER_VISIT * MAX_DART_POINTS;
-export const NUMBERED_SEGMENTS = createRange(20).map((index) => index + 1);
-export const RING_MULTIPLIERS: Record<Ring, number> = { single: 1, double: 2, treble: 3 };
+const NUMBERED_SEGMENTS = createRange(20).map((index) => index + 1);
+const RING_MULTIPLIERS: Record<Ring, number> = { single: 1, double: 2, treble: 3 };
 
 export const MISS: Dart = { ring: 'single', points: 0 };
 export const OUTER_BULL: Dart = { ring: 'single', points: 25 };

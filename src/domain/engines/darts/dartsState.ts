@@ -24,7 +24,7 @@ export interface DartsPlayer {
 }
 
 /** A completed leg with each side's points or, in a match of sets, a completed set with each side's legs. */
-export interface CompletedPeriod {
+interface CompletedPeriod {
   periodIndex: number;
   scores: number[];
 }

@@ -19,7 +19,7 @@ import {
 } from './intervalState';
 
 /** Null for the overrun, which counts up. */
-export function getPhaseDurationMs(phase: IntervalPhase, rules: IntervalRules): number | null {
+function getPhaseDurationMs(phase: IntervalPhase, rules: IntervalRules): number | null {
   const durationsMs = {
     preparation: rules.preparationMs,
     round: rules.durationMs,

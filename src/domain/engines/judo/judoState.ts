@@ -5,7 +5,7 @@ import { SCORE_VALUES, type JudoRules, type JudoScore } from './judoRules';
 
 export const createJudoLabel = createLabelFactory('judo');
 
-export interface Judoka extends Record<JudoScore, number> {
+interface Judoka extends Record<JudoScore, number> {
   shido: number;
   hasDirectHansokuMake: boolean;
 }
@@ -25,7 +25,7 @@ export interface JudoState {
   decisionSideIndex: number | null;
 }
 
-export interface Victory {
+interface Victory {
   sideIndex: number;
   reason: 'hansokuMake' | 'ippon' | 'wazaAriAwaseteIppon' | 'wazaAri' | 'yuko' | 'decision';
 }

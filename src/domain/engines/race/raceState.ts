@@ -14,7 +14,7 @@ export const WITHDRAWALS = ['didNotFinish', 'disqualified', 'didNotStart'] as co
 export type Withdrawal = (typeof WITHDRAWALS)[number];
 export type EntrantStatus = 'racing' | 'finished' | Withdrawal;
 
-export interface Lap {
+interface Lap {
   lapNumber: number;
   lapTimeMs: number;
   /** The race time at the end of the lap. */

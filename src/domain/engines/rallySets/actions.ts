@@ -7,7 +7,7 @@ import { canScore, type RallyState } from './state';
 
 /** A referee's decision that awards the rally: a stroke to its winner, or no let to the opponent. */
 export const RALLY_DECISIONS = ['stroke', 'noLet'] as const;
-export type RallyDecision = (typeof RALLY_DECISIONS)[number];
+type RallyDecision = (typeof RALLY_DECISIONS)[number];
 
 const playerIndexSchema = z
   .int()

@@ -15,7 +15,7 @@ export interface Serve {
   serverNumber: number;
 }
 
-export function getOtherCourt(court: Court): Court {
+function getOtherCourt(court: Court): Court {
   return court === 'right' ? 'left' : 'right';
 }
 
@@ -77,7 +77,7 @@ export function countServeTurns(points: ScorePair, target: number, rules: RallyR
 }
 
 /** The receiver becomes the server, and the partner of the previous server receives. */
-export function passServeTurn(serve: Serve, rules: RallyRules): Serve {
+function passServeTurn(serve: Serve, rules: RallyRules): Serve {
   return {
     ...advancePlayer(serve, serve.sideIndex, rules),
     sideIndex: getOpponentIndex(serve.sideIndex),

@@ -25,7 +25,7 @@ export interface RallyState {
   playBreak: PlayBreak | null;
 }
 
-export type Stake = 'setPoint' | 'matchPoint';
+type Stake = 'setPoint' | 'matchPoint';
 
 export function createInitialState(rules: RallyRules): RallyState {
   const serve = createFirstServe(0, rules);

@@ -49,7 +49,7 @@ export function createSideRow(id: string, label: Label, sideIndex: number): Scor
 }
 
 /** The rules against which `readSetProgress` checks the rows of the sets. */
-export interface MatchFormat {
+interface MatchFormat {
   /** The translation area of the rejections. */
   engineId: EngineId;
   maxSetCount: number;

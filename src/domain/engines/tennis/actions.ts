@@ -3,7 +3,7 @@ import type { MatchAction } from '../../core/events';
 import { setScoreActionSchema } from '../scoreFormRows';
 
 const POINT_TYPES = ['ace', 'doubleFault'] as const;
-export type PointType = (typeof POINT_TYPES)[number];
+type PointType = (typeof POINT_TYPES)[number];
 
 export const tennisActionSchema = z.discriminatedUnion('type', [
   z.object({

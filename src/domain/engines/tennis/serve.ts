@@ -3,7 +3,7 @@ import type { MatchAction } from '../../core/events';
 import { isAmericano, type TennisRules } from './rules';
 import { getActiveTiebreak, isDecidingPoint, type TennisState } from './state';
 
-export interface TennisServe {
+interface TennisServe {
   sideIndex: number;
   /** The partner who serves. Always 0 in singles. */
   playerIndex: number;

@@ -38,11 +38,11 @@ export interface TennisState {
   playBreak: PlayBreak | null;
 }
 
-export type Stake = 'breakPoint' | 'setPoint' | 'matchPoint';
+type Stake = 'breakPoint' | 'setPoint' | 'matchPoint';
 
 /** The calls for 0 to 3 points, then for the advantage. */
 export const POINT_CALLS = ['0', '15', '30', '40', 'AD'] as const;
-export const FORTY = GAME_POINT_COUNT - 1;
+const FORTY = GAME_POINT_COUNT - 1;
 
 export function createInitialState(): TennisState {
   return {

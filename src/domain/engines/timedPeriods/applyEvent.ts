@@ -1,5 +1,12 @@
 import type { MatchEvent } from '../../core/events';
-import { applyKickOff, applyPlay, applyTurnover, createPlayClock, giveBall, parseDrive } from './drive';
+import {
+  applyKickOff,
+  applyPlay,
+  applyTurnover,
+  createPlayClock,
+  assignPossession,
+  parseDrive,
+} from './drive';
 import { applyPenalty } from './penalties';
 import { applyClockAdjust, applyPeriodEnd, applyPeriodStart } from './periodChanges';
 import type { TimedPeriodsRules } from './rules';
@@ -85,7 +92,7 @@ export function applyEvent(
     case 'play':
       return applyPlay(state, event, rules);
     case 'drive_set':
-      return giveBall(state, sideIndex, parseDrive(event, rules) ?? state.drive, rules);
+      return assignPossession(state, sideIndex, parseDrive(event, rules) ?? state.drive, rules);
     case 'conversion_miss':
       return rules.downCount > 0
         ? applyKickOff(state, sideIndex, rules)

@@ -13,7 +13,7 @@ function createShortPlayClock(event: MatchEvent, rules: TimedPeriodsRules): Wall
 }
 
 /** Gives the ball to `sideIndex`, which ends the other side's possession if it had one. */
-export function giveBall(
+export function assignPossession(
   state: TimedPeriodsState,
   sideIndex: number,
   drive: Drive,
@@ -36,7 +36,7 @@ export function applyKickOff(
 ): TimedPeriodsState {
   const drive = createDrive(rules.driveStartYards, rules);
   const kicking = { ...state, possessionSideIndex: kickerSideIndex, playClock: null };
-  return giveBall(kicking, getOpponentIndex(kickerSideIndex), drive, rules);
+  return assignPossession(kicking, getOpponentIndex(kickerSideIndex), drive, rules);
 }
 
 /** `sideIndex` takes over with a first down: where the ball lies, or as after a kick-off when no drive is on. */
@@ -49,7 +49,7 @@ export function applyTurnover(
   const isDriveOn = state.possessionSideIndex !== null && state.conversionSideIndex === null;
   const ballYards = isDriveOn ? rules.fieldLengthYards - state.drive.ballYards : rules.driveStartYards;
   const playClock = isDriveOn ? createShortPlayClock(event, rules) : null;
-  return { ...giveBall(state, sideIndex, createDrive(ballYards, rules), rules), playClock };
+  return { ...assignPossession(state, sideIndex, createDrive(ballYards, rules), rules), playClock };
 }
 
 /** Moves the ball by `event.value` yards. With `detail.isPenalty` the down is repeated. */

@@ -3,7 +3,7 @@ import { getHalfIndex } from './periods';
 import type { TimedPeriodsRules } from './rules';
 import { getSide, type TimedPeriodsState } from './state';
 
-export type Bonus = 'bonus' | 'doubleBonus';
+type Bonus = 'bonus' | 'doubleBonus';
 
 function hasOwnFoulCount(periodIndex: number, rules: TimedPeriodsRules): boolean {
   return periodIndex >= rules.periodCount && rules.overtimeBonusFromFoul > 0;

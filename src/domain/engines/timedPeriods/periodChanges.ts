@@ -40,21 +40,21 @@ export function enterPeriod(
   playedTimeMs: number,
   rules: TimedPeriodsRules,
 ): TimedPeriodsState {
-  const staysIn = (getScopeIndex: typeof getHalfIndex): boolean =>
+  const isSameScope = (getScopeIndex: typeof getHalfIndex): boolean =>
     getScopeIndex(periodIndex, rules) === getScopeIndex(state.periodIndex, rules);
   const scoredPeriodCount = getStage(periodIndex, rules) === 'shootOut' ? periodIndex : periodIndex + 1;
   const sides = state.sides.map((side) => ({
     ...side,
     periodScores: createRange(scoredPeriodCount).map((index) => side.periodScores[index] ?? 0),
-    foulCount: staysIn(getFoulScopeIndex) ? side.foulCount : 0,
-    timeoutCount: staysIn(getTimeoutScopeIndex) ? side.timeoutCount : 0,
-    halfTimeoutCount: staysIn(getHalfIndex) ? side.halfTimeoutCount : 0,
+    foulCount: isSameScope(getFoulScopeIndex) ? side.foulCount : 0,
+    timeoutCount: isSameScope(getTimeoutScopeIndex) ? side.timeoutCount : 0,
+    halfTimeoutCount: isSameScope(getHalfIndex) ? side.halfTimeoutCount : 0,
     finalTimeoutCount: 0,
     shootOutAttempts: [],
     hasHadOvertimePossession: periodIndex > rules.periodCount && side.hasHadOvertimePossession,
   }));
   const startsWithKickOff =
-    rules.downCount > 0 && (!staysIn(getHalfIndex) || periodIndex === rules.periodCount);
+    rules.downCount > 0 && (!isSameScope(getHalfIndex) || periodIndex === rules.periodCount);
   return {
     ...state,
     sides,

@@ -5,7 +5,7 @@ import type { TimedPeriodsState } from './state';
 /** Bounds an overtime that repeats until a side leads. */
 const MAX_OVERTIME_ROUND_COUNT = 20;
 
-export type Stage = 'regulation' | 'overtime' | 'twoGoalLead' | 'shootOut';
+type Stage = 'regulation' | 'overtime' | 'twoGoalLead' | 'shootOut';
 
 /** The most periods that regulation and overtime can have together. */
 function getTimedPeriodCount(rules: TimedPeriodsRules): number {

@@ -14,21 +14,21 @@ const THIRD_QUARTER = {
   },
 };
 
-function arriveLate() {
+function startFromThirdQuarter() {
   return new TimedMatchDriver('basketball').recordActions(THIRD_QUARTER);
 }
 
 it('sums the periods that were entered', () => {
-  expect(arriveLate().outcome.scores).toEqual([39, 40]);
+  expect(startFromThirdQuarter().outcome.scores).toEqual([39, 40]);
 });
 
 it('opens the last period with a score, with a full clock', () => {
-  const driver = arriveLate();
+  const driver = startFromThirdQuarter();
   expect([driver.session.clock.periodIndex, driver.readingMs]).toEqual([2, 10 * MINUTE_MS]);
 });
 
 it('sets fouls and timeouts', () => {
-  expect(arriveLate().state.sides).toMatchObject([
+  expect(startFromThirdQuarter().state.sides).toMatchObject([
     { foulCount: 2, timeoutCount: 1 },
     { foulCount: 4, timeoutCount: 0 },
   ]);
@@ -41,7 +41,7 @@ it('leaves the clock running when the period is unchanged', () => {
 });
 
 it('is reversed by one undo', () => {
-  const driver = arriveLate();
+  const driver = startFromThirdQuarter();
   driver.undoEvent();
   expect([driver.outcome.scores, driver.session.clock.periodIndex]).toEqual([[0, 0], 0]);
 });

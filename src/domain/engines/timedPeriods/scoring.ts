@@ -1,7 +1,7 @@
 import { incrementItem, replaceItem } from '../../core/arrays';
 import type { MatchAction, MatchEvent } from '../../core/events';
 import { getOpponentIndex } from '../../core/sides';
-import { applyKickOff, giveBall } from './drive';
+import { applyKickOff, assignPossession } from './drive';
 import { hasGameClock, type ScoreType, type TimedPeriodsRules } from './rules';
 import { createShotClock, getSide, type TimedPeriodsState } from './state';
 import { applyPowerPlayGoal, countSuspensions, endPossessionSuspensions } from './suspensions';
@@ -46,7 +46,7 @@ function updateDrive(
   rules: TimedPeriodsRules,
 ): TimedPeriodsState {
   if (earnsConversion(scoreType))
-    return { ...giveBall(state, sideIndex, state.drive, rules), playClock: null };
+    return { ...assignPossession(state, sideIndex, state.drive, rules), playClock: null };
   if (scoreType.kind === 'safety') return applyKickOff(state, getOpponentIndex(sideIndex), rules);
   return applyKickOff(
     state,

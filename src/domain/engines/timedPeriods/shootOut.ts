@@ -3,7 +3,7 @@ import { getStage } from './periods';
 import type { TimedPeriodsRules } from './rules';
 import { getSide, type TimedPeriodsContext, type TimedPeriodsState } from './state';
 
-export const MAX_SHOOT_OUT_ATTEMPT_COUNT = 99;
+const MAX_SHOOT_OUT_ATTEMPT_COUNT = 99;
 
 export function isShootOut({ state, rules }: TimedPeriodsContext): boolean {
   return getStage(state.periodIndex, rules) === 'shootOut';
