@@ -109,7 +109,7 @@ describe.each(['en', 'he'] as const)('from a fresh install in %s', (language) =>
     await clickButtons(page, 'score-button-0-3', 'credit-player-4', 'score-button-0-2');
     await clickButtons(page, 'credit-player-5');
 
-    await page.clock.fastForward('02:00');
+    await page.clock.fastForward('02:01');
     await clickButtons(page, 'log-button');
     await selectLatestLogEntry(page, teams[0]);
     await clickButtons(page, 'correct-event-button', 'correction-side-1');
@@ -201,7 +201,7 @@ describe.each(['en', 'he'] as const)('from a fresh install in %s', (language) =>
     expect(await endMatch(page)).toContain(teams[1]);
   });
 
-  test('darts for three passes the turn round and ends on a checkout', async () => {
+  test('darts for three rotates the thrower and ends on a checkout', async () => {
     await launchApp();
     await clickButtons(page, 'new-match-button', 'sport-darts', 'add-side-button');
     await enterSideNames(page, players);
