@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { LEFT_TO_RIGHT, sharedStyles } from './sharedStyles';
 import { TextField } from './TextField';
 
+const PARTS = ['minutes', 'seconds'] as const;
+
 interface DurationFieldsProps {
   draft: DurationDraft;
   onChange: (draft: DurationDraft) => void;
@@ -21,7 +23,7 @@ export function DurationFields({ draft, onChange, error, testID }: DurationField
   return (
     <View>
       <View style={[sharedStyles.row, LEFT_TO_RIGHT]}>
-        {(['minutes', 'seconds'] as const).map((part) => (
+        {PARTS.map((part) => (
           <TextField
             key={part}
             label={translate(`common.${part}`)}

@@ -6,6 +6,8 @@ import type { ControlDef } from '../controls/controlDef';
 import type { Settings } from '../storage/settings';
 import { useTranslator } from '../translations/TranslatorContext';
 
+const SWITCH_NAMES = ['followEnds', 'tapToScore', 'sound'] as const;
+
 interface ControlMenuDialogProps {
   controlDef: ControlDef;
   settings: Settings;
@@ -28,15 +30,11 @@ export function ControlMenuDialog({
   onClose,
 }: ControlMenuDialogProps): ReactElement {
   const { translate } = useTranslator();
-  const renderSwitch = (name: 'followEnds' | 'tapToScore' | 'sound'): ReactElement => (
-    <SwitchRow
-      title={translate(`control.menu.${name}`)}
-      caption={translate(`control.menu.${name}Caption`)}
-      value={settings[name]}
-      onChange={(value) => onChangeSettings({ [name]: value })}
-      testID={`menu-${name}-switch`}
-    />
-  );
+  const isOffered = {
+    followEnds: controlDef.areEndsSwapped !== undefined,
+    tapToScore: controlDef.getTapAction !== undefined,
+    sound: true,
+  };
   return (
     <Dialog title={translate('control.more')} onClose={onClose} testID="control-menu">
       {onSetScore && (
@@ -64,9 +62,16 @@ export function ControlMenuDialog({
         onPress={onEndMatch}
         testID="menu-end-match"
       />
-      {controlDef.areEndsSwapped && renderSwitch('followEnds')}
-      {controlDef.getTapAction && renderSwitch('tapToScore')}
-      {renderSwitch('sound')}
+      {SWITCH_NAMES.filter((name) => isOffered[name]).map((name) => (
+        <SwitchRow
+          key={name}
+          title={translate(`control.menu.${name}`)}
+          caption={translate(`control.menu.${name}Caption`)}
+          value={settings[name]}
+          onChange={(value) => onChangeSettings({ [name]: value })}
+          testID={`menu-${name}-switch`}
+        />
+      ))}
     </Dialog>
   );
 }
