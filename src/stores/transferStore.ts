@@ -10,7 +10,7 @@ import type { DataStores } from './dataStores';
 import type { Services } from './services';
 import { createBackup, type CreatedBackup } from './transfer/createBackup';
 import { importMatch } from './transfer/importMatch';
-import { restoreBackup, type RecordCounts } from './transfer/restoreBackup';
+import { restoreBackup, type RestoreResult } from './transfer/restoreBackup';
 import { yieldToRenderer } from './transfer/yieldToRenderer';
 
 /** How many matches of a backup are validated between two paints. */
@@ -31,7 +31,7 @@ type ImportStatus =
   | { kind: 'refused'; reason: FileErrorReason | 'unreadable' }
   | { kind: 'matchOpened'; matchId: string }
   | { kind: 'backupOpened'; backup: Backup }
-  | { kind: 'restored'; addedCounts: RecordCounts }
+  | ({ kind: 'restored' } & RestoreResult)
   | { kind: 'restoreInterrupted' };
 
 interface TransferState {
@@ -129,7 +129,7 @@ export function createTransferStore(services: Services, stores: DataStores): Tra
           restoreBackup(services, stores, backup, (progress) =>
             set({ importStatus: { kind: 'restoring', progress } }),
           ).then(
-            (addedCounts) => ({ kind: 'restored', addedCounts }),
+            (result) => ({ kind: 'restored', ...result }),
             () => ({ kind: 'restoreInterrupted' }),
           ),
         ),

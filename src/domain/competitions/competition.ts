@@ -30,6 +30,8 @@ const commonFields = {
   entries: z
     .array(z.compile(entrySchema))
     .refine((entries) => entries.every((entry, index) => entry.seq === index + 1)),
+  /** Present on the copy of a backup's version. `matchIds` count in it whatever their `competitionId`. */
+  backupCopy: z.object({ matchIds: z.array(idSchema) }).optional(),
 };
 
 const tournamentFields = {

@@ -17,7 +17,6 @@ export function resolveCompetition(
 /** Once true, participants keep their indexes and the format is fixed, because results refer to both. */
 export function hasStarted(competition: Competition, summaries: readonly MatchSummary[]): boolean {
   return (
-    getLiveEntries(competition).length > 0 ||
-    summaries.some((summary) => isLinkedMatch(summary, competition.id))
+    getLiveEntries(competition).length > 0 || summaries.some((summary) => isLinkedMatch(summary, competition))
   );
 }

@@ -1,6 +1,6 @@
 import { isInProgress } from '../match/match';
 import type { MatchSummary } from '../match/summary';
-import type { Tournament } from './competition';
+import type { Competition, Tournament } from './competition';
 import { getLiveEntries } from './entryLog';
 import type { Fixture, FixtureResult, FixtureStatus } from './fixture';
 
@@ -16,8 +16,12 @@ export interface FixtureRecords {
 }
 
 /** Imported matches never count, whatever their `competitionId`. */
-export function isLinkedMatch(summary: MatchSummary, competitionId: string): boolean {
-  return summary.source === 'local' && summary.competitionId === competitionId;
+export function isLinkedMatch(
+  summary: Pick<MatchSummary, 'id' | 'source' | 'competitionId'>,
+  { id, backupCopy }: Competition,
+): boolean {
+  if (summary.source !== 'local') return false;
+  return summary.competitionId === id || (backupCopy?.matchIds.includes(summary.id) ?? false);
 }
 
 export function collectFixtureRecords(
@@ -41,7 +45,7 @@ export function collectFixtureRecords(
   }
   for (const summary of summaries) {
     const { fixtureId } = summary;
-    if (!fixtureId || !isLinkedMatch(summary, tournament.id) || invalidatedMatchIds.has(summary.id)) continue;
+    if (!fixtureId || !isLinkedMatch(summary, tournament) || invalidatedMatchIds.has(summary.id)) continue;
     records.linkedMatches.set(fixtureId, [...(records.linkedMatches.get(fixtureId) ?? []), summary]);
   }
   return records;

@@ -37,7 +37,7 @@ export function planEntry(
   summaries: readonly MatchSummary[],
   action: EntryAction,
 ): EntryPlan {
-  const linkedMatches = summaries.filter((summary) => isLinkedMatch(summary, state.competition.id));
+  const linkedMatches = summaries.filter((summary) => isLinkedMatch(summary, state.competition));
 
   function addInvalidation(fixtures: readonly Fixture[]): EntryAction {
     const fixtureIds = fixtures.map((fixture) => fixture.id);

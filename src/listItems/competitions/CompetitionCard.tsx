@@ -49,6 +49,7 @@ export const CompetitionCard = memo(function CompetitionCard({
         <Icon name="chevron-right" color={colors.caption} />
       </View>
       <View style={sharedStyles.wrappingRow}>
+        {competition.backupCopy && <Pill label={translate('competitions.fromBackup')} tone="warning" />}
         {status !== '' && <Pill label={status} tone={state.isFinished ? 'success' : 'accent'} />}
         <Pill
           label={translate('competitions.participantCount', { count: competition.participants.length })}

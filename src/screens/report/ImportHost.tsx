@@ -92,6 +92,7 @@ export function ImportHost(): ReactElement | null {
       );
     }
     case 'restored': {
+      const copiedNames = status.copiedCompetitionNames;
       const hasAdded = Object.values(status.addedCounts).some((count) => count > 0);
       return (
         <ResultDialog title={translate('sharing.backup.restored')} onClose={dismissImport}>
@@ -99,6 +100,16 @@ export function ImportHost(): ReactElement | null {
             {translate(hasAdded ? 'sharing.backup.addedNote' : 'sharing.backup.nothingAdded')}
           </AppText>
           {hasAdded && <RecordCountList counts={status.addedCounts} />}
+          {copiedNames.length > 0 && (
+            <Notice
+              tone="warning"
+              message={translate('sharing.backup.keptBoth', {
+                count: copiedNames.length,
+                names: copiedNames.join(', '),
+              })}
+              testID="kept-both-notice"
+            />
+          )}
         </ResultDialog>
       );
     }

@@ -1,4 +1,5 @@
-import { competitionSchema, type Competition } from '../../domain/competitions/competition';
+import type { Competition } from '../../domain/competitions/competition';
+import type { Match } from '../../domain/match/match';
 import type { MatchSession } from '../../domain/match/session';
 import type { Backup, BackupManifest } from '../../fileFormats/backupFile';
 import { writeMissingCrests } from '../../fileFormats/crests';
@@ -6,9 +7,16 @@ import { createDefaultSettings, type Settings } from '../../storage/settings';
 import type { DataStores } from '../dataStores';
 import type { Services } from '../services';
 import { importMatch } from './importMatch';
+import { createBackupCopies, planCompetitionMerge, type CompetitionMerge } from './mergeCompetitions';
 
 export const RECORD_KINDS = ['matches', 'teams', 'players', 'competitions', 'presets'] as const;
 export type RecordCounts = Record<(typeof RECORD_KINDS)[number], number>;
+
+export interface RestoreResult {
+  addedCounts: RecordCounts;
+  /** The competitions whose version in the backup was added beside the device's. */
+  copiedCompetitionNames: string[];
+}
 
 export function countBackupRecords({
   matchIds,
@@ -42,15 +50,6 @@ function includesLog(session: MatchSession, earlier: MatchSession): boolean {
   });
 }
 
-/** True when `competition` differs from `earlier` only by further entries. */
-function continuesCompetition(competition: Competition, earlier: Competition): boolean {
-  const entries = competition.entries.slice(0, earlier.entries.length);
-  return (
-    competition.entries.length > entries.length &&
-    JSON.stringify({ ...competition, entries }) === JSON.stringify(competitionSchema.parse(earlier))
-  );
-}
-
 /** The backup's value of each setting that is still at its default on this device. */
 function getRestoredSettings(
   backupSettings: BackupManifest['settings'],
@@ -63,41 +62,50 @@ function getRestoredSettings(
   );
 }
 
-/** Returns true when the device gained a match, or a later version of one. */
+/**
+ * Returns true when the device gained a match, or a later version of one. A new match of a competition in
+ * `copyIds` is linked to the copy, so that it changes no result of the device's version.
+ */
 async function restoreMatch(
   services: Services,
   stores: DataStores,
   session: MatchSession,
-  backup: Backup,
+  { crests }: Backup,
+  copyIds: CompetitionMerge['copyIds'],
 ): Promise<boolean> {
+  const { match, events } = session;
   const { readMatch, addMatch } = stores.matches.getState();
-  const localSession = await readMatch(session.match.id);
-  if (localSession && includesLog(localSession, session)) return false;
+  const localSession = await readMatch(match.id);
+  const videoStartEpochMs = localSession?.match.videoStartEpochMs ?? match.videoStartEpochMs;
+  if (localSession && includesLog(localSession, session)) {
+    if (videoStartEpochMs === localSession.match.videoStartEpochMs) return false;
+    addMatch({ ...localSession, match: { ...localSession.match, videoStartEpochMs } });
+    return true;
+  }
   if (localSession && !includesLog(session, localSession)) {
     // The match went on differently on two devices, so the backup's version becomes a read-only copy.
-    const content = { match: session.match, events: session.events, crests: backup.crests };
-    return (await importMatch(services, stores, content)).isNew;
+    return (await importMatch(services, stores, { match, events, crests })).isNew;
   }
-  const videoStartEpochMs = localSession?.match.videoStartEpochMs ?? session.match.videoStartEpochMs;
-  addMatch({ ...session, match: { ...session.match, videoStartEpochMs } });
+  const competitionId =
+    localSession?.match.competitionId ?? copyIds.get(match.competitionId ?? '') ?? match.competitionId;
+  addMatch({ ...session, match: { ...match, videoStartEpochMs, competitionId } });
   return true;
 }
 
-function restoreRecords(stores: DataStores, manifest: BackupManifest): Omit<RecordCounts, 'matches'> {
+function restoreRecords(
+  stores: DataStores,
+  manifest: BackupManifest,
+  competitions: readonly Competition[],
+): Omit<RecordCounts, 'matches'> {
   const teamsState = stores.teams.getState();
   const presetsState = stores.presets.getState();
-  const competitionsState = stores.competitions.getState();
   const teams = listMissingItems(manifest.teams, teamsState.teams);
   const players = listMissingItems(manifest.players, teamsState.players);
   const presets = listMissingItems(manifest.presets, presetsState.presets);
-  const competitions = manifest.competitions.filter((competition) => {
-    const localCompetition = competitionsState.competitions.find(({ id }) => id === competition.id);
-    return !localCompetition || continuesCompetition(competition, localCompetition);
-  });
   teams.forEach(teamsState.saveTeam);
   teamsState.savePlayers(players);
   presets.forEach(presetsState.savePreset);
-  competitions.forEach(competitionsState.saveCompetition);
+  competitions.forEach(stores.competitions.getState().saveCompetition);
   return {
     teams: teams.length,
     players: players.length,
@@ -107,32 +115,43 @@ function restoreRecords(stores: DataStores, manifest: BackupManifest): Omit<Reco
 }
 
 /**
- * Merges `backup` into the device and returns what it added. Rejects at the first failed write; running it
- * again adds the rest. `onProgress` receives the fraction of the matches that is done.
+ * Merges `backup` into the device. Rejects at the first failed write; running it again adds the rest.
+ * `onProgress` receives the fraction of the matches that is done.
  */
 export async function restoreBackup(
   services: Services,
   stores: DataStores,
   backup: Backup,
   onProgress: (fraction: number) => void,
-): Promise<RecordCounts> {
-  const { matchIds, settings } = backup.manifest;
+): Promise<RestoreResult> {
+  const { matchIds, competitions, settings } = backup.manifest;
   async function flushSaves(): Promise<void> {
     if (!(await services.saveQueue.flush())) throw new Error('a write failed during the restore');
   }
 
   await flushSaves();
   await writeMissingCrests(services.adapters.files, backup.crests);
-  const counts = { ...restoreRecords(stores, backup.manifest), matches: 0 };
+  const { competitions: localCompetitions, saveCompetition } = stores.competitions.getState();
+  const { newerCompetitions, copyIds } = planCompetitionMerge(competitions, localCompetitions);
+  const addedCounts = { ...restoreRecords(stores, backup.manifest, newerCompetitions), matches: 0 };
+  const backupMatches: Match[] = [];
   for (const [index, matchId] of matchIds.entries()) {
     await flushSaves();
     onProgress(index / matchIds.length);
-    if (await restoreMatch(services, stores, await backup.readMatch(matchId), backup)) counts.matches++;
+    const session = await backup.readMatch(matchId);
+    backupMatches.push(session.match);
+    if (await restoreMatch(services, stores, session, backup, copyIds)) addedCounts.matches++;
   }
+  const copies = listMissingItems(
+    createBackupCopies(competitions, copyIds, backupMatches),
+    localCompetitions,
+  );
+  copies.forEach(saveCompetition);
+  addedCounts.competitions += copies.length;
   await flushSaves();
   // Last, because a change of language reloads the app.
   const settingsState = stores.settings.getState();
   settingsState.updateSettings(getRestoredSettings(settings, settingsState.settings));
   await flushSaves();
-  return counts;
+  return { addedCounts, copiedCompetitionNames: copies.map(({ name }) => name) };
 }
