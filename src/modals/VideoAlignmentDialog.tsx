@@ -28,7 +28,7 @@ interface VideoAlignmentDialogProps {
 }
 
 /** A correction happened at the time of the event that it replaces. */
-const getEntryEpochMs = ({ event, step }: MatchLogEntry): number => (step?.event ?? event).wallTime;
+export const getEntryEpochMs = ({ event, step }: MatchLogEntry): number => (step?.event ?? event).wallTime;
 
 function createPositionDraft(entry: MatchLogEntry, videoStartEpochMs: number | undefined): DurationDraft {
   const positionMs = videoStartEpochMs === undefined ? -1 : getEntryEpochMs(entry) - videoStartEpochMs;

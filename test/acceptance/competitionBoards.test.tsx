@@ -33,6 +33,14 @@ describe('the TV', () => {
     expect(readTexts('board-row-name', 'external-board')).toEqual(['Hawks', 'Lions']);
   });
 
+  it('shows the champion as soon as the final is decided', async () => {
+    const device = await showOnTv(new CompetitionDriver('knockout', ['Lions', 'Hawks']));
+    await advanceTime(device, PAGE_DURATION_MS);
+    await pressButtons('enter-next-button');
+    await saveScores('0', '2');
+    expect(screen.getByTestId('external-board')).toHaveTextContent(/champion/i);
+  });
+
   it('pages through a table of 16 teams', async () => {
     const pages = await readTvPages(new CompetitionDriver('league', 16), 'board-row-name', 3);
     expect(pages.flat()).toEqual(createRange(16).map((index) => `Team ${index + 1}`));

@@ -40,7 +40,7 @@ export interface Round {
 }
 
 export function getGroupLabel(groupIndex: number): Label {
-  return { key: 'competitions.group', params: { letter: String.fromCharCode(65 + groupIndex) } };
+  return { key: 'competitions.group', params: { letter: { key: `competitions.groupLetter.${groupIndex}` } } };
 }
 
 export function isSettled(fixture: Fixture): boolean {

@@ -75,6 +75,7 @@ export function ResultDialog({
             }
             keyboardType="number-pad"
             maxLength={6}
+            autoFocus={sideIndex === 0 && fixture.status === 'ready'}
             selectTextOnFocus
             style={styles.scoreInput}
             testID={`result-score-${sideIndex}`}

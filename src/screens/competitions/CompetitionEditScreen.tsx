@@ -23,7 +23,8 @@ function CompetitionEditor({ state, summaries }: LoadedCompetition): ReactElemen
   }
 
   function deleteCompetition(): void {
-    navigation.popTo('Competitions');
+    // Leaves this editor and the competition's screen under it.
+    navigation.pop(2);
     if (display.getState().source?.id === competition.id) display.getState().showBoard(null);
     competitions.getState().deleteCompetition(competition.id);
   }

@@ -5,7 +5,6 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { sharedStyles } from '../../components/sharedStyles';
-import { isInProgress } from '../../domain/match/match';
 import type { MatchSession } from '../../domain/match/session';
 import { createMatchReport } from '../../fileFormats/matchReport';
 import { EventLogList } from '../../listItems/EventLogList';
@@ -15,8 +14,9 @@ import { useLinkedResultGuard } from '../competitions/useLinkedResultGuard';
 import { MatchUnavailable } from '../MatchUnavailable';
 import type { ScreenProps } from '../navigation';
 import { useMatchSession } from '../useMatchSession';
-import { LocalMatchActions } from './LocalMatchActions';
+import { NextStepButton } from './NextStepButton';
 import { PlayersTab } from './PlayersTab';
+import { ReportActions } from './ReportActions';
 import { ReportDialogs, type ReportDialog } from './ReportDialogs';
 import { ReportHero } from './ReportHero';
 import { RulesTab } from './RulesTab';
@@ -70,25 +70,6 @@ function LoadedReport({ session, navigation, onDelete }: LoadedReportProps): Rea
       />
     </>
   );
-  const playButton = isInProgress(match) ? (
-    <Button
-      variant="secondary"
-      icon="play"
-      label={translate('report.resume')}
-      onPress={() => navigation.replace('Control', { matchId })}
-      style={sharedStyles.fill}
-      testID="report-resume-button"
-    />
-  ) : (
-    <Button
-      variant="secondary"
-      icon="replay"
-      label={translate('report.playAgain')}
-      onPress={() => navigation.navigate('MatchSetup', { sportId: match.sportId, fromMatchId: matchId })}
-      style={sharedStyles.fill}
-      testID="play-again-button"
-    />
-  );
 
   return (
     <Screen
@@ -103,7 +84,17 @@ function LoadedReport({ session, navigation, onDelete }: LoadedReportProps): Rea
       isScrollable={tab !== 'log'}
       footer={
         <>
-          {isLocal && playButton}
+          {isLocal && <NextStepButton match={match} navigation={navigation} />}
+          {!isLocal && session.events.length > 0 && (
+            <Button
+              variant="secondary"
+              icon="video-outline"
+              label={translate('report.video.button')}
+              onPress={() => setDialog({ kind: 'video' })}
+              style={sharedStyles.fill}
+              testID="footer-video-button"
+            />
+          )}
           <Button
             icon="share-variant"
             label={translate('common.share')}
@@ -128,7 +119,7 @@ function LoadedReport({ session, navigation, onDelete }: LoadedReportProps): Rea
         <>
           {!isLocal && <Notice message={translate('report.importedNote')} testID="read-only-notice" />}
           <SummaryTab session={session} report={report} />
-          {isLocal && <LocalMatchActions session={session} onOpenDialog={setDialog} />}
+          <ReportActions session={session} onOpenDialog={setDialog} />
         </>
       )}
       {tab === 'players' && <PlayersTab report={report} />}

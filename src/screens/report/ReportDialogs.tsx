@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { MenuRow } from '../../components/MenuRow';
+import { Notice } from '../../components/Notice';
 import type { MatchLogEntry } from '../../domain/match/logEntries';
 import type { MatchSession } from '../../domain/match/session';
 import { EventDetailsDialog } from '../../modals/EventDetailsDialog';
-import { VideoAlignmentDialog } from '../../modals/VideoAlignmentDialog';
+import { getEntryEpochMs, VideoAlignmentDialog } from '../../modals/VideoAlignmentDialog';
+import { formatVideoPosition } from '../../translations/formatClock';
 import { useTranslator } from '../../translations/TranslatorContext';
 
 export type ReportDialog =
@@ -28,19 +30,26 @@ export function ReportDialogs({
   onDelete,
 }: ReportDialogsProps): ReactElement {
   const { translate } = useTranslator();
+  const { videoStartEpochMs } = session.match;
   const closeDialog = (): void => onChange(null);
   switch (dialog.kind) {
     case 'entry':
       return (
         <EventDetailsDialog session={session} entry={dialog.entry} onClose={closeDialog}>
-          {session.match.source === 'local' && (
-            <MenuRow
-              icon="video-outline"
-              title={translate('report.video.alignHere')}
-              onPress={() => onChange({ kind: 'video', seq: dialog.entry.event.seq })}
-              testID="video-here-button"
+          {videoStartEpochMs !== undefined && (
+            <Notice
+              message={translate('report.video.eventPosition', {
+                position: formatVideoPosition(getEntryEpochMs(dialog.entry) - videoStartEpochMs),
+              })}
+              testID="video-position-notice"
             />
           )}
+          <MenuRow
+            icon="video-outline"
+            title={translate('report.video.alignHere')}
+            onPress={() => onChange({ kind: 'video', seq: dialog.entry.event.seq })}
+            testID="video-here-button"
+          />
         </EventDetailsDialog>
       );
     case 'video':
@@ -48,9 +57,9 @@ export function ReportDialogs({
         <VideoAlignmentDialog
           session={session}
           initialSeq={dialog.seq}
-          onSave={(videoStartEpochMs) => {
+          onSave={(newStartEpochMs) => {
             closeDialog();
-            onSaveVideoStart(videoStartEpochMs);
+            onSaveVideoStart(newStartEpochMs);
           }}
           onClose={closeDialog}
         />

@@ -8,16 +8,16 @@ import { spacing } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { ReportDialog } from './ReportDialogs';
 
-interface LocalMatchActionsProps {
+interface ReportActionsProps {
   session: MatchSession;
   onOpenDialog: (dialog: ReportDialog) => void;
 }
 
-/** What can change a match that was scored on this device. */
-export function LocalMatchActions({
+/** An imported match cannot be reopened. Its video alignment is the reader's own and changes no event. */
+export function ReportActions({
   session: { match, events },
   onOpenDialog,
-}: LocalMatchActionsProps): ReactElement {
+}: ReportActionsProps): ReactElement {
   const { translate } = useTranslator();
   const isAligned = match.videoStartEpochMs !== undefined;
   return (
@@ -31,7 +31,7 @@ export function LocalMatchActions({
           testID="video-button"
         />
       )}
-      {!isInProgress(match) && (
+      {match.source === 'local' && !isInProgress(match) && (
         <MenuRow
           icon="play"
           title={translate('report.reopen.title')}
