@@ -66,7 +66,8 @@ export function RallyColumn(props: RallyColumnProps): ReactElement {
         sideName={sideName}
         outcome={getServeOutcome(state, sideIndex, rules)}
         stake={getStakeLabel(state, sideIndex, rules)}
-        serveLabels={isServing ? getServeLabels(state, rules, getSideNames(session.match)) : []}
+        serveLabels={getServeLabels(state, rules, getSideNames(session.match))}
+        isServing={isServing}
       />
       {(hasAppeals || rules.timeoutCount > 0) && (
         <ButtonRow>

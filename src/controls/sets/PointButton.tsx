@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { MatchAction } from '../../domain/core/events';
 import type { Label } from '../../domain/core/label';
@@ -9,6 +8,7 @@ import { ActionButton } from '../parts/ActionButton';
 
 const POINT_FONT_SIZE = 52;
 const OUTCOME_FONT_SIZE = 24;
+const BLANK_LINE = '\u00A0';
 
 interface PointButtonProps {
   action: MatchAction;
@@ -17,8 +17,9 @@ interface PointButtonProps {
   outcome?: Label | null;
   /** What the point would win: "Set point". */
   stake: Label | null;
-  /** The serve, on the serving side's button. */
+  /** The serve. The receiving side has blank lines instead, so that "+1" stays level when the serve changes. */
   serveLabels: readonly Label[];
+  isServing: boolean;
 }
 
 /** The large button of a side that won the rally. */
@@ -28,6 +29,7 @@ export function PointButton({
   outcome,
   stake,
   serveLabels,
+  isServing,
 }: PointButtonProps): ReactElement {
   const { translate, translateLabel } = useTranslator();
   return (
@@ -41,29 +43,22 @@ export function PointButton({
       })}
       testID={`score-button-${action.sideIndex}-1`}
     >
-      <View style={styles.captions}>
-        {stake && (
-          <AppText variant="label" color={darkColors.highlight} numberOfLines={1} allowFontScaling={false}>
-            {translateLabel(stake)}
-          </AppText>
-        )}
-        {serveLabels.map((label) => (
-          <AppText
-            key={label.key}
-            variant="captionBold"
-            color={darkColors.label}
-            numberOfLines={1}
-            allowFontScaling={false}
-          >
-            {translateLabel(label)}
-          </AppText>
-        ))}
-      </View>
+      {stake && (
+        <AppText variant="label" color={darkColors.highlight} numberOfLines={1} allowFontScaling={false}>
+          {translateLabel(stake)}
+        </AppText>
+      )}
+      {serveLabels.map((label) => (
+        <AppText
+          key={label.key}
+          variant="captionBold"
+          color={darkColors.label}
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {isServing ? translateLabel(label) : BLANK_LINE}
+        </AppText>
+      ))}
     </ActionButton>
   );
 }
-
-const styles = StyleSheet.create({
-  // Two lines are always reserved, so that "+1" stays level with the other side's as the serve changes.
-  captions: { minHeight: 36, maxWidth: '100%', alignItems: 'center' },
-});

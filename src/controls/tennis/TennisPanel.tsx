@@ -71,7 +71,8 @@ export function TennisPanel({ session }: TennisPanelProps): ReactElement {
           action={createPointAction(sideIndex)}
           sideName={sideName}
           stake={getStakeLabel(state, sideIndex, rules)}
-          serveLabels={isServing ? getServeLabels(state, rules, getSideNames(match)) : []}
+          serveLabels={getServeLabels(state, rules, getSideNames(match))}
+          isServing={isServing}
         />
       </>
     );
