@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
+import { CurrentScore } from '../components/CurrentScore';
 import { Notice } from '../components/Notice';
-import { ScoreLine } from '../components/ScoreLine';
 import type { CorrectionPreview } from '../domain/match/correctionPreview';
 import { getSideNames } from '../domain/match/match';
 import { colors, radii, spacing } from '../theme/tokens';
@@ -20,21 +20,13 @@ export function CorrectionResult({ preview }: { preview: CorrectionPreview }): R
         testID="correction-error"
       />
     );
-  const { engine } = session.sport;
-  const { scoreTexts } = engine.getRunningScore(session.state, session.rules);
-  const matchScores = engine.getMatchResult(session.state, session.rules).scoreTexts;
   return (
     <>
       <View style={styles.result}>
         <AppText variant="captionBold" color={colors.accentText} isCentered>
           {translate('log.correction.result')}
         </AppText>
-        <ScoreLine sides={session.match.sides} scoreTexts={scoreTexts} testID="correction-score" />
-        {matchScores.length === 2 && matchScores.join() !== scoreTexts.join() && (
-          <AppText variant="caption" isCentered>
-            {translate('log.correction.matchScore', { score: { scores: matchScores } })}
-          </AppText>
-        )}
+        <CurrentScore session={session} testID="correction-score" />
       </View>
       {uncountedEventCount > 0 && (
         <Notice

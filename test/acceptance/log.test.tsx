@@ -77,3 +77,10 @@ test('a filter hides the other events', async () => {
   await pressButtons('log-button', 'log-filter-foul');
   expect(screen.getAllByTestId(/^log-entry-/).map((entry) => entry.props.testID)).toEqual(['log-entry-4']);
 });
+
+test('the pinned tennis score includes the games', async () => {
+  const point = { type: 'score', sideIndex: 0, value: 1 };
+  await resumeMatch(new MatchDriver('tennis').recordActions(point, point, point, point, point));
+  await pressButtons('log-button');
+  expect(screen.getByTestId('log-score-note')).toHaveTextContent('Sets 0–0 · games 1–0');
+});

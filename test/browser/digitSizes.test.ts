@@ -48,6 +48,15 @@ async function measureDigitHeight(page: Page, testId: string): Promise<number> {
   return parseFloat(fontSize) * (fontFamily.includes('DSEG') ? 1 : PLAIN_CAP_HEIGHT);
 }
 
+/** The box of the text itself, without its element's padding. */
+function measureTextBox(page: Page, testId: string): Promise<DOMRect> {
+  return page.evaluate(`{
+    const range = document.createRange();
+    range.selectNodeContents(document.querySelector('[data-testid=fullscreen-board] [data-testid=${testId}]'));
+    range.getBoundingClientRect().toJSON();
+  }`);
+}
+
 test.each(Object.entries(MIN_HEIGHTS))(
   'the main numbers of the %s board can be read across a hall',
   async (layout, minHeights) => {
@@ -64,7 +73,7 @@ test.each([FULL_HD, { width: 1024, height: 768 }])(
   async (viewport) => {
     const page = await openBoard('basketball', viewport);
     for (const testId of ['board-score-0', 'board-score-1', 'board-clock']) {
-      const box = (await page.getByTestId('fullscreen-board').getByTestId(testId).boundingBox())!;
+      const box = await measureTextBox(page, testId);
       const digitTop = box.y + (box.height - (await measureDigitHeight(page, testId))) / 2;
       expect(Math.min(box.x, viewport.width - box.x - box.width)).toBeGreaterThanOrEqual(
         viewport.width * 0.05,

@@ -28,7 +28,7 @@ function getRowLayout(area: Rect, isStacked: boolean): Record<'name' | 'clock' |
     const [name, clock, counters] = splitRows(content, [22, 62, 16], gap / 2);
     return { name, clock, counters };
   }
-  const [details, clock] = splitColumns(content, [34, 66], gap);
+  const [details, clock] = splitColumns(content, [32, 68], gap);
   const [name, counters] = splitRows(insetRect(details, 0, gap / 2), [56, 44], gap);
   return { name, clock, counters };
 }

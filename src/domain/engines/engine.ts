@@ -59,6 +59,8 @@ export interface RunningScore {
   scoreTexts: string[];
   /** How far side 0 leads side 1, for the report's chart. Null where a lead has no meaning. */
   lead: number | null;
+  /** What `scoreTexts` and the match score leave out, such as the games of a tennis set. */
+  note?: Label;
 }
 
 /** Events of the first three categories can be undone, corrected and added from the Log. */

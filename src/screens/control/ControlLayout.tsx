@@ -20,7 +20,7 @@ const BAR_HEIGHT = UNDO_BAR_HEIGHT + CONTROL_GAP;
 interface ControlLayoutProps {
   session: MatchSession;
   header: ReactNode;
-  /** End Match, once the rules have decided the match. As high as `undoBar`. */
+  /** End Match, once the rules have decided the match. As high as `undoBar`, and out of reach of a late scoring tap. */
   resultBar: ReactNode;
   undoBar: ReactNode;
 }
@@ -100,10 +100,10 @@ export function ControlLayout({ session, header, resultBar, undoBar }: ControlLa
         {header}
         {!hidesPreview && <Preview session={session} width={width} height={previewHeight} />}
       </View>
+      {resultBar}
       <View style={styles.column} testID="control-panel">
         <Panel session={session} />
       </View>
-      {resultBar}
       {undoBar}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ScoreLine } from '../../components/ScoreLine';
+import { CurrentScore } from '../../components/CurrentScore';
 import { sharedStyles } from '../../components/sharedStyles';
 import { useClockReading } from '../../components/useClockReading';
 import type { ClockState } from '../../domain/core/clock';
@@ -29,17 +29,12 @@ function ClockButton({ clock, onPress }: { clock: ClockState; onPress: () => voi
 
 /** The live score and the clock button, which stay above the Log during a match. */
 export function PinnedScore({ session }: { session: MatchSession }): ReactElement {
-  const { match, sport, state, rules, clock } = session;
+  const { match, clock } = session;
   const { dispatchAction } = useMatchCommands(match.id);
   return (
     <View style={styles.bar} testID="pinned-score">
       <View style={[sharedStyles.content, styles.content]}>
-        <ScoreLine
-          sides={match.sides}
-          scoreTexts={sport.engine.getRunningScore(state, rules).scoreTexts}
-          color={colors.white}
-          testID="log-score"
-        />
+        <CurrentScore session={session} color={colors.white} testID="log-score" />
         {session.hasGameClock && (
           <ClockButton clock={clock} onPress={() => dispatchAction(getClockToggleAction(session))} />
         )}

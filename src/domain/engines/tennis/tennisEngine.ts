@@ -88,9 +88,12 @@ function getMatchResult(state: TennisState, rules: TennisRules): MatchResult {
 function getRunningScore(state: TennisState, rules: TennisRules): RunningScore {
   if (isAmericano(rules)) return { scoreTexts: getPointTexts(state, rules), lead: getLead(state.points) };
   const lead = sumItems(state.completedSets.map((set) => getLead(set.games))) + getLead(state.games);
+  if (isMatchDecided(state, rules)) return { scoreTexts: state.setWinCounts.map(String), lead };
+  const params = { sets: { scores: state.setWinCounts }, games: { scores: state.games } };
   return {
-    scoreTexts: isMatchDecided(state, rules) ? state.setWinCounts.map(String) : getPointTexts(state, rules),
+    scoreTexts: getPointTexts(state, rules),
     lead,
+    note: { key: 'tennis.event.setsAndGames', params },
   };
 }
 
