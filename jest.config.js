@@ -36,6 +36,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 180_000,
+  maxConcurrency: 3,
   workerIdleMemoryLimit: '2GB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,test,plugins}/**/*.test.ts'], {

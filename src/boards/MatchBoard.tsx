@@ -37,7 +37,7 @@ const BOARD_COMPONENTS: Record<BoardLayout, ComponentType<BoardProps<never, neve
   intervalTimer: IntervalTimerBoard,
 };
 
-interface MatchBoardProps extends Omit<BoardCanvasProps, 'theme'> {
+export interface MatchBoardProps extends Omit<BoardCanvasProps, 'theme'> {
   session: MatchSession;
 }
 

@@ -30,7 +30,7 @@ async function findAccessibilityProblems(page: Page): Promise<string[]> {
 
 const LANGUAGES: Language[] = ['en', 'he'];
 
-test.each(listScenes().map((scene, index) => [scene.name, LANGUAGES[index % 2], scene] as const))(
+test.concurrent.each(listScenes().map((scene, index) => [scene.name, LANGUAGES[index % 2], scene] as const))(
   '%s (%s) fits its window, with large, legible and named controls',
   async (_, language, scene) => {
     const problems = await visitScene(

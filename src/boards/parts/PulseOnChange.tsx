@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -16,12 +16,14 @@ interface PulseOnChangeProps {
 /** Briefly enlarges `children` after `value` has changed. Reanimated skips it under reduced motion. */
 export function PulseOnChange({ value, style, children }: PulseOnChangeProps): ReactElement {
   const scale = useSharedValue(1);
-  const shownValueRef = useRef(value);
+  // The animation starts after the new value has been drawn.
+  const drawnValue = useDeferredValue(value);
+  const pulsedValueRef = useRef(value);
   useEffect(() => {
-    if (shownValueRef.current === value) return;
-    shownValueRef.current = value;
+    if (pulsedValueRef.current === drawnValue) return;
+    pulsedValueRef.current = drawnValue;
     scale.set(withSequence(withTiming(1.08, { duration: 70 }), withTiming(1, { duration: 130 })));
-  }, [value, scale]);
+  }, [drawnValue, scale]);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return <Animated.View style={[style, pulseStyle]}>{children}</Animated.View>;
 }

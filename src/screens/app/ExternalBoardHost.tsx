@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import type { DisplaySize } from '../../adapters/adapters';
 import { IdleBoard } from '../../boards/IdleBoard';
 import { MatchBoard } from '../../boards/MatchBoard';
@@ -12,9 +12,11 @@ import { ExternalCompetitionBoard } from '../competitions/ExternalCompetitionBoa
 
 function ExternalBoard({ size }: { size: DisplaySize }): ReactElement {
   const source = useAppStore('display', (state) => state.source);
-  const session = useAppStore('matches', (state) =>
+  const newestSession = useAppStore('matches', (state) =>
     source?.kind === 'match' ? state.sessions[source.id] : undefined,
   );
+  // The phone shows a new score first.
+  const session = useDeferredValue(newestSession);
   const settings = useAppStore('settings', (state) => state.settings);
   const canvasProps = {
     width: size.width,

@@ -1,20 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MatchBoard } from '../../boards/MatchBoard';
 import { sharedStyles } from '../../components/sharedStyles';
 import { useWindowSize } from '../../components/WindowSizeProvider';
 import { CONTROL_DEFS } from '../../controls/controlDefs';
 import { CONTROL_GAP } from '../../controls/parts/ButtonRow';
 import { UNDO_BAR_HEIGHT } from '../../controls/parts/UndoBar';
 import type { MatchSession } from '../../domain/match/session';
-import { useAppStore } from '../../stores/StoresContext';
-import { getBoardTheme } from '../../theme/boardThemes';
 import { darkColors, sizes } from '../../theme/tokens';
+import { BoardPreview } from './BoardPreview';
 
 const MIN_PREVIEW_HEIGHT = 72;
-/** A preview that is short for its width is drawn narrower than the screen, at this ratio. */
-const MAX_PREVIEW_ASPECT_RATIO = 2.4;
 const BAR_HEIGHT = UNDO_BAR_HEIGHT + CONTROL_GAP;
 
 interface ControlLayoutProps {
@@ -23,30 +19,6 @@ interface ControlLayoutProps {
   /** End Match, once the rules have decided the match. As high as `undoBar`, and out of reach of a late scoring tap. */
   resultBar: ReactNode;
   undoBar: ReactNode;
-}
-
-function Preview({
-  session,
-  width,
-  height,
-}: {
-  session: MatchSession;
-  width: number;
-  height: number;
-}): ReactElement {
-  const isSevenSegment = useAppStore('settings', (state) => state.settings.sevenSegment);
-  return (
-    <View style={[sharedStyles.centered, { backgroundColor: getBoardTheme(session.match.themeId).bg }]}>
-      <MatchBoard
-        session={session}
-        width={Math.min(width, height * MAX_PREVIEW_ASPECT_RATIO)}
-        height={height}
-        isSevenSegment={isSevenSegment}
-        isAnimated
-        testID="preview-board"
-      />
-    </View>
-  );
 }
 
 /** Upright, the preview is above the panel and takes the height that the panel leaves. In landscape they are side by side. */
@@ -71,7 +43,7 @@ export function ControlLayout({ session, header, resultBar, undoBar }: ControlLa
         <View style={styles.column}>
           {header}
           <View style={[sharedStyles.fill, styles.previewFrame]}>
-            <Preview
+            <BoardPreview
               session={session}
               width={columnWidth}
               height={Math.min(columnWidth * 0.75, freeHeight - CONTROL_GAP)}
@@ -98,7 +70,7 @@ export function ControlLayout({ session, header, resultBar, undoBar }: ControlLa
     <View style={[styles.page, styles.column, { paddingBottom }]}>
       <View>
         {header}
-        {!hidesPreview && <Preview session={session} width={width} height={previewHeight} />}
+        {!hidesPreview && <BoardPreview session={session} width={width} height={previewHeight} />}
       </View>
       {resultBar}
       <View style={styles.column} testID="control-panel">

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 import { Header } from '../../components/Header';
 import { useStableCallback } from '../../components/useStableCallback';
@@ -23,13 +23,12 @@ import { FullscreenMatch } from './FullscreenMatch';
 import { PlayerCreditHost } from './PlayerCreditHost';
 import { useControlState } from './useControlState';
 
-function MatchControl({
-  session,
-  navigation,
-}: {
+interface MatchControlProps {
   session: MatchSession;
   navigation: ScreenProps<'Control'>['navigation'];
-}): ReactElement {
+}
+
+const MatchControl = memo(function MatchControl({ session, navigation }: MatchControlProps): ReactElement {
   const matchId = session.match.id;
   const { display, matches } = useStores();
   const { translate, translateLabel } = useTranslator();
@@ -97,11 +96,13 @@ function MatchControl({
       </ControlSessionContext>
     </ControlCommandsContext>
   );
-}
+});
 
 export function ControlScreen({ route, navigation }: ScreenProps<'Control'>): ReactElement {
   const { translate } = useTranslator();
-  const { session, isMissing } = useMatchSession(route.params.matchId);
+  const { session: newestSession, isMissing } = useMatchSession(route.params.matchId);
+  // The preview draws a new score at once, and the buttons follow in a render that does not block it.
+  const session = useDeferredValue(newestSession);
   if (!session) return <MatchUnavailable title={translate('common.appName')} isMissing={isMissing} />;
   return <MatchControl key={session.match.id} session={session} navigation={navigation} />;
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAdapters } from '../../components/AdaptersContext';
 import { getSideNames } from '../../domain/match/match';
 import type { CreditedPlayer } from '../../domain/match/playerCredit';
@@ -9,9 +9,7 @@ import { useAppStore, useStores } from '../../stores/StoresContext';
 import { useTranslator } from '../../translations/TranslatorContext';
 
 /** Mounted over Control while `session.match.playerCreditOn`. Asks who made the operator's newest event. */
-export function PlayerCreditHost(props: { session: MatchSession }): ReactElement | null {
-  // The new score is painted before the sheet renders.
-  const session = useDeferredValue(props.session);
+export function PlayerCreditHost({ session }: { session: MatchSession }): ReactElement | null {
   const { translate, translateLabel } = useTranslator();
   const { createId, haptics } = useAdapters();
   const { matches, teams, toast } = useStores();
