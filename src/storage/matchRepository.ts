@@ -9,7 +9,14 @@ import type { RecordStorage } from './records';
 
 export const EVENTS_PER_PAGE = 50;
 
-const pageSchema = z.compile(z.array(matchEventSchema).length(EVENTS_PER_PAGE));
+/** Checks a value against `schema` without copying it, for the records that are read by the thousand. */
+function createCheckingSchema<Data>(schema: z.ZodType<Data>): z.ZodType<Data> {
+  const compiledSchema = z.compile(schema);
+  return z.custom<Data>((value) => z.validate(compiledSchema, value));
+}
+
+const pageSchema = createCheckingSchema(z.array(matchEventSchema).length(EVENTS_PER_PAGE));
+const storedSummarySchema = createCheckingSchema(matchSummarySchema);
 const matchRecordSchema = z.object({
   match: matchSchema,
   pageCount: z.int().min(0).max(100_000),
@@ -107,7 +114,7 @@ export function createMatchRepository(records: RecordStorage): MatchRepository {
     },
 
     async readSummaries(summaryKeys) {
-      const storedSummaries = await records.readRecords(summaryKeys, matchSummarySchema);
+      const storedSummaries = await records.readRecords(summaryKeys, storedSummarySchema);
       const summaries = storedSummaries.filter((summary) => summary !== null);
       for (const unreadableKey of summaryKeys.filter((_, index) => storedSummaries[index] === null)) {
         const session = await readMatch(getLastKeyPart(unreadableKey));

@@ -6,7 +6,8 @@ import { END_REASONS, getMatchOutcome } from './outcome';
 import { getPlayerLines } from './playerCredit';
 import type { MatchSession } from './session';
 
-const summaryFieldsSchema = matchHeaderSchema.extend({
+/** What Home, History, Player Stats and competitions read in place of a match's log. */
+export const matchSummarySchema = matchHeaderSchema.extend({
   scores: z.array(z.number()),
   scoreTexts: z.array(z.string()),
   winnerSideIndex: z.int().nullable(),
@@ -20,9 +21,6 @@ const summaryFieldsSchema = matchHeaderSchema.extend({
     }),
   ),
 });
-
-/** What Home, History, Player Stats and competitions read in place of a match's log. Compiled, since they read thousands. */
-export const matchSummarySchema = z.compile(summaryFieldsSchema);
 
 export type MatchSummary = z.infer<typeof matchSummarySchema>;
 

@@ -1,4 +1,4 @@
-import { getItem, replaceItem } from '../../core/arrays';
+import { appendItem, getItem, replaceItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import { createLabelFactory, type Label } from '../../core/label';
 import { isSideIndex } from '../../core/sides';
@@ -102,8 +102,13 @@ function addDelivery(innings: Innings, delivery: Delivery, rules: CricketRules):
   // A wide on a free hit is bowled again as a free hit.
   const isFreeHit =
     delivery.call === 'noBall' ? rules.hasFreeHit : delivery.call === 'wide' && innings.isFreeHit;
+  // Each field is named, because in a replay a spread of this object costs more than the rules do.
   return {
-    ...innings,
+    sideIndex: innings.sideIndex,
+    overLimit: innings.overLimit,
+    wicketLimit: innings.wicketLimit,
+    revisedTarget: innings.revisedTarget,
+    isClosed: innings.isClosed,
     runs: innings.runs + totalRuns,
     wickets: innings.wickets + (delivery.dismissal ? 1 : 0),
     ballCount: innings.ballCount + (delivery.call ? 0 : 1),
@@ -111,7 +116,7 @@ function addDelivery(innings: Innings, delivery: Delivery, rules: CricketRules):
     over: {
       index: overIndex,
       runs: over.runs + totalRuns,
-      deliveries: over.deliveries.slice(1 - MAX_LISTED_DELIVERY_COUNT).concat(delivery),
+      deliveries: appendItem(over.deliveries.slice(1 - MAX_LISTED_DELIVERY_COUNT), delivery),
     },
     isFreeHit,
   };

@@ -1,4 +1,4 @@
-import { replaceItem } from '../../core/arrays';
+import { appendItem, replaceItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import { createLabelFactory, type Label } from '../../core/label';
 import { DARTS_PER_VISIT, isFinishingDart, isOnDartboard, MAX_DART_POINTS, type Dart } from './dartboard';
@@ -10,6 +10,7 @@ import {
   getPeriodIndex,
   getThrower,
   needsDoubleIn,
+  type DartsPlayer,
   type DartsState,
   type Visit,
 } from './dartsState';
@@ -109,26 +110,32 @@ function awardLeg(state: DartsState, rules: DartsRules): DartsState {
 /** Replaces the thrower's visit with `visit`, and passes the turn when `visit` is complete. */
 function updateVisit(state: DartsState, visit: Visit, rules: DartsRules): DartsState {
   const thrower = getThrower(state);
-  const remaining = thrower.remaining + state.visit.points - visit.points;
-  if (visit.outcome === 'inProgress') {
-    const players = replaceItem(state.players, state.throwerIndex, { ...thrower, remaining });
-    return { ...state, players, visit, hasStarted: true };
-  }
-  const players = replaceItem(state.players, state.throwerIndex, {
-    ...thrower,
-    remaining,
-    totalPoints: thrower.totalPoints + visit.points,
-    totalDartCount: thrower.totalDartCount + visit.dartCount,
-    lastVisit: visit,
-  });
+  const isComplete = visit.outcome !== 'inProgress';
   const isLegWon = visit.outcome === 'checkout';
-  const throwerIndex = isLegWon ? state.throwerIndex : getNextSideIndex(state, state.throwerIndex);
-  const nextState = { ...state, players, throwerIndex, visit: EMPTY_VISIT, hasStarted: true };
+  // Each field is named, because in a replay spreads of these objects cost more than the rules do.
+  const nextThrower: DartsPlayer = {
+    remaining: thrower.remaining + state.visit.points - visit.points,
+    legCount: thrower.legCount,
+    setCount: thrower.setCount,
+    totalPoints: thrower.totalPoints + (isComplete ? visit.points : 0),
+    totalDartCount: thrower.totalDartCount + (isComplete ? visit.dartCount : 0),
+    lastVisit: isComplete ? visit : thrower.lastVisit,
+  };
+  const nextState: DartsState = {
+    players: replaceItem(state.players, state.throwerIndex, nextThrower),
+    throwerIndex: isComplete && !isLegWon ? getNextSideIndex(state, state.throwerIndex) : state.throwerIndex,
+    legStarterIndex: state.legStarterIndex,
+    setStarterIndex: state.setStarterIndex,
+    visit: isComplete ? EMPTY_VISIT : visit,
+    completedPeriods: state.completedPeriods,
+    hasStarted: true,
+    winnerIndex: state.winnerIndex,
+  };
   return isLegWon ? awardLeg(nextState, rules) : nextState;
 }
 
 function getVisitAfterDart(state: DartsState, dart: Dart, rules: DartsRules): Visit {
-  const darts = [...state.visit.darts, dart];
+  const darts = appendItem(state.visit.darts, dart);
   const dartCount = darts.length;
   const dartPoints = needsDoubleIn(state, rules) && dart.ring !== 'double' ? 0 : dart.points;
   const remaining = getThrower(state).remaining - dartPoints;

@@ -93,9 +93,14 @@ export function applyRally(
   // With serve turns, the receiving pair reverses its order at the final set's change of ends.
   const swapsReceivers = isFinalSetChange && rules.servesPerTurn > 0;
   const towelCue = isTotalMultipleOf(point, rules.towelBreakEveryPoints) ? 'towelBreak' : null;
+  // Each field is named, because in a replay a spread of this object costs more than the rules do.
   return {
-    ...state,
     points,
+    completedSets: state.completedSets,
+    setWinCounts: state.setWinCounts,
+    firstServe: state.firstServe,
+    hasDecidingPoint: state.hasDecidingPoint,
+    usedTimeoutCounts: state.usedTimeoutCounts,
     serve: swapsReceivers ? advancePlayer(serve, getOpponentIndex(serve.sideIndex), rules) : serve,
     hasSetStarted: true,
     areEndsSwapped: state.areEndsSwapped !== changesEnds,

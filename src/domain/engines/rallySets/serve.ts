@@ -26,7 +26,8 @@ export function getCourtForScore(score: number): Court {
 /** Moves `sideIndex` on to the next player of its order. */
 export function advancePlayer(serve: Serve, sideIndex: number, rules: RallyRules): Serve {
   const playerIndex = (getItem(serve.playerIndexes, sideIndex) + 1) % rules.playerCount;
-  return { ...serve, playerIndexes: replaceItem(serve.playerIndexes, sideIndex, playerIndex) };
+  const playerIndexes = replaceItem(serve.playerIndexes, sideIndex, playerIndex);
+  return { sideIndex: serve.sideIndex, playerIndexes, court: serve.court, serverNumber: serve.serverNumber };
 }
 
 /** The first serve of a set. A receiving pair without a fixed receiver will open with its first player. */
@@ -65,7 +66,8 @@ function loseServe(serve: Serve, points: ScorePair, rules: RallyRules): Serve {
   if (rules.serviceCourt === 'scoreParity') {
     return { ...selectCourt(serve, getCourtForScore(getItem(points, sideIndex)), rules), sideIndex };
   }
-  return { ...advancePlayer(serve, sideIndex, rules), sideIndex, court: 'right' };
+  const { playerIndexes, serverNumber } = advancePlayer(serve, sideIndex, rules);
+  return { sideIndex, playerIndexes, court: 'right', serverNumber };
 }
 
 /** The number of completed serve turns at `points`. From `target - 1` all, a turn is one serve. */
