@@ -21,7 +21,7 @@ const MIN_HEIGHTS: Partial<Record<BoardLayout, Record<string, number>>> = {
   baseball: { 'board-score-0': 0.3 },
   cricket: { 'board-score-0': 0.3 },
   chessClock: { 'board-score-0': 0.3 },
-  judo: { 'board-clock': 0.22 },
+  judo: { 'board-score-0-ippon': 0.3, 'board-clock': 0.22 },
   race: { 'board-clock': 0.22 },
   intervalTimer: { 'board-clock': 0.44 },
 };

@@ -10,7 +10,7 @@ import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardText } from '../parts/BoardText';
 import { Digits } from '../parts/Digits';
 import { NameBand } from '../parts/NameBand';
-import { alignRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+import { alignRect, insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 import type { SideLayout } from '../parts/twoSidedLayout';
 
 interface JudokaScoresProps {
@@ -58,6 +58,7 @@ function PenaltyCards({ session: { rules, state }, sideIndex, layout }: JudokaSc
 /** One side's name, its count of each score from ippon down, and its penalties. */
 export function JudokaScores({ session, sideIndex, layout }: JudokaScoresProps): ReactElement {
   const { translate } = useTranslator();
+  const { theme } = useBoardAppearance();
   const { rules, state, match } = session;
   const counts = getShownScores(state, rules, sideIndex);
   const scores = listScores(rules).reverse();
@@ -77,9 +78,15 @@ export function JudokaScores({ session, sideIndex, layout }: JudokaScoresProps):
         const [countRect, labelRect] = splitRows(getItem(columns, index), [85, 15]);
         return (
           <Fragment key={score}>
+            {/* The frames keep the three counts from reading as one number. */}
+            <BoardBox
+              rect={insetRect(countRect, countRect.width * 0.02, 0)}
+              borderColor={theme.label}
+              radius={countRect.width * 0.08}
+            />
             <Digits
               text={String(counts[score])}
-              rect={countRect}
+              rect={insetRect(countRect, 0, countRect.height * 0.07)}
               pulses
               testID={`board-score-${sideIndex}-${score}`}
             />
