@@ -4,15 +4,14 @@ import { DAY_MS } from '../core/durations';
 import type { MatchEvent } from '../core/events';
 import type { ExpiryEvent } from './engine';
 
+export const MAX_CLOCK_READING_MS = 7 * DAY_MS;
+
 /** The `actionSchema` members for the events that start, stop and adjust a clock. */
 export const CLOCK_ACTION_SCHEMAS = [
   z.object({ type: z.literal(['clock_start', 'clock_stop']) }),
   z.object({
     type: z.literal('clock_adjust'),
-    value: z
-      .number()
-      .min(0)
-      .max(7 * DAY_MS),
+    value: z.number().min(0).max(MAX_CLOCK_READING_MS),
   }),
 ] as const;
 

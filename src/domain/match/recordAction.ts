@@ -2,6 +2,7 @@ import { appendItem } from '../core/arrays';
 import { createClockSnapshot, stopClock, type ClockState } from '../core/clock';
 import type { MatchAction, MatchEvent } from '../core/events';
 import type { Label } from '../core/label';
+import { MAX_CLOCK_READING_MS } from '../engines/clockEvents';
 import { createEvent, updateMatchState } from './appendEvent';
 import { isInProgress } from './match';
 import { createReplayStep } from './replay';
@@ -16,6 +17,9 @@ function validateNewEvent(session: MatchSession, event: MatchEvent): Label | nul
   if (event.type.startsWith('clock_') && !session.hasGameClock) return { key: 'match.rejection.noClock' };
   if (event.type === 'clock_start' && session.clock.running) return { key: 'match.rejection.clockRunning' };
   if (event.type === 'clock_stop' && !session.clock.running) return { key: 'match.rejection.clockStopped' };
+  // An import would refuse such a reading, which a clock left stopped for days can reach.
+  if (event.type === 'clock_adjust' && (event.value ?? 0) > MAX_CLOCK_READING_MS)
+    return { key: 'match.rejection.readingTooLarge' };
   return (
     engine.validateEvent(session.state, event, session.rules) ??
     engine.validateAgainstClock?.(session, event) ??

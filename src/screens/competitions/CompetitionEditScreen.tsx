@@ -10,7 +10,7 @@ import type { AppNavigation, ScreenProps } from '../navigation';
 import { CompetitionLoader, type LoadedCompetition } from './CompetitionLoader';
 import { CompetitionForm } from './setup/CompetitionForm';
 
-function CompetitionEditor({ state, summaries }: LoadedCompetition): ReactElement {
+function CompetitionSettingsForm({ state, summaries }: LoadedCompetition): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const { competitions, display } = useStores();
   const { competition } = state;
@@ -46,7 +46,7 @@ function CompetitionEditor({ state, summaries }: LoadedCompetition): ReactElemen
 export function CompetitionEditScreen({ route }: ScreenProps<'CompetitionEdit'>): ReactElement {
   return (
     <CompetitionLoader competitionId={route.params.competitionId}>
-      {(loaded) => <CompetitionEditor {...loaded} />}
+      {(loaded) => <CompetitionSettingsForm {...loaded} />}
     </CompetitionLoader>
   );
 }

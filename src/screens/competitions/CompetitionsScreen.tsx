@@ -12,7 +12,7 @@ import { sharedStyles } from '../../components/sharedStyles';
 import { getCompetitionBoard, getKind } from '../../domain/competitions/competition';
 import { COMPETITION_BOARD_IDS } from '../../domain/core/boardIds';
 import { searchItems } from '../../domain/core/textSearch';
-import { CompetitionCard } from '../../listItems/competitions/CompetitionCard';
+import { CompetitionListItem } from '../../listItems/competitions/CompetitionListItem';
 import { useAppStore } from '../../stores/StoresContext';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { ScreenProps } from '../navigation';
@@ -57,7 +57,7 @@ export function CompetitionsScreen({ navigation }: ScreenProps<'Competitions'>):
       <FlatList
         data={isLoaded ? searchItems(competitions, query, ({ name }) => name) : []}
         renderItem={({ item }) => (
-          <CompetitionCard competition={item} summaries={summaries} onPress={openCompetition} />
+          <CompetitionListItem competition={item} summaries={summaries} onPress={openCompetition} />
         )}
         ListHeaderComponent={
           competitions.length >= MIN_SEARCHABLE_COUNT || query !== '' ? (

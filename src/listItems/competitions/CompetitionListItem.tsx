@@ -16,17 +16,17 @@ import { colors } from '../../theme/tokens';
 import { formatProgress, formatWinners, joinCaptions } from '../../translations/competitionText';
 import { useTranslator } from '../../translations/TranslatorContext';
 
-interface CompetitionCardProps {
+interface CompetitionListItemProps {
   competition: Competition;
   summaries: readonly MatchSummary[];
   onPress: (competitionId: string) => void;
 }
 
-export const CompetitionCard = memo(function CompetitionCard({
+export const CompetitionListItem = memo(function CompetitionListItem({
   competition,
   summaries,
   onPress,
-}: CompetitionCardProps): ReactElement {
+}: CompetitionListItemProps): ReactElement {
   const translator = useTranslator();
   const { translate, translateLabel, formatRelativeDate } = translator;
   const { time } = useAdapters();
