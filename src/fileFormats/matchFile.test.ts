@@ -103,8 +103,14 @@ describe('import refuses', () => {
     ['an unknown sport', ({ match }) => (match.sportId = 'quidditch')],
     ['rules outside their limits', ({ match }) => (match.rulesSnapshot.periodCount = 1e9)],
     ['a crest name that is a path', ({ match }) => (match.sides[0].teamSnapshot.crestFileName = '../a.png')],
-    ['a crest name that is a URL', ({ match }) => (match.sides[0].teamSnapshot.crestFileName = 'https://example.invalid/a.png')],
-    ['a colour that is not a hex value', ({ match }) => (match.sides[0].teamSnapshot.colorPrimary = 'url(a)')],
+    [
+      'a crest name that is a URL',
+      ({ match }) => (match.sides[0].teamSnapshot.crestFileName = 'https://example.invalid/a.png'),
+    ],
+    [
+      'a colour that is not a hex value',
+      ({ match }) => (match.sides[0].teamSnapshot.colorPrimary = 'url(a)'),
+    ],
     ['an ended state without match_end', ({ match }) => (match.state = 'ended')],
     ['a gap in seq', ({ events }) => events.shift()],
     ['an event of another match', ({ events }) => (events[0].matchId = 'other')],
@@ -137,7 +143,11 @@ describe('an imported copy', () => {
 
   test('is linked to no team or competition', async () => {
     const { match } = await importContent(getContent());
-    expect([match.sides[0].teamId, match.competitionId, match.fixtureId]).toEqual([undefined, undefined, undefined]);
+    expect([match.sides[0].teamId, match.competitionId, match.fixtureId]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
   });
 
   test('keeps its identifier when it is exported and imported again', async () => {

@@ -10,7 +10,12 @@ test('lists the lead after each score', () => {
 });
 
 test('does not count a return to the lead after a tie as a lead change', () => {
-  const { session } = playBasketball(createScore(0, 2), createScore(1, 2), createScore(0, 1), createScore(1, 3));
+  const { session } = playBasketball(
+    createScore(0, 2),
+    createScore(1, 2),
+    createScore(0, 1),
+    createScore(1, 3),
+  );
   expect(getLeadHistory(session).leadChangeCount).toBe(1);
 });
 

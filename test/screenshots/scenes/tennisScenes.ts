@@ -19,7 +19,12 @@ export const scenes: Scene[] = [
     ),
   ),
   createControlScene('tennis-toss-control', (sides) => new MatchDriver('tennis', { sides })),
-  createControlScene('tennis-set-score-dialog', (sides) => playGames(new MatchDriver('tennis', { sides }), '011'), 'more-button', 'menu-set-score'),
+  createControlScene(
+    'tennis-set-score-dialog',
+    (sides) => playGames(new MatchDriver('tennis', { sides }), '011'),
+    'more-button',
+    'menu-set-score',
+  ),
   createBoardScene('tennis-long-names-board', (_sides, language) => {
     const rules = { setsToWin: 3, finalSet: 'advantage' };
     const driver = new MatchDriver('tennis', { sides: createSides(2, LONG_NAMES[language]), rules });
