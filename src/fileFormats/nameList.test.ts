@@ -52,17 +52,22 @@ describe('a roster', () => {
     ['mixed separators', '7,Dana Levi\nOmar Haddad;12'],
     ['one line', '7 Dana Levi, 12 Omar Haddad'],
     ['last and first name columns', 'Last name,First name,No\nLevi,Dana,7\nHaddad,Omar,12'],
+    ['a header whose name column has another heading', 'No.,Pupil\n7,Dana Levi\n12,Omar Haddad'],
     ['other columns', '#,Name,Age,Shirt,Notes\n1,Dana Levi,15,7,"a\nb"\n2,Omar Haddad,16,12,'],
   ])('reads a list with %s', (_, text) => {
     expect(parseNameList(text).entries).toEqual([DANA, OMAR]);
   });
 
-  test.each(['Noa', 'ג׳ורג׳ בן-דוד', '"Magic" Johnson', '=1+1', '<b>A&B</b>'])(
+  test.each(['Noa', 'Kit', 'ג׳ורג׳ בן-דוד', '"Magic" Johnson', '=1+1', '<b>A&B</b>'])(
     'keeps the name %j',
     (name) => {
       expect(parseNameList(`${name}\n7 Dana Levi`).entries).toEqual([{ name }, DANA]);
     },
   );
+
+  test('has no entry when it is a header alone', () => {
+    expect(parseNameList('Number,Name,Position').entries).toEqual([]);
+  });
 
   test('keeps the shirt number 0', () => {
     expect(parseNameList('0 Noa').entries).toEqual([{ name: 'Noa', number: 0 }]);

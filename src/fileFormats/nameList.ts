@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { MAX_NAME_LENGTH, MAX_SHIRT_NUMBER } from '../domain/core/fieldSchemas';
 import type { Label } from '../domain/core/label';
-import { findHeaderColumns, isTitle, type HeaderColumns } from './nameListHeadings';
+import { findHeaderColumns, hasNumberHeading, isTitle, type HeaderColumns } from './nameListHeadings';
 import {
   isNumberCell,
   readHeadedRow,
@@ -85,8 +85,9 @@ function splitRows(text: string): Row[] {
     }))
     .filter((row) => row.cells.some((cell) => cell !== ''));
   const [onlyRow] = rows;
-  const isOneLineList = rows.length === 1 && !onlyRow?.cells.some(isNumberCell);
-  return onlyRow && isOneLineList
+  if (!onlyRow || rows.length > 1) return rows;
+  const isOneLineList = !onlyRow.cells.some(isNumberCell) && findHeaderColumns(onlyRow.cells) === null;
+  return isOneLineList
     ? onlyRow.cells.filter((cell) => cell !== '').map((cell) => ({ ...onlyRow, cells: [cell] }))
     : rows;
 }
@@ -115,6 +116,7 @@ function findHeading(rows: Row[], hasNumbers: boolean): { rowCount: number; colu
     const columns = findHeaderColumns(row.cells);
     if (columns) return { rowCount: index + 1, columns: row.cells.length > 1 ? columns : null };
   }
+  if (hasNumberHeading(rows[0]?.cells ?? [], rows[1]?.cells ?? [])) return { rowCount: 1, columns: null };
   const titleCount = countTitlesAboveTable(rows);
   if (titleCount > 0) return { rowCount: titleCount, columns: null };
   const firstNameIndex = leadingRows.findIndex((row) => !isTitle(getRowText(row), hasNumbers));

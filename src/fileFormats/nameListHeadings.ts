@@ -26,6 +26,10 @@ function normalizeHeading(cell: string): string {
   return cell.toLowerCase().replace(/[\s_.:'"׳״*()/-]/g, '');
 }
 
+function isDigitsCell(cell: string): boolean {
+  return /^#?\d+$/.test(cell);
+}
+
 function findColumn(headings: string[], patterns: RegExp[]): number | null {
   const indexes = patterns.map((pattern) => headings.findIndex((heading) => pattern.test(heading)));
   return indexes.find((index) => index !== -1) ?? null;
@@ -33,7 +37,7 @@ function findColumn(headings: string[], patterns: RegExp[]): number | null {
 
 /** The columns that `cells` name, or null when they are not a header row. */
 export function findHeaderColumns(cells: string[]): HeaderColumns | null {
-  if (cells.some((cell) => /^#?\d+$/.test(cell))) return null;
+  if (cells.some(isDigitsCell)) return null;
   const [firstCell = ''] = cells;
   const words = firstCell.split(' ');
   const isSpaceSeparated =
@@ -53,6 +57,12 @@ export function findHeaderColumns(cells: string[]): HeaderColumns | null {
   return nameIndexes.length === 0
     ? null
     : { nameIndexes, numberIndex: findColumn(headings, NUMBER_HEADINGS) };
+}
+
+/** True when `cells` have a heading such as "No." above a number in `nextCells`, whatever their other headings are. */
+export function hasNumberHeading(cells: string[], nextCells: string[]): boolean {
+  const numberIndex = findColumn(cells.map(normalizeHeading), NUMBER_HEADINGS);
+  return numberIndex !== null && !cells.some(isDigitsCell) && isDigitsCell(nextCells[numberIndex] ?? '');
 }
 
 /** True for a leading row such as "Lions roster", "Sunday:" or Excel's "sep=;". */
