@@ -9,6 +9,7 @@ import {
   LIONS,
 } from '../../test/support/savedTeams';
 import { seedStorage } from '../../test/support/seedStorage';
+import { launchSeededStores } from '../../test/support/transferDevice';
 import { createTeamSide } from '../domain/teams/sideDraft';
 import { createDataStores } from './dataStores';
 import { RECENT_SUMMARY_COUNT } from './matchesStore';
@@ -79,4 +80,25 @@ test('a crest stays while a record is unreadable', async () => {
   const { teams, hasCrestFile } = await loadStores({ records: { 'team:damaged': {} } });
   teams.getState().deleteTeam(LIONS.id);
   expect(await hasCrestFile()).toBe(true);
+});
+
+describe('launch', () => {
+  async function listCrestsAfterLaunch(seed) {
+    const crests = { 'lions.png': PNG_BYTES, 'orphan.png': PNG_BYTES };
+    const { device } = await launchSeededStores({ ...seed, crests });
+    await new Promise(setImmediate);
+    return (await device.files.listFiles('crests')).map(({ fileName }) => fileName);
+  }
+
+  test('deletes a crest that nothing refers to', async () => {
+    expect(await listCrestsAfterLaunch({ records: createTeamRecords([CRESTED_LIONS]) })).toEqual([
+      'lions.png',
+    ]);
+  });
+
+  test('keeps a crest that only an old match refers to', async () => {
+    const oldest = endMatch(createCreditedMatch([CRESTED_LIONS, HAWKS], START_EPOCH_MS - 1));
+    const newer = Array.from({ length: RECENT_SUMMARY_COUNT }, () => endMatch(createCreditedMatch()));
+    expect(await listCrestsAfterLaunch({ matches: [oldest, ...newer] })).toEqual(['lions.png']);
+  });
 });

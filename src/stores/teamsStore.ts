@@ -27,6 +27,8 @@ interface TeamsState {
   addCrest(pngBytes: Uint8Array): Promise<string>;
   /** Deletes those of `fileNames` that no team, match or competition refers to. Never rejects. */
   releaseCrests(fileNames: readonly string[]): Promise<void>;
+  /** Releases every crest file, for those that a force-quit or a failed save left behind. Never rejects. */
+  sweepCrests(): Promise<void>;
 }
 
 export type TeamsStore = StoreApi<TeamsState>;
@@ -128,6 +130,11 @@ export function createTeamsStore(
       const candidates = [...new Set(fileNames)].filter((fileName) => !referencedCrests.has(fileName));
       // A file that could not be deleted only takes up space.
       if (candidates.length > 0) await deleteUnreferencedCrests(candidates).catch(() => undefined);
+    },
+
+    async sweepCrests() {
+      const storedFiles = await adapters.files.listFiles('crests').catch(() => []);
+      await get().releaseCrests(storedFiles.map(({ fileName }) => fileName));
     },
   }));
 

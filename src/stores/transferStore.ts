@@ -37,7 +37,7 @@ type ImportStatus =
 interface TransferState {
   importStatus: ImportStatus;
 
-  /** Deletes the exports of earlier launches. */
+  /** Deletes the exports of earlier launches, and the crests that nothing refers to. */
   load(): Promise<void>;
   /** Writes `file` to the export cache and opens the share sheet. */
   shareFile(file: ExportedFile): Promise<void>;
@@ -101,6 +101,8 @@ export function createTransferStore(services: Services, stores: DataStores): Tra
       importStatus: { kind: 'idle' },
 
       async load() {
+        // An import writes its crests before the records that refer to them, so the two never overlap.
+        lastImport = lastImport.then(stores.teams.getState().sweepCrests);
         for (const { fileName } of await files.listFiles('exports'))
           await files.deleteFile('exports', fileName);
       },
