@@ -46,11 +46,28 @@ export async function readMatchFile(bytes: Uint8Array): Promise<MatchFileContent
   };
 }
 
+export interface ImportedCopy extends MatchFileContent {
+  /** For a file with a video alignment, the identifier that release 1.0 gave its copy. */
+  legacyId?: string;
+}
+
+function createContentId(match: Omit<Match, 'id'>, events: MatchWithEvents['events']): string {
+  // `clockBefore` serves only Undo, and is most of the size of a chess event.
+  const eventContents = events.map((event) => ({
+    ...event,
+    id: undefined,
+    matchId: undefined,
+    clockBefore: undefined,
+  }));
+  return createImportId(encodeJson([match, eventContents]));
+}
+
 /**
  * A read-only copy of `content` that is linked to no local team or competition. Its identifier and crest
  * file names derive from its content: they replace nothing local, and are equal only for an equal match.
+ * The video alignment is the reader's own, so it is no part of the identifier.
  */
-export function createImportedCopy(content: MatchFileContent): MatchFileContent {
+export function createImportedCopy(content: MatchFileContent): ImportedCopy {
   const crests = new Map<string, Uint8Array>();
   const renamedMatch = mapCrestFileNames(content.match, (fileName) => {
     const crest = content.crests.get(fileName);
@@ -62,14 +79,11 @@ export function createImportedCopy(content: MatchFileContent): MatchFileContent 
   const { id: senderId, competitionId, fixtureId, ...matchFields } = renamedMatch;
   const sides = matchFields.sides.map(({ teamId, ...side }) => side);
   const unlinkedMatch = { ...matchFields, sides, source: 'imported' as const };
-  // `clockBefore` serves only Undo, and is most of the size of a chess event.
-  const eventContents = content.events.map((event) => ({
-    ...event,
-    id: undefined,
-    matchId: undefined,
-    clockBefore: undefined,
-  }));
-  const id = createImportId(encodeJson([unlinkedMatch, eventContents]));
+  const id = createContentId({ ...unlinkedMatch, videoStartEpochMs: undefined }, content.events);
+  const legacyId =
+    unlinkedMatch.videoStartEpochMs === undefined
+      ? undefined
+      : createContentId(unlinkedMatch, content.events);
   const events = content.events.map((event) => ({ ...event, matchId: id }));
-  return { match: { ...unlinkedMatch, id }, events, crests };
+  return { match: { ...unlinkedMatch, id }, events, crests, legacyId };
 }

@@ -26,6 +26,38 @@ test('the same file opens the report that already exists, also after a relaunch'
   expect(readRawContent(app.device)).toEqual(contentBefore);
 });
 
+describe('a report that was aligned with a video and shared again', () => {
+  const VIDEO_START_MS = match.createdAt - 60_000;
+
+  async function shareAlignedReport() {
+    const { matches, openFile } = await launchStores();
+    const { matchId } = await openFile(await createFile());
+    await matches.getState().openMatch(matchId);
+    matches.getState().setVideoStart(matchId, VIDEO_START_MS);
+    const report = matches.getState().sessions[matchId];
+    const crestFileName = report.match.sides[0].teamSnapshot.crestFileName;
+    return createMatchFile({ ...report, crests: new Map([[crestFileName, seed.crests['lions.png']]]) });
+  }
+
+  test('adds its alignment to the report that the receiver already has', async () => {
+    const receiver = await launchStores();
+    await receiver.openFile(await createFile());
+    await receiver.openFile(await shareAlignedReport());
+    expect((await readDeviceContent(receiver.device)).matches).toMatchObject([
+      { match: { videoStartEpochMs: VIDEO_START_MS } },
+    ]);
+  });
+
+  test("keeps the receiver's own alignment", async () => {
+    const receiver = await launchStores();
+    await receiver.openFile(await createFile({ match: { ...match, videoStartEpochMs: match.createdAt } }));
+    await receiver.openFile(await shareAlignedReport());
+    expect((await readDeviceContent(receiver.device)).matches).toMatchObject([
+      { match: { videoStartEpochMs: match.createdAt } },
+    ]);
+  });
+});
+
 test('a file that arrives twice at once is stored once', async () => {
   const bytes = await createFile();
   const app = await launchStores();

@@ -11,20 +11,30 @@ interface ImportedMatch {
   isNew: boolean;
 }
 
-/** Stores a read-only copy of `content`. Rejects, with nothing stored, when a crest cannot be written. */
+/**
+ * Stores a read-only copy of `content`, or gives an existing copy the video alignment that it lacks.
+ * Rejects, with nothing stored, when a crest cannot be written.
+ */
 export async function importMatch(
   { adapters }: Services,
   stores: DataStores,
   content: MatchFileContent,
 ): Promise<ImportedMatch> {
-  const { match, events, crests } = loadMatchFile().createImportedCopy(content);
-  if (await stores.matches.getState().readMatch(match.id)) return { matchId: match.id, isNew: false };
+  const { match, events, crests, legacyId } = loadMatchFile().createImportedCopy(content);
+  const { readMatch, addMatch } = stores.matches.getState();
+  const existing = (legacyId === undefined ? null : await readMatch(legacyId)) ?? (await readMatch(match.id));
+  if (existing) {
+    const { videoStartEpochMs } = match;
+    if (videoStartEpochMs !== undefined && existing.match.videoStartEpochMs === undefined)
+      addMatch({ ...existing, match: { ...existing.match, videoStartEpochMs } });
+    return { matchId: existing.match.id, isNew: false };
+  }
   try {
     await writeMissingCrests(adapters.files, crests);
   } catch (error) {
     await stores.teams.getState().releaseCrests([...crests.keys()]);
     throw error;
   }
-  stores.matches.getState().addMatch(replayMatch(match, events));
+  addMatch(replayMatch(match, events));
   return { matchId: match.id, isNew: true };
 }
