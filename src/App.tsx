@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters } from './adapters/adapters';
 import { AdaptersContext, useAdapters } from './components/AdaptersContext';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { KeyboardInsetProvider } from './components/KeyboardInsetProvider';
+import { ModalHost } from './components/ModalHost';
 import { WindowSizeProvider } from './components/WindowSizeProvider';
 import { AppNavigator } from './screens/app/AppNavigator';
 import { DeviceEffects } from './screens/app/DeviceEffects';
@@ -29,9 +30,9 @@ function LoadedApp(): ReactElement {
         <WindowSizeProvider>
           <ErrorBoundary renderFallback={(retry) => <RecoveryScreen onRetry={retry} />}>
             <KeyboardInsetProvider>
-              <Portal.Host>
+              <ModalHost>
                 <AppNavigator />
-              </Portal.Host>
+              </ModalHost>
             </KeyboardInsetProvider>
           </ErrorBoundary>
         </WindowSizeProvider>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from './AppText';
-import { Dialog } from './Dialog';
 import { DialogActions, type DialogActionsProps } from './DialogActions';
+import { DialogFrame } from './DialogFrame';
 
 interface ConfirmDialogProps extends DialogActionsProps {
   title: string;
@@ -10,13 +10,13 @@ interface ConfirmDialogProps extends DialogActionsProps {
 
 export function ConfirmDialog({ title, message, ...actionProps }: ConfirmDialogProps): ReactElement {
   return (
-    <Dialog
+    <DialogFrame
       title={title}
       onClose={actionProps.onCancel}
       actions={<DialogActions {...actionProps} />}
       testID="confirm-dialog"
     >
       <AppText>{message}</AppText>
-    </Dialog>
+    </DialogFrame>
   );
 }

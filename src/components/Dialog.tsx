@@ -1,104 +1,47 @@
-import { useContext, useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
-import { colors, radii, spacing } from '../theme/tokens';
-import { useTranslator } from '../translations/TranslatorContext';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import { useKeyboardInset } from './KeyboardInsetProvider';
-import { sharedStyles } from './sharedStyles';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
+import { DialogFrame, type DialogFrameProps } from './DialogFrame';
+import { RequestCloseContext } from './DialogActions';
+import { DiscardDialog } from './DiscardDialog';
 import { SwipeBackContext } from './SwipeBackContext';
-import { useWindowSize } from './WindowSizeProvider';
 
-const MAX_WIDTH = 480;
-
-interface DialogProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-  /** Buttons, each with `style={sharedStyles.fill}`, in a row below the content. */
-  actions?: ReactNode;
-  /** False when a stray tap on the backdrop would lose typed text. */
+interface DialogProps extends DialogFrameProps {
+  /** True while closing would lose something that the user entered. */
+  hasChanges?: boolean;
+  /** @deprecated Pass `hasChanges`. */
   closesOnBackdrop?: boolean;
-  testID?: string;
 }
 
-/** Open while mounted. It sits at the bottom, within reach of the thumb and clear of the board. */
+/** While `hasChanges`, the close button, Cancel, the backdrop and Android's back button ask before `onClose`. */
 export function Dialog({
-  title,
-  onClose,
-  children,
-  actions,
   closesOnBackdrop = true,
-  testID,
+  hasChanges = !closesOnBackdrop,
+  onClose,
+  actions,
+  ...frameProps
 }: DialogProps): ReactElement {
-  const { translate } = useTranslator();
-  // On iOS Paper applies `maxWidth` to an inner view, which `alignSelf` does not centre.
-  const width = Math.min(useWindowSize().width - 2 * spacing.sm, MAX_WIDTH);
-  const keyboardInset = useKeyboardInset();
-  // A focused field of the covered screen would keep receiving keystrokes.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  const [isAsking, setIsAsking] = useState(false);
+  const requestClose = hasChanges ? () => setIsAsking(true) : onClose;
 
-  // The back swipe would close the screen under the dialog, and lose the typed text.
+  // The back swipe would close the screen under the dialog without asking.
   const setSwipeBackEnabled = useContext(SwipeBackContext);
   useEffect(() => {
-    if (closesOnBackdrop) return undefined;
+    if (!hasChanges) return undefined;
     setSwipeBackEnabled(false);
     return () => setSwipeBackEnabled(true);
-  }, [closesOnBackdrop, setSwipeBackEnabled]);
+  }, [hasChanges, setSwipeBackEnabled]);
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        dismissable={closesOnBackdrop}
-        dismissableBackButton
-        overlayAccessibilityLabel={translate('common.close')}
-        style={[styles.placement, { paddingBottom: keyboardInset + spacing.sm }]}
-        contentContainerStyle={[styles.surface, { width }]}
-      >
-        <View role="dialog" aria-label={title} style={styles.card} testID={testID}>
-          <View style={styles.titleRow}>
-            <AppText role="heading" variant="heading" style={sharedStyles.fill}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              color={colors.body}
-              accessibilityLabel={translate('common.close')}
-              onPress={onClose}
-              testID="dialog-close-button"
-            />
-          </View>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
-          {actions ? <View style={styles.actions}>{actions}</View> : null}
-        </View>
-      </Modal>
-    </Portal>
+    <>
+      <DialogFrame
+        {...frameProps}
+        onClose={requestClose}
+        actions={
+          actions && (
+            <RequestCloseContext value={hasChanges ? requestClose : null}>{actions}</RequestCloseContext>
+          )
+        }
+      />
+      {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setIsAsking(false)} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  placement: { justifyContent: 'flex-end', padding: spacing.sm },
-  surface: { flexShrink: 1, maxHeight: '100%', alignSelf: 'center' },
-  card: { flexShrink: 1, borderRadius: radii.scoring, backgroundColor: colors.card },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: spacing.lg,
-    paddingEnd: spacing.xs,
-    paddingVertical: spacing.xs,
-  },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-});

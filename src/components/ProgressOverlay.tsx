@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { ModalLayer } from './ModalHost';
 import { sharedStyles } from './sharedStyles';
 
 interface ProgressOverlayProps {
@@ -11,22 +12,23 @@ interface ProgressOverlayProps {
   progress: number | null;
 }
 
-/** Covers its parent and blocks touches while work that must not be disturbed runs. */
+/** Covers the screen and blocks touches while work that must not be disturbed runs. */
 export function ProgressOverlay({ message, progress }: ProgressOverlayProps): ReactElement {
   return (
-    <View
-      aria-modal
-      style={[StyleSheet.absoluteFill, sharedStyles.centered, styles.backdrop]}
-      testID="progress-overlay"
-    >
-      <Card style={styles.card}>
-        <ActivityIndicator size="large" color={colors.primary} aria-hidden />
-        <AppText variant="title" isCentered aria-live="polite">
-          {message}
-        </AppText>
-        {progress !== null && <AppText isLeftToRight>{`${Math.round(progress * 100)}%`}</AppText>}
-      </Card>
-    </View>
+    <ModalLayer>
+      <View
+        style={[StyleSheet.absoluteFill, sharedStyles.centered, styles.backdrop]}
+        testID="progress-overlay"
+      >
+        <Card style={styles.card}>
+          <ActivityIndicator size="large" color={colors.primary} aria-hidden />
+          <AppText variant="title" isCentered aria-live="polite">
+            {message}
+          </AppText>
+          {progress !== null && <AppText isLeftToRight>{`${Math.round(progress * 100)}%`}</AppText>}
+        </Card>
+      </View>
+    </ModalLayer>
   );
 }
 

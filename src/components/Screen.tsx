@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme/tokens';
 import { Header, type HeaderProps } from './Header';
 import { useKeyboardInset } from './KeyboardInsetProvider';
+import { ModalHost } from './ModalHost';
 import { sharedStyles } from './sharedStyles';
 import { SwipeBackContext } from './SwipeBackContext';
 
@@ -36,7 +36,7 @@ export function Screen({
   const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
   return (
     <SwipeBackContext value={setSwipeBackEnabled}>
-      <Portal.Host>
+      <ModalHost>
         <View style={[styles.page, { paddingBottom: keyboardInset }]} testID={testID}>
           <Header {...headerProps} />
           <View style={[sharedStyles.fill, sideInsets, { paddingBottom: footer ? 0 : insets.bottom }]}>
@@ -54,7 +54,7 @@ export function Screen({
             </View>
           ) : null}
         </View>
-      </Portal.Host>
+      </ModalHost>
     </SwipeBackContext>
   );
 }

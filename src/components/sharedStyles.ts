@@ -6,6 +6,7 @@ export const LEFT_TO_RIGHT: ViewStyle = { direction: 'ltr' };
 
 export const sharedStyles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: spacing.sm },

@@ -120,6 +120,7 @@ export function AdjustClockDialog({
     <Dialog
       title={translate('control.clock.title')}
       onClose={onClose}
+      hasChanges={typedDraft !== null}
       actions={actions}
       testID="adjust-clock-dialog"
     >

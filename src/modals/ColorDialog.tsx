@@ -30,6 +30,7 @@ export function ColorDialog({ title, color, onConfirm, onClose }: ColorDialogPro
     <Dialog
       title={title}
       onClose={onClose}
+      hasChanges={code !== color.slice(1)}
       actions={
         <DialogActions confirmLabel={translate('common.done')} onConfirm={submitCode} onCancel={onClose} />
       }

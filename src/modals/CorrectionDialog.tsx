@@ -4,6 +4,7 @@ import { ChoiceChips } from '../components/ChoiceChips';
 import { Dialog } from '../components/Dialog';
 import { DialogActions } from '../components/DialogActions';
 import { TextField } from '../components/TextField';
+import { useDraft } from '../components/useDraft';
 import type { MatchAction, MatchEvent } from '../domain/core/events';
 import { findChoiceIndex, listCorrectionChoices } from '../domain/match/correctionChoices';
 import { listPeriodAnchors, previewCorrection } from '../domain/match/correctionPreview';
@@ -61,7 +62,11 @@ export function CorrectionDialog({
   const [seq, setSeq] = useState(target?.seq ?? anchors.at(-1)?.seq ?? 0);
   const [choiceIndex, setChoiceIndex] = useState(() => (replaced ? findChoiceIndex(choices, replaced) : 0));
   const [sideIndex, setSideIndex] = useState(replaced?.sideIndex ?? 0);
-  const [valueText, setValueText] = useState(String(replaced?.value ?? ''));
+  const {
+    draft: valueText,
+    setDraft: setValueText,
+    hasChanges: hasTypedValue,
+  } = useDraft(String(replaced?.value ?? ''));
   const [playerId, setPlayerId] = useState(replaced?.playerId ?? NO_PLAYER_ID);
 
   const choice = choices[choiceIndex];
@@ -98,6 +103,7 @@ export function CorrectionDialog({
     <Dialog
       title={translate(`log.correction.title.${kind}`)}
       onClose={onClose}
+      hasChanges={hasTypedValue}
       actions={actions}
       testID="correction-dialog"
     >

@@ -89,7 +89,7 @@ export function NameListDialog({
     <Dialog
       title={title}
       onClose={onClose}
-      closesOnBackdrop={false}
+      hasChanges={text.trim() !== ''}
       actions={actions}
       testID="name-list-dialog"
     >

@@ -4,6 +4,7 @@ import { Dialog } from '../components/Dialog';
 import { DialogActions } from '../components/DialogActions';
 import { NameField } from '../components/NameField';
 import { TextField } from '../components/TextField';
+import { useDraft } from '../components/useDraft';
 import type { PlayerSnapshot } from '../domain/core/events';
 import { MAX_SHIRT_NUMBER } from '../domain/core/fieldSchemas';
 import { getNameError } from '../translations/nameError';
@@ -29,8 +30,11 @@ export function PlayerDialog({
 }: PlayerDialogProps): ReactElement {
   const translator = useTranslator();
   const { translate } = translator;
-  const [name, setName] = useState(player?.name ?? '');
-  const [numberText, setNumberText] = useState(String(player?.number ?? ''));
+  const { draft, setDraft, hasChanges } = useDraft({
+    name: player?.name ?? '',
+    numberText: String(player?.number ?? ''),
+  });
+  const { name, numberText } = draft;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const number = numberText.trim() === '' ? undefined : parseWholeNumber(numberText, 0, MAX_SHIRT_NUMBER);
   const nameError = getNameError(name, translator);
@@ -46,7 +50,7 @@ export function PlayerDialog({
     <Dialog
       title={translate(player ? 'teams.player.editTitle' : 'teams.player.add')}
       onClose={onClose}
-      closesOnBackdrop={false}
+      hasChanges={hasChanges}
       actions={
         <DialogActions
           confirmLabel={translate(player ? 'common.save' : 'teams.add')}
@@ -59,7 +63,7 @@ export function PlayerDialog({
       <NameField
         label={translate('teams.name')}
         value={name}
-        onChangeText={setName}
+        onChangeText={(text) => setDraft({ ...draft, name: text })}
         onSubmitEditing={submitPlayer}
         error={isSubmitted ? nameError : null}
         autoFocus={!player}
@@ -68,7 +72,7 @@ export function PlayerDialog({
       <TextField
         label={translate('teams.player.number')}
         value={numberText}
-        onChangeText={setNumberText}
+        onChangeText={(text) => setDraft({ ...draft, numberText: text })}
         keyboardType="number-pad"
         maxLength={String(MAX_SHIRT_NUMBER).length}
         error={

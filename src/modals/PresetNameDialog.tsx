@@ -43,7 +43,7 @@ export function PresetNameDialog({
     <Dialog
       title={title}
       onClose={onClose}
-      closesOnBackdrop={false}
+      hasChanges={text !== initialName}
       actions={<DialogActions confirmLabel={confirmLabel} onConfirm={submitName} onCancel={onClose} />}
       testID="preset-name-dialog"
     >

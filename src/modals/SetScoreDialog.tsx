@@ -5,6 +5,7 @@ import { AppText } from '../components/AppText';
 import { Dialog } from '../components/Dialog';
 import { DialogActions } from '../components/DialogActions';
 import { Notice } from '../components/Notice';
+import { useDraft } from '../components/useDraft';
 import { getItem, replaceItem } from '../domain/core/arrays';
 import type { MatchAction } from '../domain/core/events';
 import type { ScoreFormRow } from '../domain/engines/engine';
@@ -32,7 +33,7 @@ export function SetScoreDialog({ session, onAction, onClose }: SetScoreDialogPro
   const { translate, translateLabel } = useTranslator();
   const sideNames = getSideNames(session.match);
   const [rows] = useState(() => session.sport.engine.getScoreForm?.(session, time.getNowMs()) ?? []);
-  const [drafts, setDrafts] = useState(() => rows.map(createRowDraft));
+  const { draft: drafts, setDraft: setDrafts, hasChanges } = useDraft(() => rows.map(createRowDraft));
   const [error, setError] = useState<string | null>(null);
   const parsedRows = rows.map((row, index) => parseRowDraft(row, getItem(drafts, index)));
 
@@ -61,7 +62,7 @@ export function SetScoreDialog({ session, onAction, onClose }: SetScoreDialogPro
     <Dialog
       title={translate('control.setScore.title')}
       onClose={onClose}
-      closesOnBackdrop={false}
+      hasChanges={hasChanges}
       actions={actions}
       testID="set-score-dialog"
     >

@@ -68,7 +68,7 @@ export function VideoAlignmentDialog({
     <Dialog
       title={translate('report.video.title')}
       onClose={onClose}
-      closesOnBackdrop={typedDraft === null}
+      hasChanges={typedDraft !== null}
       actions={
         <DialogActions
           confirmLabel={translate('report.video.confirm')}

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { useStableCallback } from '../components/useStableCallback';
 import { useWindowSize } from '../components/WindowSizeProvider';
 import { colors, darkColors, radii, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
+import type { AppNavigation } from './navigation';
 
 const HINT_DURATION_MS = 2500;
 const FADE_IN = FadeIn.duration(200);
@@ -34,10 +36,19 @@ export function FullscreenBoard({
   children,
 }: FullscreenBoardProps): ReactElement {
   const { translate } = useTranslator();
+  const navigation = useNavigation<AppNavigation>();
   const { width, height } = useWindowSize();
   const insets = useSafeAreaInsets();
   const [isHintShown, setIsHintShown] = useState(true);
   const exit = useStableCallback(onExit);
+
+  // A field of the hidden screen may have the focus.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    navigation.setOptions({ navigationBarHidden: true, autoHideHomeIndicator: true });
+    return () => navigation.setOptions({ navigationBarHidden: false, autoHideHomeIndicator: false });
+  }, [navigation]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

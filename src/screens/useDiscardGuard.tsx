@@ -1,35 +1,31 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../components/ConfirmDialog';
-import { useTranslator } from '../translations/TranslatorContext';
+import { DiscardDialog } from '../components/DiscardDialog';
 
 interface DiscardGuard {
   /** Render it inside the screen. */
   discardDialog: ReactElement | null;
-  /** Goes back without asking, as after a save. */
-  closeScreen: () => void;
+  /** Leaves without asking, as after a save: calls `navigate`, by default `goBack`. Only the first call has an effect. */
+  closeScreen: (navigate?: () => void) => void;
 }
 
 /** Asks before the screen is left while `hasChanges`. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
-  const { translate } = useTranslator();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  const [isClosing, setIsClosing] = useState(false);
-  usePreventRemove(hasChanges && !isClosing, ({ data }) => setPendingAction(data.action));
-  useEffect(() => {
-    if (isClosing) navigation.goBack();
-  }, [isClosing, navigation]);
+  // `navigate` waits for one render, in which the guard is switched off.
+  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
+  usePreventRemove(hasChanges && !exit, ({ data }) => setPendingAction(data.action));
+  useEffect(() => exit?.navigate(), [exit]);
 
   const discardDialog = pendingAction && (
-    <ConfirmDialog
-      title={translate('setup.discard.title')}
-      message={translate('setup.discard.message')}
-      confirmLabel={translate('setup.discard.confirm')}
-      isDestructive
-      onConfirm={() => navigation.dispatch(pendingAction)}
-      onCancel={() => setPendingAction(null)}
+    <DiscardDialog
+      onDiscard={() => navigation.dispatch(pendingAction)}
+      onKeep={() => setPendingAction(null)}
     />
   );
-  return { discardDialog, closeScreen: () => setIsClosing(true) };
+  return {
+    discardDialog,
+    closeScreen: (navigate = navigation.goBack) => setExit((current) => current ?? { navigate }),
+  };
 }

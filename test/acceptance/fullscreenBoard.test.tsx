@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ScreenStackItem } from 'react-native-screens';
 import { FakeDevice } from '../fakes/FakeDevice';
 import {
   pressButtons,
@@ -65,4 +66,21 @@ test('in tap-to-score mode a tap scores for that side', async () => {
   await turnToLandscape();
   await tapRightHalf();
   expect(readBoardScores('fullscreen-board')).toEqual(['0', '1']);
+});
+
+describe("Android's navigation bar", () => {
+  const isBarHidden = () => screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.navigationBarHidden;
+
+  test('is hidden on the fullscreen board', async () => {
+    await resumeMatch(new MatchDriver('basketball'));
+    await turnToLandscape();
+    expect(isBarHidden()).toBe(true);
+  });
+
+  test('returns with Control', async () => {
+    await resumeMatch(new MatchDriver('basketball'));
+    await turnToLandscape();
+    await turnUpright();
+    expect(isBarHidden()).toBe(false);
+  });
 });

@@ -83,6 +83,8 @@ export function findVisible(page: Page, testId: string) {
   return page.getByTestId(testId).filter({ visible: true }).first();
 }
 
+/** Presses the element with each of `testIds`, in order, on the top screen or dialog. */
 export async function clickButtons(page: Page, ...testIds: string[]) {
-  for (const testId of testIds) await findVisible(page, testId).click();
+  for (const testId of testIds)
+    await page.locator(`[data-testid="${testId}"]:visible:not([aria-hidden=true] *)`).first().click();
 }

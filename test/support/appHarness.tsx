@@ -11,6 +11,9 @@ import { seedStorage, type StorageSeed } from './seedStorage';
 
 type BoardName = 'preview-board' | 'fullscreen-board' | 'external-board';
 
+/** Query options that also find what a dialog hides from screen readers. */
+export const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
 const TICK_MS = 100;
 /** Timers run for at most this long in one `advanceTime`, which is enough for any redraw or animation. */
 const MAX_TIMER_ADVANCE_MS = 5000;
@@ -89,9 +92,9 @@ export async function resumeMatch(driver: MatchDriver, device = new FakeDevice()
   return device;
 }
 
-/** The text of the element with `testId` inside a board. */
+/** The text of the element with `testId` inside a board, which a dialog may cover. */
 export function readBoardText(testId: string, board: BoardName = 'preview-board'): string {
-  return within(screen.getByTestId(board)).getByTestId(testId).props.children;
+  return within(screen.getByTestId(board, INCLUDE_HIDDEN)).getByTestId(testId, INCLUDE_HIDDEN).props.children;
 }
 
 export function readBoardScores(board: BoardName = 'preview-board') {

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { FakeDevice } from '../fakes/FakeDevice';
-import { launchApp, pressButtons, relaunchApp, typeText } from './appHarness';
+import { INCLUDE_HIDDEN, launchApp, pressButtons, relaunchApp, typeText } from './appHarness';
 import { createCompetitionSeed, type CompetitionDriver } from './CompetitionDriver';
 
 /** Launches with the driver's competition stored, and opens it. */
@@ -32,7 +32,7 @@ export async function pasteNames(names: string[]) {
 
 /** The text of each element with `testId`, on the phone or inside `containerTestId`. */
 export function readTexts(testId: string, containerTestId = 'competition-screen'): string[] {
-  return within(screen.getByTestId(containerTestId))
-    .queryAllByTestId(testId, { includeHiddenElements: true })
+  return within(screen.getByTestId(containerTestId, INCLUDE_HIDDEN))
+    .queryAllByTestId(testId, INCLUDE_HIDDEN)
     .map((element) => element.props.children);
 }

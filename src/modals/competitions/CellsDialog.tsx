@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog } from '../../components/Dialog';
 import { DialogActions } from '../../components/DialogActions';
 import { TextField } from '../../components/TextField';
+import { useDraft } from '../../components/useDraft';
 import { formatCellValue, parseCellValue, type ValueKind } from '../../domain/competitions/cellValues';
 import type { Cell } from '../../domain/competitions/entry';
 import { getItem, replaceItem } from '../../domain/core/arrays';
@@ -33,7 +34,11 @@ export function CellsDialog({
   onClose,
 }: CellsDialogProps): ReactElement {
   const { translate } = useTranslator();
-  const [texts, setTexts] = useState(() =>
+  const {
+    draft: texts,
+    setDraft: setTexts,
+    hasChanges,
+  } = useDraft(() =>
     fields.map(({ cell }) => (cell.value === null ? '' : formatCellValue(cell.value, valueKind))),
   );
   const [showsErrors, setShowsErrors] = useState(false);
@@ -49,7 +54,7 @@ export function CellsDialog({
     <Dialog
       title={title}
       onClose={onClose}
-      closesOnBackdrop={false}
+      hasChanges={hasChanges}
       actions={
         <DialogActions confirmLabel={translate('common.save')} onConfirm={saveCells} onCancel={onClose} />
       }

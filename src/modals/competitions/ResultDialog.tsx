@@ -10,6 +10,7 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { sharedStyles } from '../../components/sharedStyles';
 import { TeamBadge } from '../../components/TeamBadge';
 import { TextField } from '../../components/TextField';
+import { useDraft } from '../../components/useDraft';
 import type { Competition } from '../../domain/competitions/competition';
 import type { EntryAction } from '../../domain/competitions/entry';
 import type { Fixture } from '../../domain/competitions/fixture';
@@ -41,7 +42,7 @@ export function ResultDialog({
 }: ResultDialogProps): ReactElement {
   const translator = useTranslator();
   const { translate, translateLabel } = translator;
-  const [draft, setDraft] = useState(() => createResultDraft(fixture));
+  const { draft, setDraft, hasChanges } = useDraft(() => createResultDraft(fixture));
   const [showsErrors, setShowsErrors] = useState(false);
   const { scoreErrors, needsWinner, isValid, action } = evaluateResultDraft(fixture, draft);
   const teams = fixture.slots.map((slot) => getItem(competition.participants, Number(slot)).teamSnapshot);
@@ -94,7 +95,7 @@ export function ResultDialog({
     <Dialog
       title={formatFixtureStage(fixture, translator)}
       onClose={onClose}
-      closesOnBackdrop={false}
+      hasChanges={hasChanges}
       actions={
         <DialogActions confirmLabel={translate('common.save')} onConfirm={saveResult} onCancel={onClose} />
       }

@@ -31,7 +31,7 @@ export function SingleFieldDialog({
     <Dialog
       title={title}
       onClose={onClose}
-      closesOnBackdrop={false}
+      hasChanges={text !== initialText}
       actions={
         <DialogActions confirmLabel={translate('common.save')} onConfirm={saveText} onCancel={onClose} />
       }

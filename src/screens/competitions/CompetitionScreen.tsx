@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CompetitionBoard } from '../../boards/competitions/CompetitionBoard';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -52,7 +52,7 @@ function OpenCompetition(loaded: LoadedCompetition): ReactElement {
   // The screen stays mounted behind the fullscreen board, so that turning the phone loses no typed result.
   return (
     <>
-      <View style={isFullscreen ? styles.hidden : sharedStyles.fill}>
+      <View style={isFullscreen ? sharedStyles.hidden : sharedStyles.fill}>
         <Screen
           title={name}
           actions={<BoardHeaderActions onEnterFullscreen={enterFullscreen} />}
@@ -86,5 +86,3 @@ export function CompetitionScreen({ route }: ScreenProps<'Competition'>): ReactE
     </CompetitionLoader>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

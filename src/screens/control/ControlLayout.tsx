@@ -15,14 +15,25 @@ const BAR_HEIGHT = UNDO_BAR_HEIGHT + CONTROL_GAP;
 
 interface ControlLayoutProps {
   session: MatchSession;
+  /** False behind the fullscreen board, where the preview is left out. */
+  isVisible: boolean;
   header: ReactNode;
   /** End Match, once the rules have decided the match. As high as `undoBar`, and out of reach of a late scoring tap. */
   resultBar: ReactNode;
   undoBar: ReactNode;
 }
 
-/** Upright, the preview is above the panel and takes the height that the panel leaves. In landscape they are side by side. */
-export function ControlLayout({ session, header, resultBar, undoBar }: ControlLayoutProps): ReactElement {
+/**
+ * Upright, the preview is above the panel and takes the height that the panel leaves. In landscape they are side by side.
+ * Both layouts hold the panel in a `ScrollView` with one `key`, so that a rotation keeps its open dialog and typed digits.
+ */
+export function ControlLayout({
+  session,
+  isVisible,
+  header,
+  resultBar,
+  undoBar,
+}: ControlLayoutProps): ReactElement {
   const { width, height } = useWindowSize();
   const insets = useSafeAreaInsets();
   const {
@@ -43,16 +54,19 @@ export function ControlLayout({ session, header, resultBar, undoBar }: ControlLa
         <View style={styles.column}>
           {header}
           <View style={[sharedStyles.fill, styles.previewFrame]}>
-            <BoardPreview
-              session={session}
-              width={columnWidth}
-              height={Math.min(columnWidth * 0.75, freeHeight - CONTROL_GAP)}
-            />
+            {isVisible && (
+              <BoardPreview
+                session={session}
+                width={columnWidth}
+                height={Math.min(columnWidth * 0.75, freeHeight - CONTROL_GAP)}
+              />
+            )}
           </View>
           {resultBar}
           {undoBar}
         </View>
         <ScrollView
+          key="panel"
           style={sharedStyles.fill}
           contentContainerStyle={[styles.landscapePanel, { minHeight, paddingTop: insets.top + CONTROL_GAP }]}
         >
@@ -70,12 +84,20 @@ export function ControlLayout({ session, header, resultBar, undoBar }: ControlLa
     <View style={[styles.page, styles.column, { paddingBottom }]}>
       <View>
         {header}
-        {!hidesPreview && <BoardPreview session={session} width={width} height={previewHeight} />}
+        {isVisible && !hidesPreview && (
+          <BoardPreview session={session} width={width} height={previewHeight} />
+        )}
       </View>
       {resultBar}
-      <View style={styles.column} testID="control-panel">
+      <ScrollView
+        key="panel"
+        scrollEnabled={false}
+        style={sharedStyles.fill}
+        contentContainerStyle={styles.column}
+        testID="control-panel"
+      >
         <Panel session={session} />
-      </View>
+      </ScrollView>
       {undoBar}
     </View>
   );

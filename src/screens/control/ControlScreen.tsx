@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
+import { View } from 'react-native';
 import { Header } from '../../components/Header';
+import { ModalHost } from '../../components/ModalHost';
+import { sharedStyles } from '../../components/sharedStyles';
 import { useStableCallback } from '../../components/useStableCallback';
 import { ControlCommandsContext, ControlSessionContext } from '../../controls/ControlContext';
 import { ButtonRow } from '../../controls/parts/ButtonRow';
@@ -79,20 +81,27 @@ const MatchControl = memo(function MatchControl({ session, navigation }: MatchCo
     />
   );
 
+  // Control stays mounted behind the fullscreen board, so that turning the phone loses nothing entered in a dialog.
+  const { isFullscreen } = fullscreen;
   return (
     <ControlCommandsContext value={commands}>
       <ControlSessionContext value={session}>
-        {fullscreen.isFullscreen ? (
-          <FullscreenMatch session={session} onExit={fullscreen.exitFullscreen} />
-        ) : (
-          <Portal.Host>
-            <ControlLayout session={session} header={header} resultBar={resultBar} undoBar={undoBar} />
-            {session.match.playerCreditOn && <PlayerCreditHost session={session} />}
+        <View style={isFullscreen ? sharedStyles.hidden : sharedStyles.fill}>
+          <ModalHost>
+            <ControlLayout
+              session={session}
+              isVisible={!isFullscreen}
+              header={header}
+              resultBar={resultBar}
+              undoBar={undoBar}
+            />
+            {session.match.playerCreditOn && !isFullscreen && <PlayerCreditHost session={session} />}
             {dialog && (
               <ControlDialogs session={session} dialog={dialog} onChange={setDialog} onEndMatch={endMatch} />
             )}
-          </Portal.Host>
-        )}
+          </ModalHost>
+        </View>
+        {isFullscreen && <FullscreenMatch session={session} onExit={fullscreen.exitFullscreen} />}
       </ControlSessionContext>
     </ControlCommandsContext>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { NameField } from '../../../components/NameField';
@@ -54,14 +54,10 @@ export function CompetitionForm({
   const [question, setQuestion] = useState<Question | null>(null);
   const isStarted = editing?.isStarted ?? false;
 
-  // Leaving waits for one render, in which the discard guard is switched off.
-  const [exit, setExit] = useState<{ leaveScreen: () => void } | null>(null);
-  const { discardDialog } = useDiscardGuard(
-    !exit && (competition !== initialCompetition || draft.newName !== ''),
+  const { discardDialog, closeScreen } = useDiscardGuard(
+    competition !== initialCompetition || draft.newName !== '',
   );
-  useEffect(() => exit?.leaveScreen(), [exit]);
-  const submitCompetition = (valid: Competition): void =>
-    setExit(exit ?? { leaveScreen: () => onSubmit(valid) });
+  const submitCompetition = (valid: Competition): void => closeScreen(() => onSubmit(valid));
 
   function validateDraft(): void {
     const { data: edited } = competitionSchema.safeParse(draft.addNewName());
@@ -130,7 +126,7 @@ export function CompetitionForm({
           message={translate(`competitions.delete.${isTournament(competition) ? 'message' : 'gridMessage'}`)}
           confirmLabel={translate('common.delete')}
           isDestructive
-          onConfirm={() => setExit(exit ?? { leaveScreen: editing.onDelete })}
+          onConfirm={() => closeScreen(editing.onDelete)}
           onCancel={() => setQuestion(null)}
         />
       )}

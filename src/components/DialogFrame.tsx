@@ -1,0 +1,86 @@
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { colors, radii, spacing } from '../theme/tokens';
+import { useTranslator } from '../translations/TranslatorContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useKeyboardInset } from './KeyboardInsetProvider';
+import { ModalLayer } from './ModalHost';
+import { sharedStyles } from './sharedStyles';
+import { useWindowSize } from './WindowSizeProvider';
+
+const MAX_WIDTH = 480;
+
+export interface DialogFrameProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Buttons, each with `style={sharedStyles.fill}`, in a row below the content. */
+  actions?: ReactNode;
+  testID?: string;
+}
+
+/** Open while mounted. It sits at the bottom, within reach of the thumb and clear of the board. */
+export function DialogFrame({ title, onClose, children, actions, testID }: DialogFrameProps): ReactElement {
+  const { translate } = useTranslator();
+  // On iOS Paper applies `maxWidth` to an inner view, which `alignSelf` does not centre.
+  const width = Math.min(useWindowSize().width - 2 * spacing.sm, MAX_WIDTH);
+  const keyboardInset = useKeyboardInset();
+  // A focused field of the covered screen would keep receiving keystrokes.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <ModalLayer>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={translate('common.close')}
+        style={[styles.placement, { paddingBottom: keyboardInset + spacing.sm }]}
+        contentContainerStyle={[styles.surface, { width }]}
+      >
+        <View role="dialog" aria-label={title} style={styles.card} testID={testID}>
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="heading" style={sharedStyles.fill}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              color={colors.body}
+              accessibilityLabel={translate('common.close')}
+              onPress={onClose}
+              testID="dialog-close-button"
+            />
+          </View>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {actions ? <View style={styles.actions}>{actions}</View> : null}
+        </View>
+      </Modal>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  placement: { justifyContent: 'flex-end', padding: spacing.sm },
+  surface: { flexShrink: 1, maxHeight: '100%', alignSelf: 'center' },
+  card: { flexShrink: 1, borderRadius: radii.scoring, backgroundColor: colors.card },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+});
