@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
@@ -34,6 +34,8 @@ interface PlayerCreditSheetProps {
   prompt: string;
   team: TeamSnapshot;
   candidates: readonly CreditCandidate[];
+  /** A further button in the header. */
+  headerAction?: ReactNode;
   onPickPlayer: (candidate: CreditCandidate) => void;
   onPickNumber: (number: number) => void;
   onSkip: () => void;
@@ -44,6 +46,7 @@ export function PlayerCreditSheet({
   prompt,
   team,
   candidates,
+  headerAction,
   onPickPlayer,
   onPickNumber,
   onSkip,
@@ -84,6 +87,7 @@ export function PlayerCreditSheet({
         >
           {digits ? translate('teams.credit.typedNumber', { digits }) : prompt}
         </AppText>
+        {headerAction}
         {candidates.length > 0 && (
           <IconButton
             icon={digits === null ? 'dialpad' : 'account-group'}
