@@ -10,6 +10,7 @@ import { SearchField } from '../components/SearchField';
 import { SegmentedTabs } from '../components/SegmentedTabs';
 import { SwitchRow } from '../components/SwitchRow';
 import { TeamBadge } from '../components/TeamBadge';
+import { useDraft } from '../components/useDraft';
 import { searchItems } from '../domain/core/textSearch';
 import type { TeamSnapshot } from '../domain/match/match';
 import type { SideDraft } from '../domain/teams/sideDraft';
@@ -53,7 +54,11 @@ export function SideDialog({
   const { translate } = useTranslator();
   const { teamSnapshot } = side;
   const selectedId = side.teamId ?? side.playerId;
-  const [name, setName] = useState(teamSnapshot.name === defaultName ? '' : teamSnapshot.name);
+  const {
+    draft: name,
+    setDraft: setName,
+    hasChanges: hasTypedName,
+  } = useDraft(teamSnapshot.name === defaultName ? '' : teamSnapshot.name);
   const [tab, setTab] = useState(savedSides.length > 0 && (selectedId || name === '') ? 'saved' : 'typed');
   const [colorPrimary, setColorPrimary] = useState(teamSnapshot.colorPrimary);
   const [shouldSave, setShouldSave] = useState(false);
@@ -84,7 +89,7 @@ export function SideDialog({
     <Dialog
       title={defaultName}
       onClose={onClose}
-      closesOnBackdrop={tab === 'saved'}
+      hasChanges={hasTypedName}
       actions={tab === 'typed' && actions}
       testID="side-dialog"
     >

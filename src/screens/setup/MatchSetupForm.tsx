@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { sharedStyles } from '../../components/sharedStyles';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useDraft } from '../../components/useDraft';
 import type { Match } from '../../domain/match/match';
 import type { SportDef } from '../../domain/sports/sportDef';
+import { areRulesEqual } from '../../domain/sports/sportRules';
 import { refreshSide } from '../../domain/teams/sideDraft';
 import { ThemePicker } from '../../listItems/ThemePicker';
 import { useAppStore, useStores } from '../../stores/StoresContext';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { AppNavigation } from '../navigation';
+import { useDiscardGuard } from '../useDiscardGuard';
 import { RulesSection } from './RulesSection';
 import { resizeChoices, resolveSides, type SideChoice } from './defaultSides';
 import { SidesSection } from './SidesSection';
@@ -30,21 +33,26 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
   const { translate, translateLabel } = translator;
   const stores = useStores();
   const settings = useAppStore('settings', (state) => state.settings);
-  const [choices, setChoices] = useState<SideChoice[]>(() => {
+  const {
+    draft: choices,
+    setDraft: setChoices,
+    hasChanges: haveSidesChanged,
+  } = useDraft<SideChoice[]>(() => {
     const { teams, players } = stores.teams.getState();
     return (
       template?.sides.map((side) => refreshSide(side, teams, players)) ??
       resizeChoices([], sport.sides.defaultCount)
     );
   });
-  const [rules, setRules] = useState(template?.rulesSnapshot ?? sport.defaultRules);
+  const initialRules = template?.rulesSnapshot ?? sport.defaultRules;
+  const [rules, setRules] = useState(initialRules);
   const [themeId, setThemeId] = useState(template?.themeId ?? settings.defaultThemeId);
   const [playerCreditOn, setPlayerCreditOn] = useState(template?.playerCreditOn ?? false);
-  const hasStarted = useRef(false);
+  const { discardDialog, closeScreen } = useDiscardGuard(
+    haveSidesChanged || !areRulesEqual(sport, rules, initialRules),
+  );
 
   function startMatch(): void {
-    if (hasStarted.current) return;
-    hasStarted.current = true;
     const sides = resolveSides(sport.sides, choices, translator).map((side, sideIndex) => ({
       ...side,
       sideIndex,
@@ -75,7 +83,7 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
     <Button
       icon="play"
       label={translate('setup.match.start')}
-      onPress={startMatch}
+      onPress={() => closeScreen(startMatch)}
       style={sharedStyles.fill}
       testID="start-match-button"
     />
@@ -110,6 +118,7 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
           />
         </Card>
       )}
+      {discardDialog}
     </Screen>
   );
 }
