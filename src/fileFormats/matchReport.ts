@@ -52,7 +52,7 @@ export interface MatchReport {
   headToHead: [home: ReportSide, away: ReportSide] | null;
   periodHeadings: string[];
   tallyHeadings: string[];
-  /** The sides that have credited players, each with its highest first tally first. */
+  /** The sides that have a line-up or credited players, each with its highest first tally first. */
   playerGroups: { side: ReportSide; players: ReportPlayer[] }[];
   facts: ReportFact[];
 }

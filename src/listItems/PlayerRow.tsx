@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
@@ -11,10 +11,11 @@ interface PlayerRowProps {
   player: PlayerSnapshot;
   /** Absent in a preview. */
   onPress?: () => void;
+  trailing?: ReactNode;
   testID?: string;
 }
 
-export function PlayerRow({ player, onPress, testID }: PlayerRowProps): ReactElement {
+export function PlayerRow({ player, onPress, trailing, testID }: PlayerRowProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.card} testID={testID}>
       <View style={styles.number}>
@@ -32,6 +33,7 @@ export function PlayerRow({ player, onPress, testID }: PlayerRowProps): ReactEle
         </AppText>
       </View>
       {onPress && <Icon name="pencil-outline" color={colors.caption} />}
+      {trailing}
     </Card>
   );
 }

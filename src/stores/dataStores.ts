@@ -15,13 +15,14 @@ export interface DataStores {
 }
 
 export function createDataStores(services: Services): DataStores {
-  const matches = createMatchesStore(services);
+  const matches = createMatchesStore(services, () => teams.getState().players);
   const competitions = createCompetitionsStore(services);
+  const teams = createTeamsStore(services, { matches, competitions });
   return {
     settings: createSettingsStore(services),
     matches,
     presets: createPresetsStore(services),
     competitions,
-    teams: createTeamsStore(services, { matches, competitions }),
+    teams,
   };
 }

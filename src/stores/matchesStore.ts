@@ -4,12 +4,14 @@ import type { Label } from '../domain/core/label';
 import { recordCorrection, type Correction } from '../domain/match/corrections';
 import { createMatch, type MatchSetup } from '../domain/match/createMatch';
 import { abandonMatch, reopenMatch } from '../domain/match/lifecycle';
-import { isInProgress } from '../domain/match/match';
+import { isInProgress, type LineUpPlayer } from '../domain/match/match';
 import { creditPlayer, type CreditedPlayer } from '../domain/match/playerCredit';
 import { applyExpiries, NOT_IN_PROGRESS, recordAction } from '../domain/match/recordAction';
 import type { ActionEnvironment, ActionResult, MatchSession } from '../domain/match/session';
 import { createMatchSummary, type MatchSummary } from '../domain/match/summary';
 import { redoLastUndo, undoLastEvent } from '../domain/match/undoRedo';
+import { createLineUp, toggleLineUpPlayer } from '../domain/teams/lineUp';
+import type { Player } from '../domain/teams/team';
 import { createMatchRepository } from '../storage/matchRepository';
 import type { Services } from './services';
 
@@ -32,8 +34,8 @@ interface MatchesState {
   readMatch(matchId: string): Promise<MatchSession | null>;
   /** Loads a match into `sessions`. Null when it is missing or unreadable. */
   openMatch(matchId: string): Promise<MatchSession | null>;
-  /** Returns the id of the new match. */
-  startMatch(setup: MatchSetup): string;
+  /** Returns the id of the new match. With player credit on, its line-up is each roster without `absentIds`. */
+  startMatch(setup: MatchSetup, absentIds?: readonly string[]): string;
   /** Stores an imported or restored match. Its id must be unused, or its log must extend the stored one. */
   addMatch(session: MatchSession): void;
   deleteMatch(matchId: string): void;
@@ -48,6 +50,7 @@ interface MatchesState {
 
   applyExpiries(matchId: string): void;
   creditPlayer(matchId: string, seq: number, player: CreditedPlayer): void;
+  toggleLineUpPlayer(matchId: string, player: LineUpPlayer): void;
   setVideoStart(matchId: string, videoStartEpochMs: number | undefined): void;
 }
 
@@ -61,7 +64,10 @@ function mergeSummaries(preferred: readonly MatchSummary[], others: readonly Mat
   );
 }
 
-export function createMatchesStore({ adapters, records, saveQueue }: Services): MatchesStore {
+export function createMatchesStore(
+  { adapters, records, saveQueue }: Services,
+  getPlayers: () => readonly Player[],
+): MatchesStore {
   const repository = createMatchRepository(records);
   const getEnvironment = (): ActionEnvironment => ({
     nowMs: adapters.time.getNowMs(),
@@ -165,8 +171,9 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
         return get().sessions[matchId] ?? null;
       },
 
-      startMatch(setup) {
-        const session = createMatch(setup, getEnvironment());
+      startMatch(setup, absentIds = []) {
+        const lineUp = setup.playerCreditOn ? createLineUp(setup.sides, getPlayers(), absentIds) : undefined;
+        const session = createMatch({ ...setup, lineUp }, getEnvironment());
         commitSession(session);
         return session.match.id;
       },
@@ -207,6 +214,11 @@ export function createMatchesStore({ adapters, records, saveQueue }: Services): 
       applyExpiries: (matchId) => updateSession(matchId, applyExpiries),
       creditPlayer: (matchId, seq, player) =>
         updateSession(matchId, (session) => creditPlayer(session, seq, player)),
+      toggleLineUpPlayer: (matchId, player) =>
+        updateSession(matchId, (session) => ({
+          ...session,
+          match: toggleLineUpPlayer(session.match, player),
+        })),
       setVideoStart: (matchId, videoStartEpochMs) =>
         updateSession(matchId, (session) => ({ ...session, match: { ...session.match, videoStartEpochMs } })),
     };

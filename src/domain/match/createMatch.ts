@@ -2,7 +2,7 @@ import type { SportId } from '../core/boardIds';
 import { createClock } from '../core/clock';
 import type { Rules } from '../engines/ruleFields';
 import { getSport } from '../sports/catalog';
-import { matchSchema, type MatchSide } from './match';
+import { matchSchema, type LineUpPlayer, type MatchSide } from './match';
 import { replayMatch } from './replay';
 import type { ActionEnvironment, MatchSession } from './session';
 
@@ -12,6 +12,7 @@ export interface MatchSetup {
   sides: readonly MatchSide[];
   themeId: string;
   playerCreditOn: boolean;
+  lineUp?: readonly LineUpPlayer[];
   competitionId?: string;
   fixtureId?: string;
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { SPORT_IDS } from '../core/boardIds';
 import { clockStateSchema } from '../core/clock';
-import { MAX_SIDE_COUNT } from '../core/events';
+import { MAX_SIDE_COUNT, playerSnapshotSchema } from '../core/events';
 import { colorSchema, crestFileNameSchema, epochMsSchema, idSchema, nameSchema } from '../core/fieldSchemas';
 import { getSport } from '../sports/catalog';
 
@@ -19,6 +19,12 @@ export const matchSideSchema = z.object({
   /** The saved individual player who is this side. */
   playerId: idSchema.optional(),
   teamSnapshot: teamSnapshotSchema,
+});
+
+export const lineUpPlayerSchema = z.object({
+  playerId: idSchema,
+  playerSnapshot: playerSnapshotSchema,
+  sideIndex: z.int(),
 });
 
 /** The fields that a match and its summary share. */
@@ -42,6 +48,8 @@ export const matchSchema = matchHeaderSchema
     clock: clockStateSchema,
     /** The wall time at position 0:00 of the organiser's recording. */
     videoStartEpochMs: epochMsSchema.optional(),
+    /** The team players who took part. A credited player took part whether listed or not. */
+    lineUp: z.array(lineUpPlayerSchema).optional(),
   })
   .superRefine((match, context) => {
     const { engine, sides } = getSport(match.sportId);
@@ -60,6 +68,7 @@ export const matchSchema = matchHeaderSchema
 
 export type TeamSnapshot = z.infer<typeof teamSnapshotSchema>;
 export type MatchSide = z.infer<typeof matchSideSchema>;
+export type LineUpPlayer = z.infer<typeof lineUpPlayerSchema>;
 export type MatchHeader = z.infer<typeof matchHeaderSchema>;
 export type Match = z.infer<typeof matchSchema>;
 

@@ -61,7 +61,7 @@ function findCreditedPlayer(
 }
 
 /** The tallies of each credited player over the counted events, in order of first credit. */
-export function getPlayerLines(session: MatchSession): PlayerLine[] {
+export function getCreditedLines(session: MatchSession): PlayerLine[] {
   const hasIndividualPlayer = session.match.sides.some((side) => side.playerId !== undefined);
   const lines = new Map<string, PlayerLine>();
   for (const step of session.steps) {
@@ -76,4 +76,13 @@ export function getPlayerLines(session: MatchSession): PlayerLine[] {
       line.tallies[name] = (line.tallies[name] ?? 0) + amount;
   }
   return [...lines.values()];
+}
+
+/** The credited players, then the rest of the line-up. Nobody has played a match in which nothing happened. */
+export function getPlayerLines(session: MatchSession): PlayerLine[] {
+  const creditedLines = getCreditedLines(session);
+  if (session.steps.every(({ event }) => event.type === 'match_end')) return creditedLines;
+  const creditedIds = new Set(creditedLines.map(({ playerId }) => playerId));
+  const uncreditedPlayers = (session.match.lineUp ?? []).filter(({ playerId }) => !creditedIds.has(playerId));
+  return [...creditedLines, ...uncreditedPlayers.map((player) => ({ ...player, tallies: {} }))];
 }

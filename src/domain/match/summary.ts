@@ -1,7 +1,5 @@
 import * as z from 'zod';
-import { playerSnapshotSchema } from '../core/events';
-import { idSchema } from '../core/fieldSchemas';
-import { matchHeaderSchema } from './match';
+import { lineUpPlayerSchema, matchHeaderSchema } from './match';
 import { END_REASONS, getMatchOutcome } from './outcome';
 import { getPlayerLines } from './playerCredit';
 import type { MatchSession } from './session';
@@ -12,14 +10,7 @@ export const matchSummarySchema = matchHeaderSchema.extend({
   scoreTexts: z.array(z.string()),
   winnerSideIndex: z.int().nullable(),
   endReason: z.enum(END_REASONS).nullable(),
-  playerLines: z.array(
-    z.object({
-      playerId: idSchema,
-      playerSnapshot: playerSnapshotSchema,
-      sideIndex: z.int(),
-      tallies: z.record(z.string(), z.number()),
-    }),
-  ),
+  playerLines: z.array(lineUpPlayerSchema.extend({ tallies: z.record(z.string(), z.number()) })),
 });
 
 export type MatchSummary = z.infer<typeof matchSummarySchema>;

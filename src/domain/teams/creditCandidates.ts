@@ -1,9 +1,10 @@
 import { isUndoOrRedo } from '../core/undo';
 import type { PlayerCredit } from '../engines/engine';
-import type { MatchSide } from '../match/match';
-import { getPlayerLines, getStepCredit, type CreditedPlayer } from '../match/playerCredit';
+import type { LineUpPlayer, MatchSide } from '../match/match';
+import { getCreditedLines, getStepCredit, type CreditedPlayer } from '../match/playerCredit';
 import { findStep, isRetroactive } from '../match/replay';
 import type { MatchSession, ReplayStep } from '../match/session';
+import { isTeamSide } from './lineUp';
 import { comparePlayers } from './roster';
 import type { Player } from './team';
 
@@ -25,17 +26,24 @@ function findPreviousPlayerId(session: MatchSession, step: ReplayStep): string |
   return isSameKind ? previous.playerId : undefined;
 }
 
-/** `roster`, and the side's other players who were credited in this match, in shirt-number order. */
+/**
+ * `roster`, and the side's other players who were credited in this match, in shirt-number order. Those whom
+ * the side's line-up leaves out come last.
+ */
 export function getCreditCandidates(
   session: MatchSession,
   step: ReplayStep,
   credit: PlayerCredit,
   roster: readonly Player[],
 ): CreditCandidate[] {
-  const lines = getPlayerLines(session).filter((line) => line.sideIndex === credit.sideIndex);
+  const isOnSide = ({ sideIndex }: LineUpPlayer): boolean => sideIndex === credit.sideIndex;
+  const lines = getCreditedLines(session).filter(isOnSide);
   const talliesById = new Map(lines.map((line) => [line.playerId, line.tallies]));
   const snapshotsById = new Map(lines.map((line) => [line.playerId, line.playerSnapshot]));
   for (const { id, name, number } of roster) snapshotsById.set(id, { name, number });
+  const lineUpIds = new Set(session.match.lineUp?.filter(isOnSide).map(({ playerId }) => playerId));
+  const isAbsent = ({ playerId }: CreditedPlayer): boolean =>
+    lineUpIds.size > 0 && !lineUpIds.has(playerId) && !talliesById.has(playerId);
   const suggestedId = credit.suggestsPreviousPlayer ? findPreviousPlayerId(session, step) : undefined;
   return [...snapshotsById]
     .map(([playerId, playerSnapshot]) => {
@@ -48,7 +56,11 @@ export function getCreditCandidates(
         isSuggested: playerId === suggestedId,
       };
     })
-    .sort((first, second) => comparePlayers(first.playerSnapshot, second.playerSnapshot));
+    .sort(
+      (first, second) =>
+        Number(isAbsent(first)) - Number(isAbsent(second)) ||
+        comparePlayers(first.playerSnapshot, second.playerSnapshot),
+    );
 }
 
 interface PendingCredit {
@@ -64,8 +76,5 @@ export function findPendingCredit(session: MatchSession): PendingCredit | null {
   const step = findStep(session, event.seq);
   const credit = step && getStepCredit(session, step);
   const side = credit && session.match.sides[credit.sideIndex];
-  if (!step || !credit || !side) return null;
-  const isIndividual =
-    side.playerId !== undefined || (session.sport.sides.kind !== 'team' && side.teamId === undefined);
-  return isIndividual ? null : { step, credit, side };
+  return step && credit && side && isTeamSide(session.sport, side) ? { step, credit, side } : null;
 }

@@ -11,7 +11,7 @@ export interface PlayerTotal {
   /** The side of the player's newest match. */
   teamSnapshot: TeamSnapshot;
   isIndividual: boolean;
-  /** Matches in which the player was credited with an event, or was a side. */
+  /** Matches in which the player was in the line-up, was credited with an event, or was a side. */
   matchCount: number;
   tallies: Record<string, number>;
 }
@@ -26,7 +26,7 @@ export interface SportTotals {
 /** `matchCount` and `name`, or a tally as `tally:<name>`. */
 export type TotalsSortKey = 'name' | 'matchCount' | `tally:${string}`;
 
-/** The credited players, and the individual players who were a side without being credited. */
+/** The players with a line, and the individual players who were a side without being credited. */
 function getAppearances(summary: MatchSummary): MatchSummary['playerLines'] {
   const uncreditedLines = summary.sides.flatMap(({ playerId, sideIndex, teamSnapshot }) =>
     playerId === undefined || summary.playerLines.some((line) => line.playerId === playerId)

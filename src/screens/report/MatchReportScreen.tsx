@@ -122,7 +122,7 @@ function LoadedReport({ session, navigation, onDelete }: LoadedReportProps): Rea
           <ReportActions session={session} onOpenDialog={setDialog} />
         </>
       )}
-      {tab === 'players' && <PlayersTab report={report} />}
+      {tab === 'players' && <PlayersTab session={session} report={report} />}
       {tab === 'rules' && <RulesTab session={session} />}
       {dialog && (
         <ReportDialogs

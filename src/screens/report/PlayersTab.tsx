@@ -2,46 +2,63 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { sharedStyles } from '../../components/sharedStyles';
 import { EmptyState } from '../../components/EmptyState';
+import { sharedStyles } from '../../components/sharedStyles';
 import { TeamBadge } from '../../components/TeamBadge';
+import type { MatchSide } from '../../domain/match/match';
+import type { MatchSession } from '../../domain/match/session';
 import type { MatchReport } from '../../fileFormats/matchReport';
 import { useTranslator } from '../../translations/TranslatorContext';
+import { LineUpButton } from './LineUpButton';
 import { ReportTable } from './ReportTable';
 
-export function PlayersTab({
-  report: { playerGroups, tallyHeadings },
-}: {
+interface PlayersTabProps {
+  session: MatchSession;
   report: MatchReport;
-}): ReactElement {
+}
+
+/** A card for each side that has players in the report, or a saved team whose line-up can be set. */
+export function PlayersTab({
+  session,
+  report: { playerGroups, tallyHeadings },
+}: PlayersTabProps): ReactElement {
   const { translate } = useTranslator();
-  if (playerGroups.length === 0) {
+
+  function renderSide(side: MatchSide): ReactElement | null {
+    const group = playerGroups.find((other) => other.side.sideIndex === side.sideIndex);
+    if (!group && side.teamId === undefined) return null;
     return (
-      <EmptyState
-        icon="account-group-outline"
-        title={translate('report.players.emptyTitle')}
-        message={translate('report.players.emptyMessage')}
-      />
-    );
-  }
-  return (
-    <>
-      {playerGroups.map(({ side, players }) => (
-        <Card key={side.sideIndex}>
-          <View style={sharedStyles.row}>
-            <TeamBadge team={side.team} size={28} />
+      <Card key={side.sideIndex}>
+        <View style={sharedStyles.row}>
+          <TeamBadge team={side.teamSnapshot} size={28} />
+          <View style={[sharedStyles.row, sharedStyles.fill]}>
             <AppText role="heading" variant="title" style={sharedStyles.shrink}>
-              {side.name}
+              {side.teamSnapshot.name}
             </AppText>
           </View>
+          <LineUpButton session={session} side={side} />
+        </View>
+        {group ? (
           <ReportTable
             nameHeading={translate('report.players.player')}
             headings={tallyHeadings}
-            rows={players.map(({ name, tallies }) => ({ name, cells: tallies }))}
+            rows={group.players.map(({ name, tallies }) => ({ name, cells: tallies }))}
             testID={`report-players-${side.sideIndex}`}
           />
-        </Card>
-      ))}
-    </>
+        ) : (
+          <AppText variant="caption">{translate('report.players.emptyTitle')}</AppText>
+        )}
+      </Card>
+    );
+  }
+
+  const cards = session.match.sides.map(renderSide);
+  if (cards.some((card) => card !== null)) return <>{cards}</>;
+  return (
+    <EmptyState
+      icon="account-group-outline"
+      title={translate('report.players.emptyTitle')}
+      message={translate('report.players.emptyMessage')}
+    />
   );
 }

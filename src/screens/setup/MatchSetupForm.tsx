@@ -7,6 +7,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { sharedStyles } from '../../components/sharedStyles';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useDraft } from '../../components/useDraft';
+import { replaceItem } from '../../domain/core/arrays';
 import type { Match } from '../../domain/match/match';
 import type { SportDef } from '../../domain/sports/sportDef';
 import { areRulesEqual } from '../../domain/sports/sportRules';
@@ -16,6 +17,7 @@ import { useAppStore, useStores } from '../../stores/StoresContext';
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { AppNavigation } from '../navigation';
 import { useDiscardGuard } from '../useDiscardGuard';
+import { LineUpRows } from './LineUpRows';
 import { RulesSection } from './RulesSection';
 import { resizeChoices, resolveSides, type SideChoice } from './defaultSides';
 import { SidesSection } from './SidesSection';
@@ -48,18 +50,19 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
   const [rules, setRules] = useState(initialRules);
   const [themeId, setThemeId] = useState(template?.themeId ?? settings.defaultThemeId);
   const [playerCreditOn, setPlayerCreditOn] = useState(template?.playerCreditOn ?? false);
+  const [absentIds, setAbsentIds] = useState<string[]>([]);
   const { discardDialog, closeScreen } = useDiscardGuard(
-    haveSidesChanged || !areRulesEqual(sport, rules, initialRules),
+    haveSidesChanged || absentIds.length > 0 || !areRulesEqual(sport, rules, initialRules),
   );
+  const sides = resolveSides(sport.sides, choices, translator).map((side, sideIndex) => ({
+    ...side,
+    sideIndex,
+  }));
 
   function startMatch(): void {
-    const sides = resolveSides(sport.sides, choices, translator).map((side, sideIndex) => ({
-      ...side,
-      sideIndex,
-    }));
     const matchId = stores.matches
       .getState()
-      .startMatch({ sportId: sport.id, rules, sides, themeId, playerCreditOn });
+      .startMatch({ sportId: sport.id, rules, sides, themeId, playerCreditOn }, absentIds);
     const homeKey = navigation.getState().routes[0]?.key;
     navigation.reset({
       index: 1,
@@ -116,6 +119,15 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
             onChange={setPlayerCreditOn}
             testID="player-credit-switch"
           />
+          {playerCreditOn && (
+            <LineUpRows
+              sport={sport}
+              sides={sides}
+              absentIds={absentIds}
+              onAbsentIdsChange={setAbsentIds}
+              onSideChange={(sideIndex, choice) => setChoices(replaceItem(choices, sideIndex, choice))}
+            />
+          )}
         </Card>
       )}
       {discardDialog}

@@ -31,16 +31,19 @@ function createBlankTeam(id: string, nowMs: number, teamCount: number): Team {
 
 /** Edits a copy of the team and its roster. Nothing is stored before Save. */
 export function TeamEditorScreen({ route }: ScreenProps<'TeamEditor'>): ReactElement {
-  const { teamId } = route.params;
+  const { teamId, newTeam } = route.params;
   const translator = useTranslator();
   const { translate } = translator;
   const { createId, time } = useAdapters();
   const stores = useStores();
   const [initial] = useState(() => {
     const { teams, players } = stores.teams.getState();
-    const team =
-      teams.find(({ id }) => id === teamId) ?? createBlankTeam(createId(), time.getNowMs(), teams.length);
-    return { team, roster: getRoster(players, team.id) };
+    const savedTeam = teams.find(({ id }) => id === teamId);
+    const team = savedTeam ?? {
+      ...createBlankTeam(teamId ?? createId(), time.getNowMs(), teams.length),
+      ...newTeam,
+    };
+    return { team, roster: getRoster(players, team.id), isSaved: savedTeam !== undefined };
   });
   const [team, setTeam] = useState(initial.team);
   const [roster, setRoster] = useState(initial.roster);
@@ -102,8 +105,8 @@ export function TeamEditorScreen({ route }: ScreenProps<'TeamEditor'>): ReactEle
   );
   return (
     <Screen
-      title={translate(teamId === undefined ? 'teams.list.newTeam' : 'teams.editor.editTitle')}
-      actions={teamId !== undefined && deleteButton}
+      title={translate(initial.isSaved ? 'teams.editor.editTitle' : 'teams.list.newTeam')}
+      actions={initial.isSaved && deleteButton}
       footer={
         <Button
           label={translate('teams.editor.save')}

@@ -77,9 +77,11 @@ async function restoreMatch(
   const { readMatch, addMatch } = stores.matches.getState();
   const localSession = await readMatch(match.id);
   const videoStartEpochMs = localSession?.match.videoStartEpochMs ?? match.videoStartEpochMs;
+  const lineUp = localSession?.match.lineUp ?? match.lineUp;
   if (localSession && includesLog(localSession, session)) {
-    if (videoStartEpochMs === localSession.match.videoStartEpochMs) return false;
-    addMatch({ ...localSession, match: { ...localSession.match, videoStartEpochMs } });
+    const localMatch = localSession.match;
+    if (videoStartEpochMs === localMatch.videoStartEpochMs && lineUp === localMatch.lineUp) return false;
+    addMatch({ ...localSession, match: { ...localMatch, videoStartEpochMs, lineUp } });
     return true;
   }
   if (localSession && !includesLog(session, localSession)) {
@@ -88,7 +90,7 @@ async function restoreMatch(
   }
   const competitionId =
     localSession?.match.competitionId ?? copyIds.get(match.competitionId ?? '') ?? match.competitionId;
-  addMatch({ ...session, match: { ...match, videoStartEpochMs, competitionId } });
+  addMatch({ ...session, match: { ...match, videoStartEpochMs, lineUp, competitionId } });
   return true;
 }
 
