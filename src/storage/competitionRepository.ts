@@ -16,6 +16,11 @@ const headerRecordSchema = z.looseObject({
   entries: pageSchema,
 });
 
+/** The id of the competition whose header record has `key`; null for any other key. */
+export function parseCompetitionId(key: string): string | null {
+  return key.startsWith(COMPETITION_PREFIX) ? key.slice(COMPETITION_PREFIX.length) : null;
+}
+
 interface CompetitionRepository {
   /** Leaves out, and reports, each competition that is unreadable. */
   readCompetitions(): Promise<Competition[]>;

@@ -24,15 +24,21 @@ const matchRecordSchema = z.object({
   newestEvents: z.array(matchEventSchema),
 });
 
+const MATCH_PREFIX = 'match:';
 const STALE_PREFIX = 'staleSummary:';
 const SUMMARY_PREFIX = 'summary:';
 
-const getMatchKey = (matchId: string): string => `match:${matchId}`;
+const getMatchKey = (matchId: string): string => MATCH_PREFIX + matchId;
 const getPagePrefix = (matchId: string): string => `events:${matchId}:`;
 /** The padded creation time makes the keys sort by age, so launch can read the newest alone. */
 const getSummaryKey = (match: MatchHeader): string =>
   `${SUMMARY_PREFIX}${String(match.createdAt).padStart(14, '0')}:${match.id}`;
 const getLastKeyPart = (key: string): string => key.slice(key.lastIndexOf(':') + 1);
+
+/** The id of the match whose match record or summary has `key`; null for any other key. */
+export function parseMatchId(key: string): string | null {
+  return key.startsWith(MATCH_PREFIX) || key.startsWith(SUMMARY_PREFIX) ? getLastKeyPart(key) : null;
+}
 
 interface MatchIndex {
   /** Matches in progress, and matches whose last save was interrupted. */

@@ -15,10 +15,14 @@ export interface RecordStorage {
   reportUnreadable(key: string): void;
 }
 
-/** `onUnreadable` receives the key of each record that fails validation. Reading never changes a record. */
+/**
+ * `onUnreadable` receives the key of each record that fails validation, and `onReplaced` the keys of each
+ * successful write or removal. Reading never changes a record.
+ */
 export function createRecordStorage(
   storage: KeyValueStorage,
   onUnreadable: (key: string) => void,
+  onReplaced?: (keys: readonly string[]) => void,
 ): RecordStorage {
   function parseRecord<Data>(key: string, text: string, schema: z.ZodType<Data>): Data | null {
     try {
@@ -39,8 +43,15 @@ export function createRecordStorage(
         return typeof text === 'string' ? parseRecord(key, text, schema) : null;
       });
     },
-    writeRecord: (key, data) => storage.setItem(key, JSON.stringify({ schemaVersion: SCHEMA_VERSION, data })),
-    removeRecords: async (keys) => (keys.length === 0 ? undefined : storage.removeItems(keys)),
+    async writeRecord(key, data) {
+      await storage.setItem(key, JSON.stringify({ schemaVersion: SCHEMA_VERSION, data }));
+      onReplaced?.([key]);
+    },
+    async removeRecords(keys) {
+      if (keys.length === 0) return;
+      await storage.removeItems(keys);
+      onReplaced?.(keys);
+    },
     reportUnreadable: onUnreadable,
   };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
@@ -19,11 +19,11 @@ interface Status {
 /** The most urgent of: a failed save, a changed device clock, and unreadable records. */
 function useStatus(): Status | null {
   const { translate } = useTranslator();
-  const { saveQueue, clockMonitor } = useStores();
+  const { saveQueue, clockMonitor, unreadableData } = useStores();
   const hasSaveFailed = useAppStore('storageStatus', (state) => state.hasSaveFailed);
-  const unreadableCount = useAppStore('storageStatus', (state) => state.unreadableKeys.length);
+  const unreadableKeys = useAppStore('storageStatus', (state) => state.unreadableKeys);
+  const dismissedKeys = useAppStore('unreadableData', (state) => state.dismissedKeys);
   const hasDeviceClockChanged = useAppStore('clockMonitor', (state) => state.hasDeviceClockChanged);
-  const [acknowledgedCount, setAcknowledgedCount] = useState(0);
   if (hasSaveFailed) {
     return {
       tone: 'danger',
@@ -42,11 +42,11 @@ function useStatus(): Status | null {
       testID: 'clock-warning',
     };
   }
-  if (unreadableCount > acknowledgedCount) {
+  if (unreadableKeys.some((key) => !dismissedKeys.includes(key))) {
     return {
       ...warning,
       message: translate('common.status.unreadable'),
-      onAction: () => setAcknowledgedCount(unreadableCount),
+      onAction: unreadableData.getState().dismissWarning,
       testID: 'unreadable-warning',
     };
   }

@@ -16,6 +16,7 @@ import { colors } from '../../theme/tokens';
 import type { Translator } from '../../translations/translator';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useShareTask } from '../share/useShareTask';
+import { UnreadableDataRow } from './UnreadableDataRow';
 
 function formatByteCount(byteCount: number, { translate }: Translator): string {
   return byteCount < MEGABYTE
@@ -86,6 +87,7 @@ export function BackupSection(): ReactElement {
           onPress={() => void transfer.getState().pickFile(BACKUP_LIMITS)}
           testID="restore-backup-button"
         />
+        <UnreadableDataRow />
         <Divider />
         <StorageUsageRow />
       </Card>
