@@ -2,7 +2,7 @@ import type { MatchEvent, PlayerSnapshot } from '../domain/core/events';
 import { describeEvent } from '../domain/match/describeEvent';
 import type { MatchLogEntry } from '../domain/match/logEntries';
 import { getSideNames } from '../domain/match/match';
-import type { MatchSession } from '../domain/match/session';
+import type { MatchSession, ReplayStep } from '../domain/match/session';
 import { isolateForeignScript } from './bidirectionalText';
 import { formatClock, formatTimeOfDay } from './formatClock';
 import type { Translator } from './translator';
@@ -33,6 +33,11 @@ export function formatReversal(
   });
 }
 
+function formatStepScore({ sport: { engine }, rules }: MatchSession, step: ReplayStep): string {
+  const closingScore = step.event.type === 'set_score' ? null : engine.getClosingScore?.(step);
+  return (closingScore ?? engine.getRunningScore(step.after, rules).scoreTexts).join('–');
+}
+
 interface EntryText {
   title: string;
   /** The player and the event's effect; empty when it has neither. */
@@ -61,9 +66,7 @@ export function formatLogEntry(
   return {
     title: translator.translateLabel(title, sideNames),
     caption: captions.filter(Boolean).join(' · '),
-    score: showsScore
-      ? session.sport.engine.getRunningScore(step.after, session.rules).scoreTexts.join('–')
-      : null,
+    score: showsScore ? formatStepScore(session, step) : null,
     note: formatEntryNote({ event, step }, sideNames, translator),
   };
 }

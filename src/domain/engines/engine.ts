@@ -147,6 +147,8 @@ export interface Engine<EngineRules extends Rules = Rules, State = unknown> {
 
   getMatchResult(state: State, rules: EngineRules): MatchResult;
   getRunningScore(state: State, rules: EngineRules): RunningScore;
+  /** The score at which a scoring event closed a game, set, leg or frame, whose running score restarts. Otherwise null. */
+  getClosingScore?(transition: Transition<State>): readonly number[] | null;
   /** Present where the score alone decides the period, so that a correction can move later events to another one. */
   getPeriodIndex?(state: State, rules: EngineRules): number;
   /** The heading of a period in the Log: "Quarter 3", "Set 2". */

@@ -1,7 +1,7 @@
-import { createRange, sumItems } from '../../core/arrays';
+import { createRange, getItem, sumItems } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import { getLeaderIndex } from '../../core/sides';
-import type { Engine, MatchResult, RunningScore } from '../engine';
+import type { Engine, MatchResult, RunningScore, Transition } from '../engine';
 import { MAX_VISIT_TOTAL } from './dartboard';
 import { dartsActionSchema } from './dartsActions';
 import { getCorrectionChoices, getEventLabel, getPeriodLabel } from './dartsLabels';
@@ -51,6 +51,15 @@ function getRunningScore({ players }: DartsState): RunningScore {
   };
 }
 
+/** What each player had left when a checkout won the leg; null after any other throw. */
+function getClosingScore({ before, after }: Transition<DartsState>): number[] | null {
+  const { throwerIndex, players } = before;
+  const thrower = getItem(players, throwerIndex);
+  const { legCount, setCount } = getItem(after.players, throwerIndex);
+  if (legCount === thrower.legCount && setCount === thrower.setCount) return null;
+  return players.map((player, sideIndex) => (sideIndex === throwerIndex ? 0 : player.remaining));
+}
+
 /** The visit that `event` completes, or null. */
 function findCompletedVisit(event: MatchEvent, rules: DartsRules, before: DartsState): Visit | null {
   if (event.type !== 'score' && event.type !== 'bust') return null;
@@ -67,6 +76,7 @@ export const dartsEngine: Engine<DartsRules, DartsState> = {
   applyEvent,
   getMatchResult,
   getRunningScore,
+  getClosingScore,
   getPeriodLabel,
   getEventLabel,
   getRulesSummary,

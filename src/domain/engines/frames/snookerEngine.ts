@@ -87,6 +87,8 @@ export const snookerEngine: Engine<SnookerRules, SnookerState> = {
 
   getMatchResult,
   getRunningScore: (state) => getPointsRunningScore(state.frame),
+  getClosingScore: ({ before, after }) =>
+    after.completedFrames[before.completedFrames.length]?.points ?? null,
   getPeriodLabel: (periodIndex) => createFramesLabel('period.frame', { number: periodIndex + 1 }),
   getEventLabel: describeSnookerEvent,
   getRulesSummary: (rules) => [

@@ -126,6 +126,7 @@ export const rallySetsEngine: Engine<RallyRules, RallyState> = {
     const points = getDisplayedPoints(state, rules);
     return { scoreTexts: points.map(String), lead: getLead(points) };
   },
+  getClosingScore: ({ before, after }) => after.completedSets[before.completedSets.length] ?? null,
   getPeriodLabel: getSetLabel,
   getEventLabel,
   getRulesSummary,

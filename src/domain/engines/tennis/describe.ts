@@ -15,6 +15,12 @@ export function isGameWon({ before, after }: Transition<TennisState>): boolean {
   return after.gameServerIndex !== before.gameServerIndex;
 }
 
+/** The games of the set after a point that won a game; null after any other point. */
+export function getClosingScore({ before, after }: Transition<TennisState>): readonly number[] | null {
+  if (!isGameWon({ before, after })) return null;
+  return after.completedSets[before.completedSets.length]?.games ?? after.games;
+}
+
 function getPointCaption(
   transition: Transition<TennisState>,
   sideIndex: number,

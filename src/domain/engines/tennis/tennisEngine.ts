@@ -7,7 +7,14 @@ import { createBreak, getBreakCountdown } from '../sets/breaks';
 import { getLead } from '../sets/scorePairs';
 import { getPointType, tennisActionSchema } from './actions';
 import { applyPoint } from './applyPoint';
-import { describeSet, getEventLabel, getRulesSummary, isGameWon, isServeBreak } from './describe';
+import {
+  describeSet,
+  getClosingScore,
+  getEventLabel,
+  getRulesSummary,
+  isGameWon,
+  isServeBreak,
+} from './describe';
 import { getSetLabel, isAmericano, tennisRulesSchema, type TennisRules } from './rules';
 import { assignServe } from './serve';
 import { applySetScore, getScoreForm, validateSetScore } from './setScore';
@@ -106,6 +113,7 @@ export const tennisEngine: Engine<TennisRules, TennisState> = {
   applyEvent,
   getMatchResult,
   getRunningScore,
+  getClosingScore,
   getPeriodLabel: getSetLabel,
   getEventLabel,
   getRulesSummary,
