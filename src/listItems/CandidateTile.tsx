@@ -26,11 +26,13 @@ export function CandidateTile({
   candidate: CreditCandidate;
   onPress: () => void;
 }): ReactElement {
-  const { translate } = useTranslator();
-  const { playerId, playerSnapshot, foulCount, isOut, isSuggested } = candidate;
+  const { translate, translateLabel } = useTranslator();
+  const { playerId, playerSnapshot, foulCount, suggestion, quotaUse } = candidate;
   const { name, number } = playerSnapshot;
-  const suggestion = isSuggested ? translate('teams.credit.suggested') : null;
-  const status = isOut ? translate('teams.credit.out') : suggestion;
+  const isSuggested = suggestion !== null;
+  const isOut = candidate.isOut || (quotaUse !== null && quotaUse.count >= quotaUse.max);
+  const hint = suggestion ? translateLabel(suggestion) : quotaUse && `${quotaUse.count}/${quotaUse.max}`;
+  const status = candidate.isOut ? translate('teams.credit.out') : hint;
   const fouls = foulCount > 0 ? translate('teams.credit.fouls', { count: foulCount }) : null;
   const suggestedColor = isSuggested ? colors.accentText : undefined;
   const color = isOut ? colors.danger : suggestedColor;

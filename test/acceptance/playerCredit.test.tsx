@@ -9,10 +9,12 @@ import {
   resumeMatch,
   startNewMatch,
 } from '../support/appHarness';
+import { recordDeliveries } from '../support/cricketNotation';
 import { createSides, MatchDriver } from '../support/MatchDriver';
 import {
   createCreditedMatch,
   createTeamRecords,
+  createTeamSides,
   DANA,
   endMatch,
   HAWKS,
@@ -127,6 +129,66 @@ describe('the player sheet', () => {
     );
     const [first, second] = await readEvents(device);
     expect(second.playerId).toBe(first.playerId);
+  });
+});
+
+/** The Lions, who have the roster, are the away side. */
+function createAwayMatch(sportId, rules = {}) {
+  return new MatchDriver(sportId, { sides: createTeamSides(HAWKS, LIONS), playerCreditOn: true, rules });
+}
+
+describe('an own goal', () => {
+  async function scoreOwnGoal() {
+    await resumeCreditedMatch(createAwayMatch('football'));
+    await pressButtons('score-button-0-1', 'credit-alternative-button', 'credit-player-7');
+  }
+
+  test('counts once, for the side whose button was tapped', async () => {
+    await scoreOwnGoal();
+    expect(readBoardScores()).toEqual(['1', '0']);
+  });
+
+  test("is an own goal, and no goal, in the opponent's record", async () => {
+    await scoreOwnGoal();
+    await pressButtons('back-button', 'teams-button', 'player-stats-button');
+    expect(screen.getByTestId('total-dana-tally:ownGoal')).toHaveTextContent('1');
+    expect(screen.queryByTestId('total-dana-tally:goal')).toBeNull();
+  });
+
+  test('is not offered for a basket', async () => {
+    await resumeCreditedMatch();
+    await pressButtons('score-button-0-2');
+    expect(screen.queryByTestId('credit-alternative-button')).toBeNull();
+  });
+});
+
+describe('the bowler of an over', () => {
+  function playFirstOver() {
+    const driver = createAwayMatch('cricket', { overCount: 5, powerplayOverCount: 0 });
+    return recordDeliveries(recordCredited(driver, DANA, { type: 'bowler', sideIndex: 1 }), '0 0 0 0 0 0');
+  }
+
+  test('is logged with the picked player', async () => {
+    const device = await resumeCreditedMatch(createAwayMatch('cricket'));
+    await pressButtons('credit-player-7');
+    expect(await readEvents(device)).toMatchObject([{ type: 'bowler', sideIndex: 1, playerId: 'dana' }]);
+  });
+
+  test('can be skipped', async () => {
+    await resumeCreditedMatch(createAwayMatch('cricket'));
+    await pressButtons('credit-skip-button');
+    expect(screen.queryByTestId('player-credit-sheet')).toBeNull();
+  });
+
+  test('is offered with the overs bowled and allowed', async () => {
+    await resumeCreditedMatch(playFirstOver());
+    expect(screen.getByLabelText('7, Dana Levi, 1/1')).toBeOnTheScreen();
+  });
+
+  test('is flagged when past the limit', async () => {
+    await resumeCreditedMatch(playFirstOver());
+    await pressButtons('credit-player-7');
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Dana Levi is past the limit of 1/);
   });
 });
 

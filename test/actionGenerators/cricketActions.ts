@@ -26,6 +26,7 @@ export const cricketActions: ActionGenerator = {
       ...['retired_out', 'retired_not_out', 'period_end'].map((type) => ({ type, sideIndex })),
       { type: 'period_start' },
       { type: 'bat_first', sideIndex: 1 },
+      { type: 'bowler', sideIndex: 1 - sideIndex, playerId: 'dana', playerSnapshot: { name: 'Dana' } },
       createPenaltyAction(0),
       createPenaltyAction(1),
       createSetScoreAction(session, { runs: [12, 12] }),

@@ -121,6 +121,17 @@ export interface PlayerCredit {
   prompt: Label;
   /** True when the player of the previous such event is the likely one, as for free throws. */
   suggestsPreviousPlayer?: boolean;
+  /** The player whom the state implies, and the word on that player's tile: "On strike". */
+  suggestion?: { playerId: string | undefined; label: Label };
+  /** The tally of which the rules allow each player `max`, such as a bowler's overs. */
+  quota?: { tally: string; max: number };
+  /** What the sheet can correct the event to, such as an own goal. */
+  alternative?: { label: Label; action: MatchAction };
+}
+
+/** A player whom the rules need before play goes on. `action` is logged with that player. */
+export interface PlayerRequest extends PlayerCredit {
+  action: MatchAction;
 }
 
 /**
@@ -193,6 +204,8 @@ export interface Engine<EngineRules extends Rules = Rules, State = unknown> {
   hasPairs?(rules: EngineRules): boolean;
   /** Who can be credited with `event`, or null. */
   getPlayerCredit?(event: MatchEvent, rules: EngineRules, transition: Transition<State>): PlayerCredit | null;
+  /** Asked only in a match with player credit. */
+  getPlayerRequest?(state: State, rules: EngineRules): PlayerRequest | null;
   /** What `event` adds to its player. `points` and `fouls` are shared names; each name is `<id>.tally.<name>`. */
   getPlayerTallies?(
     event: MatchEvent,

@@ -1,6 +1,8 @@
+import type { MatchAction } from '../core/events';
+import type { Label } from '../core/label';
 import { isUndoOrRedo } from '../core/undo';
 import type { PlayerCredit } from '../engines/engine';
-import type { LineUpPlayer, MatchSide } from '../match/match';
+import { isInProgress, type LineUpPlayer, type MatchSide } from '../match/match';
 import { getCreditedLines, getStepCredit, type CreditedPlayer } from '../match/playerCredit';
 import { findStep, isRetroactive } from '../match/replay';
 import type { MatchSession, ReplayStep } from '../match/session';
@@ -12,7 +14,10 @@ export interface CreditCandidate extends CreditedPlayer {
   foulCount: number;
   /** The player can take no further part, for example after the last personal foul. */
   isOut: boolean;
-  isSuggested: boolean;
+  /** Why the player is the likely one, or null. */
+  suggestion: Label | null;
+  /** How much of the credit's quota the player has used. Null without a quota, or before any use. */
+  quotaUse: { count: number; max: number } | null;
 }
 
 /** The player of the creditable event directly before `step`, when that event is of the same kind. */
@@ -26,13 +31,22 @@ function findPreviousPlayerId(session: MatchSession, step: ReplayStep): string |
   return isSameKind ? previous.playerId : undefined;
 }
 
+function getSuggestion(
+  session: MatchSession,
+  step: ReplayStep | null,
+  credit: PlayerCredit,
+): PlayerCredit['suggestion'] {
+  if (!step || !credit.suggestsPreviousPlayer) return credit.suggestion;
+  return { playerId: findPreviousPlayerId(session, step), label: { key: 'teams.credit.suggested' } };
+}
+
 /**
  * `roster`, and the side's other players who were credited in this match, in shirt-number order. Those whom
- * the side's line-up leaves out come last.
+ * the side's line-up leaves out come last. `step` is null for an event that is not logged yet.
  */
 export function getCreditCandidates(
   session: MatchSession,
-  step: ReplayStep,
+  step: ReplayStep | null,
   credit: PlayerCredit,
   roster: readonly Player[],
 ): CreditCandidate[] {
@@ -44,16 +58,19 @@ export function getCreditCandidates(
   const lineUpIds = new Set(session.match.lineUp?.filter(isOnSide).map(({ playerId }) => playerId));
   const isAbsent = ({ playerId }: CreditedPlayer): boolean =>
     lineUpIds.size > 0 && !lineUpIds.has(playerId) && !talliesById.has(playerId);
-  const suggestedId = credit.suggestsPreviousPlayer ? findPreviousPlayerId(session, step) : undefined;
+  const suggestion = getSuggestion(session, step, credit);
+  const { quota } = credit;
   return [...snapshotsById]
     .map(([playerId, playerSnapshot]) => {
       const tallies = talliesById.get(playerId) ?? {};
+      const count = quota && tallies[quota.tally];
       return {
         playerId,
         playerSnapshot,
         foulCount: tallies.fouls ?? 0,
         isOut: session.sport.engine.isPlayerOut?.(tallies, session.rules) ?? false,
-        isSuggested: playerId === suggestedId,
+        suggestion: playerId === suggestion?.playerId ? suggestion.label : null,
+        quotaUse: quota && count ? { count, max: quota.max } : null,
       };
     })
     .sort(
@@ -63,18 +80,35 @@ export function getCreditCandidates(
     );
 }
 
-interface PendingCredit {
-  step: ReplayStep;
-  credit: PlayerCredit;
-  side: MatchSide;
+/** What the player sheet asks: who made the logged `step`, or who `action` is to be logged with. */
+export type PendingCredit = { credit: PlayerCredit; side: MatchSide } & (
+  { step: ReplayStep } | { step: null; action: MatchAction }
+);
+
+/** Undefined for a side that is one person, who needs no sheet. */
+function findTeamSide({ match, sport }: MatchSession, { sideIndex }: PlayerCredit): MatchSide | undefined {
+  const side = match.sides[sideIndex];
+  return side && isTeamSide(sport, side) ? side : undefined;
 }
 
-/** The operator's newest event, while it lacks a player. A side that is an individual player needs none. */
-export function findPendingCredit(session: MatchSession): PendingCredit | null {
+/**
+ * The operator's newest event, while it lacks a player. A correction has had its chance of one in the Log,
+ * except the one with `sheetCorrectionSeq`, which the sheet itself made.
+ */
+export function findPendingCredit(session: MatchSession, sheetCorrectionSeq?: number): PendingCredit | null {
   const event = session.events.findLast(({ isAutomatic }) => !isAutomatic);
-  if (!event || event.playerId !== undefined || isUndoOrRedo(event) || isRetroactive(event)) return null;
+  if (!event || event.playerId !== undefined || isUndoOrRedo(event)) return null;
+  if (isRetroactive(event) && event.seq !== sheetCorrectionSeq) return null;
   const step = findStep(session, event.seq);
   const credit = step && getStepCredit(session, step);
-  const side = credit && session.match.sides[credit.sideIndex];
-  return step && credit && side && isTeamSide(session.sport, side) ? { step, credit, side } : null;
+  const side = credit && findTeamSide(session, credit);
+  return step && credit && side ? { step, credit, side } : null;
+}
+
+/** The player whom the rules need before play goes on, such as the bowler of the next over. */
+export function findPlayerRequest(session: MatchSession): PendingCredit | null {
+  if (!isInProgress(session.match)) return null;
+  const request = session.sport.engine.getPlayerRequest?.(session.state, session.rules);
+  const side = request && findTeamSide(session, request);
+  return request && side ? { step: null, action: request.action, credit: request, side } : null;
 }

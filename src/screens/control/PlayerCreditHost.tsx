@@ -1,40 +1,60 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../components/AdaptersContext';
+import { Button } from '../../components/Button';
+import type { MatchAction } from '../../domain/core/events';
 import { getSideNames } from '../../domain/match/match';
 import type { CreditedPlayer } from '../../domain/match/playerCredit';
 import type { MatchSession } from '../../domain/match/session';
-import { findPendingCredit, getCreditCandidates } from '../../domain/teams/creditCandidates';
+import {
+  findPendingCredit,
+  findPlayerRequest,
+  getCreditCandidates,
+  type PendingCredit,
+} from '../../domain/teams/creditCandidates';
 import { PlayerCreditSheet } from '../../modals/PlayerCreditSheet';
 import { useAppStore, useStores } from '../../stores/StoresContext';
 import { useTranslator } from '../../translations/TranslatorContext';
+import { useMatchCommands } from '../useMatchCommands';
 
-/** Mounted over Control while `session.match.playerCreditOn`. Asks who made the operator's newest event. */
-export function PlayerCreditHost({ session }: { session: MatchSession }): ReactElement | null {
+interface CreditQuestionProps {
+  session: MatchSession;
+  pending: PendingCredit;
+  onCorrected: (correctionSeq: number) => void;
+  onSkip: () => void;
+}
+
+function CreditQuestion({ session, pending, onCorrected, onSkip }: CreditQuestionProps): ReactElement {
   const { translate, translateLabel } = useTranslator();
   const { createId, haptics } = useAdapters();
   const { matches, teams, toast } = useStores();
-  const players = useAppStore('teams', (state) => state.players);
-  const [skippedSeq, setSkippedSeq] = useState(session.events.length);
-  const pending = findPendingCredit(session);
-  if (!pending || pending.step.event.seq <= skippedSeq) return null;
-
-  const { step, credit, side } = pending;
-  const { seq } = step.event;
   const matchId = session.match.id;
+  const { dispatchAction, dispatchCorrection } = useMatchCommands(matchId);
+  const players = useAppStore('teams', (state) => state.players);
+  const { step, credit, side } = pending;
+  const { alternative } = credit;
   const roster = side.teamId === undefined ? [] : players.filter(({ teamId }) => teamId === side.teamId);
   const candidates = getCreditCandidates(session, step, credit, roster);
+  const getLatestSession = (): MatchSession => matches.getState().sessions[matchId] ?? session;
+
+  /** Why the player who was just credited should not go on, or null. */
+  function getWarning({ playerId, playerSnapshot: { name } }: CreditedPlayer): string | null {
+    const { isOut, quotaUse } =
+      getCreditCandidates(getLatestSession(), step, credit, []).find(
+        (other) => other.playerId === playerId,
+      ) ?? {};
+    if (isOut) return translate('teams.credit.playerOut', { player: name });
+    const isOverQuota = quotaUse && quotaUse.count > quotaUse.max;
+    return isOverQuota ? translate('teams.credit.overQuota', { player: name, max: quotaUse.max }) : null;
+  }
 
   function creditPlayer({ playerId, playerSnapshot }: CreditedPlayer): void {
-    matches.getState().creditPlayer(matchId, seq, { playerId, playerSnapshot });
-    const credited = matches.getState().sessions[matchId] ?? session;
-    const isOut = getCreditCandidates(credited, step, credit, []).some(
-      (candidate) => candidate.playerId === playerId && candidate.isOut,
-    );
-    haptics.playFeedback(isOut ? 'warning' : 'tap');
-    if (isOut)
-      toast
-        .getState()
-        .showToast(translate('teams.credit.playerOut', { player: playerSnapshot.name }), 'danger');
+    const player = { playerId, playerSnapshot };
+    if (pending.step) matches.getState().creditPlayer(matchId, pending.step.event.seq, player);
+    else dispatchAction({ ...pending.action, ...player });
+    const warning = getWarning(player);
+    if (warning) toast.getState().showToast(warning, 'danger');
+    if (warning || step) haptics.playFeedback(warning ? 'warning' : 'tap');
   }
 
   /** A number that is not on the roster becomes a player, who joins the side's saved team if it has one. */
@@ -48,15 +68,61 @@ export function PlayerCreditHost({ session }: { session: MatchSession }): ReactE
     creditPlayer({ playerId, playerSnapshot });
   }
 
+  function correctEvent(seq: number, action: MatchAction): void {
+    if (dispatchCorrection({ kind: 'replace', seq, action })) onCorrected(getLatestSession().events.length);
+  }
+
+  const alternativeButton = step && alternative && (
+    <Button
+      variant="text"
+      label={translateLabel(alternative.label)}
+      onPress={() => correctEvent(step.event.seq, alternative.action)}
+      style={styles.alternativeButton}
+      testID="credit-alternative-button"
+    />
+  );
   return (
     <PlayerCreditSheet
-      key={seq}
       prompt={translateLabel(credit.prompt, getSideNames(session.match))}
       team={side.teamSnapshot}
       candidates={candidates}
+      headerAction={alternativeButton}
       onPickPlayer={creditPlayer}
       onPickNumber={creditNumber}
-      onSkip={() => setSkippedSeq(seq)}
+      onSkip={onSkip}
     />
   );
 }
+
+/**
+ * Mounted over Control while `session.match.playerCreditOn`. Asks who made the operator's newest event, and
+ * then for any player whom the rules need.
+ */
+export function PlayerCreditHost({ session }: { session: MatchSession }): ReactElement | null {
+  const eventCount = session.events.length;
+  const [skippedSeq, setSkippedSeq] = useState(eventCount);
+  /** The length of the log when a request was last skipped. */
+  const [skippedRequestAt, setSkippedRequestAt] = useState<number>();
+  const [correctionSeq, setCorrectionSeq] = useState<number>();
+  const credit = findPendingCredit(session, correctionSeq);
+  const creditSeq = credit?.step?.event.seq ?? 0;
+  const asksCredit = creditSeq > skippedSeq;
+  const request = skippedRequestAt === eventCount ? null : findPlayerRequest(session);
+  const pending = asksCredit ? credit : request;
+  return (
+    pending && (
+      <CreditQuestion
+        key={asksCredit ? creditSeq : 'request'}
+        session={session}
+        pending={pending}
+        onCorrected={setCorrectionSeq}
+        onSkip={() => (asksCredit ? setSkippedSeq(creditSeq) : setSkippedRequestAt(eventCount))}
+      />
+    )
+  );
+}
+
+// The label wraps, which leaves the prompt two lines on a small phone.
+const styles = StyleSheet.create({
+  alternativeButton: { width: 48, paddingHorizontal: 0, paddingVertical: 0 },
+});

@@ -1,6 +1,8 @@
 import { clickButtons, findVisible } from '../../browser/previewBrowser';
 import { createPng } from '../../support/createPng';
-import { endMatch } from '../../support/savedTeams';
+import { recordDeliveries } from '../../support/cricketNotation';
+import { MatchDriver } from '../../support/MatchDriver';
+import { createTeamSides, endMatch, recordCredited } from '../../support/savedTeams';
 import { createClub, playClubMatch } from '../clubSeed';
 import type { Scene } from '../scene';
 
@@ -10,7 +12,8 @@ const PASTED_ROSTERS = {
 };
 
 function prepareClub(language) {
-  const matches = [playClubMatch(language).session, endMatch(playClubMatch(language, 3, 2))];
+  const ended = endMatch(playClubMatch(language, 3, 2));
+  const matches = [playClubMatch(language).session, { ...ended, match: { ...ended.match, id: 'ended' } }];
   return { records: createClub(language).records, matches };
 }
 
@@ -22,6 +25,41 @@ function createEmptyScene(name: string, ...buttonIds: string[]): Scene {
   return { name, open: (page) => clickButtons(page, 'teams-button', ...buttonIds) };
 }
 
+/** Control for a match of `sportId` whose away side has the roster. */
+function createAwayScene(name: string, sportId, playMatch, ...buttonIds: string[]): Scene {
+  return {
+    name,
+    prepare(language) {
+      const { teams, roster, records } = createClub(language);
+      const driver = new MatchDriver(sportId, {
+        sides: createTeamSides(teams[1], teams[0]),
+        playerCreditOn: true,
+      });
+      playMatch(driver, roster);
+      return { records, matches: [driver.session] };
+    },
+    open: (page) => clickButtons(page, 'resume-button', ...buttonIds),
+  };
+}
+
+function bowlOvers(driver, roster) {
+  for (const playerIndex of [0, 1, 0, 1, 0, 2, 0])
+    recordDeliveries(
+      recordCredited(driver, roster[playerIndex], { type: 'bowler', sideIndex: 1 }),
+      '0 1 4 0 2 0',
+    );
+}
+
+const CREDITED_SETUP = [
+  'new-match-button',
+  'sport-basketball',
+  'side-0',
+  'saved-side-team0',
+  'player-credit-switch',
+  'line-up-0',
+  'line-up-player-player1',
+];
+const ENDED_REPORT = ['match-card-ended', 'report-tab-players'];
 const TEAM_EDITOR = ['teams-button', 'team-card-team0'];
 
 export const scenes: Scene[] = [
@@ -62,5 +100,23 @@ export const scenes: Scene[] = [
   },
   createScene('player-stats', 'teams-button', 'player-stats-button'),
   createScene('player-credit', 'resume-button', 'score-button-0-1', 'credit-player-7', 'score-button-0-1'),
+  createAwayScene('player-credit-goal', 'football', () => {}, 'score-button-1-1'),
+  createAwayScene(
+    'player-credit-own-goal',
+    'football',
+    () => {},
+    'score-button-0-1',
+    'credit-alternative-button',
+  ),
+  createAwayScene('player-credit-bowler', 'cricket', bowlOvers),
+  createScene('line-up-dialog', ...CREDITED_SETUP),
+  createScene('line-up-setup', ...CREDITED_SETUP, 'confirm-button'),
+  createScene('line-up-report', ...ENDED_REPORT),
+  createScene('line-up-report-dialog', ...ENDED_REPORT, 'line-up-0'),
+  {
+    name: 'unreadable-data',
+    prepare: () => ({ records: { 'match:damaged': {}, 'staleSummary:damaged': true } }),
+    open: (page) => clickButtons(page, 'settings-button', 'delete-unreadable-button'),
+  },
   createScene('player-credit-keypad', 'resume-button', 'score-button-1-2', 'credit-digit-2'),
 ];

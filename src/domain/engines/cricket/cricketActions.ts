@@ -21,7 +21,7 @@ export const cricketActionSchema = z.discriminatedUnion('type', [
       .optional(),
   }),
   z.object({
-    type: z.literal(['bat_first', 'retired_out', 'retired_not_out', 'period_start', 'period_end']),
+    type: z.literal(['bat_first', 'bowler', 'retired_out', 'retired_not_out', 'period_start', 'period_end']),
   }),
   setScoreActionSchema,
 ]);

@@ -1,23 +1,19 @@
 import { createRange, getItem } from '../../core/arrays';
-import type { MatchEvent } from '../../core/events';
-import { getOpponentIndex } from '../../core/sides';
-import type { Engine, MatchResult, PeriodResult, PlayerCredit, RunningScore, Transition } from '../engine';
+import type { Engine, MatchResult, PeriodResult, RunningScore } from '../engine';
 import { cricketActionSchema } from './cricketActions';
 import { formatInningsScore, formatOvers, getMarginLabel } from './cricketFigures';
 import { getCorrectionChoices, getEventLabel, getPeriodLabel } from './cricketLabels';
+import { getPlayerCredit, getPlayerRequest, getPlayerTallies, trackPlayers } from './cricketPlayers';
 import { cricketRulesSchema, getRulesSummary, type CricketRules } from './cricketRules';
 import { getScoreForm } from './cricketScoreForm';
 import { applyEvent, validateEvent } from './cricketScoring';
 import {
   createInitialState,
-  getCurrentInnings,
   getPairResult,
   isMatchDecided,
-  isSuperOver,
   type CricketState,
   type Innings,
 } from './cricketState';
-import { getBatterRuns, isBowlerDismissal, isDeliveryAction, readDelivery } from './delivery';
 
 /** The two innings of the pair at `pairIndex`, in side order. */
 function getPairBySide(state: CricketState, pairIndex: number): Innings[] {
@@ -63,35 +59,14 @@ function getRunningScore(state: CricketState): RunningScore {
   };
 }
 
-/** The bowler for a wicket, otherwise the batter for runs off the bat. A super over counts in no player's record. */
-function getPlayerCredit(
-  event: MatchEvent,
-  rules: CricketRules,
-  { before }: Transition<CricketState>,
-): PlayerCredit | null {
-  if (!isDeliveryAction(event) || isSuperOver(before.inningsIndex)) return null;
-  const delivery = readDelivery(event, rules);
-  const { sideIndex } = getCurrentInnings(before);
-  if (delivery.dismissal && isBowlerDismissal(delivery.dismissal)) {
-    return { sideIndex: getOpponentIndex(sideIndex), prompt: { key: 'cricket.credit.wicket' } };
-  }
-  const count = getBatterRuns(delivery);
-  return count > 0 ? { sideIndex, prompt: { key: 'cricket.credit.runs', params: { count } } } : null;
-}
-
-function getPlayerTallies(event: MatchEvent, rules: CricketRules): Record<string, number> {
-  const runs = getBatterRuns(readDelivery(event, rules));
-  if (runs === 0) return { wickets: 1 };
-  return { points: runs, fours: runs === 4 ? 1 : 0, sixes: runs === 6 ? 1 : 0 };
-}
-
 export const cricketEngine: Engine<CricketRules, CricketState> = {
   id: 'cricket',
   rulesSchema: cricketRulesSchema,
   actionSchema: cricketActionSchema,
   createInitialState,
   validateEvent,
-  applyEvent,
+  applyEvent: (before, event, rules) =>
+    trackPlayers(event, rules, { before, after: applyEvent(before, event, rules) }),
   getMatchResult,
   getRunningScore,
   getPeriodLabel,
@@ -105,5 +80,6 @@ export const cricketEngine: Engine<CricketRules, CricketState> = {
     periodIndex: state.inningsIndex + (action.type === 'period_start' ? 1 : 0),
   }),
   getPlayerCredit,
+  getPlayerRequest,
   getPlayerTallies,
 };

@@ -75,6 +75,8 @@ export function getEventLabel(
       return { category: 'score', title: { key: 'cricket.event.retiredNotOut' }, caption };
     case 'bat_first':
       return { category: 'other', title: { key: 'cricket.event.batFirst', sideIndex } };
+    case 'bowler':
+      return { category: 'other', title: { key: 'cricket.event.bowler' } };
     case 'period_start':
       return { category: 'other', title: { key: 'cricket.event.inningsStart' } };
     case 'period_end':

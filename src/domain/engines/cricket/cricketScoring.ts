@@ -1,7 +1,7 @@
 import { appendItem, getItem, replaceItem } from '../../core/arrays';
 import type { MatchEvent } from '../../core/events';
 import { createLabelFactory, type Label } from '../../core/label';
-import { isSideIndex } from '../../core/sides';
+import { getOpponentIndex, isSideIndex } from '../../core/sides';
 import type { CricketRules } from './cricketRules';
 import { applySetScore, validateSetScore } from './cricketScoreForm';
 import {
@@ -71,6 +71,10 @@ export function validateEvent(state: CricketState, event: MatchEvent, rules: Cri
     case 'retired_not_out':
     case 'period_end':
       return validateBatting(state, event, rules);
+    case 'bowler': {
+      const battingSideIndex = getOpponentIndex(event.sideIndex ?? 0);
+      return validateSide(event) ?? validateBatting(state, { ...event, sideIndex: battingSideIndex }, rules);
+    }
     case 'bat_first':
       return state.hasStarted ? createRejection('alreadyStarted') : validateSide(event);
     case 'period_start':
@@ -164,6 +168,8 @@ export function applyEvent(state: CricketState, event: MatchEvent, rules: Cricke
       return updateInnings(state, state.inningsIndex, { ...innings, isClosed: true });
     case 'period_start':
       return startNextInnings(state, rules);
+    case 'bowler':
+      return { ...state, hasStarted: true };
     case 'bat_first':
       return {
         ...state,

@@ -40,11 +40,21 @@ export interface Innings {
   isClosed: boolean;
 }
 
+/** Known only from player credit. */
+export interface ActivePlayers {
+  strikerId?: string;
+  nonStrikerId?: string;
+  /** The bowler of the current over. */
+  bowlerId?: string;
+}
+
 export interface CricketState {
   /** In pairs: the main innings, then each super over. Both innings of a pair exist from its start. */
   innings: readonly Innings[];
   inningsIndex: number;
   hasStarted: boolean;
+  /** Absent until an event has a player. */
+  players?: ActivePlayers;
 }
 
 /** `margin` is in runs when the side batting first won, and in wickets otherwise. */

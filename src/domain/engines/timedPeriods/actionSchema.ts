@@ -33,7 +33,9 @@ export const actionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('score'),
     value: z.int().min(1).max(MAX_SCORE_VALUE),
-    detail: z.object({ scoreType: z.literal(SCORE_KINDS).optional() }).optional(),
+    detail: z
+      .object({ scoreType: z.literal(SCORE_KINDS).optional(), isOwnGoal: z.boolean().optional() })
+      .optional(),
   }),
   z.object({ type: z.literal('penalty'), detail: z.object({ penaltyType: z.literal(PENALTY_KINDS) }) }),
   /** `value` is the `seq` of the suspension. */

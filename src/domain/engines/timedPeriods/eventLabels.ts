@@ -9,7 +9,7 @@ import { getFoulBonus } from './fouls';
 import { findPenaltyType, isSecondYellow } from './penalties';
 import { getPeriodLabel } from './periodLabels';
 import type { PenaltyType, ScoreType, TimedPeriodsRules } from './rules';
-import { findScoreType } from './scoring';
+import { findScoreType, isOwnGoal } from './scoring';
 import { getShootOutScores } from './shootOut';
 import { getScores, getSide, type Drive, type TimedPeriodsState } from './state';
 import { getActiveSuspensions } from './suspensions';
@@ -73,6 +73,7 @@ function getTitle(event: MatchEvent, rules: TimedPeriodsRules): Label {
   });
   switch (type) {
     case 'score': {
+      if (isOwnGoal(event)) return createTitle('ownGoal');
       const scoreType = findScoreType(event, rules) ?? { kind: 'point', value };
       return createTitle('bySide', { event: getScoreTypeLabel(scoreType) });
     }

@@ -1,9 +1,10 @@
 import type { MatchEvent } from '../../core/events';
+import { getOpponentIndex } from '../../core/sides';
 import type { PlayerCredit, Transition } from '../engine';
 import { getPenaltyTypeLabel, getScoreTypeLabel, isNamedScore } from './eventLabels';
 import { findPenaltyType } from './penalties';
 import type { TimedPeriodsRules } from './rules';
-import { findScoreType } from './scoring';
+import { createOwnGoalAction, findScoreType, isOwnGoal } from './scoring';
 import { getSide, type TimedPeriodsState } from './state';
 
 export function getPlayerCredit(event: MatchEvent, rules: TimedPeriodsRules): PlayerCredit | null {
@@ -18,11 +19,20 @@ export function getPlayerCredit(event: MatchEvent, rules: TimedPeriodsRules): Pl
   }
   const scoreType = type === 'score' ? findScoreType(event, rules) : undefined;
   if (!scoreType || scoreType.kind === 'penaltyTry') return null;
+  if (isOwnGoal(event))
+    return { sideIndex: getOpponentIndex(sideIndex), prompt: { key: 'timedPeriods.credit.ownGoal' } };
   const key = isNamedScore(scoreType) ? 'timedPeriods.credit.namedScore' : 'timedPeriods.credit.points';
   return {
     sideIndex,
     prompt: { key, params: { event: getScoreTypeLabel(scoreType) } },
     suggestsPreviousPlayer: scoreType.kind === 'freeThrow',
+    alternative:
+      scoreType.kind === 'goal'
+        ? {
+            label: { key: 'timedPeriods.credit.ownGoalButton' },
+            action: createOwnGoalAction(scoreType, sideIndex),
+          }
+        : undefined,
   };
 }
 
@@ -49,6 +59,7 @@ export function getPlayerTallies(
   if (event.type === 'shoot_out') return event.value === 1 ? { shootOutGoal: 1 } : {};
   const scoreType = event.type === 'score' ? findScoreType(event, rules) : undefined;
   if (!scoreType) return {};
+  if (isOwnGoal(event)) return { ownGoal: 1 };
   return scoreType.kind === 'point'
     ? { points: scoreType.value }
     : { points: scoreType.value, [scoreType.kind]: 1 };

@@ -10,6 +10,16 @@ export function createScoreAction(scoreType: ScoreType, sideIndex?: number): Mat
   return { type: 'score', sideIndex, value: scoreType.value, detail: { scoreType: scoreType.kind } };
 }
 
+/** `sideIndex` is the side whose score rises. */
+export function createOwnGoalAction(scoreType: ScoreType, sideIndex?: number): MatchAction {
+  const action = createScoreAction(scoreType, sideIndex);
+  return { ...action, detail: { ...action.detail, isOwnGoal: true } };
+}
+
+export function isOwnGoal(action: MatchAction): boolean {
+  return action.detail?.isOwnGoal === true;
+}
+
 /** Without `detail.scoreType`, the first score type with the action's value. */
 export function findScoreType(action: MatchAction, rules: TimedPeriodsRules): ScoreType | undefined {
   const kind = action.detail?.scoreType;

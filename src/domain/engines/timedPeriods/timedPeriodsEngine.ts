@@ -20,7 +20,7 @@ import { getStage } from './periods';
 import { getPlayerCredit, getPlayerTallies, isPlayerOut } from './playerCredit';
 import { hasGameClock, hasShotClock, rulesSchema, type TimedPeriodsRules } from './rules';
 import { getScoreForm } from './scoreForm';
-import { createScoreAction } from './scoring';
+import { createOwnGoalAction, createScoreAction } from './scoring';
 import { getShootOutScores } from './shootOut';
 import { createInitialState, getScores, getSide, type TimedPeriodsState } from './state';
 import { validateEvent } from './validateEvent';
@@ -82,6 +82,14 @@ function getCorrectionChoices(rules: TimedPeriodsRules): CorrectionChoice[] {
     label: getScoreTypeLabel(scoreType),
     action: createScoreAction(scoreType),
   }));
+  const goalType = rules.scoreTypes.find(({ kind }) => kind === 'goal');
+  if (goalType) {
+    choices.push({
+      category: 'score',
+      label: { key: 'timedPeriods.correction.ownGoal' },
+      action: createOwnGoalAction(goalType),
+    });
+  }
   if (rules.tieBreak === 'shootOut') {
     choices.push(
       {
