@@ -6,7 +6,7 @@ import { formatSideScore, formatSlot } from '../../translations/competitionText'
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
-import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+import { insetRect, splitRows, type Rect } from '../parts/rect';
 import { estimateTextWidth } from '../parts/textMetrics';
 import type { BracketSection } from './boardPages';
 import type { BracketLayout } from './bracketLayout';
@@ -18,11 +18,12 @@ interface BracketSideProps {
   fixture: Fixture;
   sideIndex: number;
   rect: Rect;
-  fontSize: number;
+  layout: BracketLayout;
 }
 
 /** A bye is an outline, an undecided opponent a filled row, and a winner a highlighted row in bold. */
-function BracketSide({ competition, fixture, sideIndex, rect, fontSize }: BracketSideProps): ReactElement {
+function BracketSide({ competition, fixture, sideIndex, rect, layout }: BracketSideProps): ReactElement {
+  const { fontSize, direction } = layout;
   const translator = useTranslator();
   const { theme } = useBoardAppearance();
   const { row, highlightedRow } = getRowColors(theme);
@@ -33,13 +34,16 @@ function BracketSide({ competition, fixture, sideIndex, rect, fontSize }: Bracke
   const score = formatSideScore(fixture, sideIndex, translator);
   const scoreWidth = (estimateTextWidth(score) + 0.5) * fontSize;
   const stripeWidth = fontSize * 0.22;
-  const [stripe, , nameRect, scoreRect] = splitColumns(rect, [
+  const [stripe, , nameRect, scoreRect] = direction.splitColumns(rect, [
     stripeWidth,
     fontSize * 0.3,
     rect.width - stripeWidth - fontSize * 0.3 - scoreWidth,
     scoreWidth,
   ]);
-  const surface = slot === 'bye' ? { borderColor: row } : { color: isWinner ? highlightedRow : row };
+  const surface =
+    slot === 'bye'
+      ? { borderColor: row, borderWidth: fontSize * 0.07 }
+      : { color: isWinner ? highlightedRow : row };
   return (
     <>
       <BoardBox rect={rect} radius={fontSize * 0.18} {...surface} />
@@ -49,7 +53,7 @@ function BracketSide({ competition, fixture, sideIndex, rect, fontSize }: Bracke
         rect={nameRect}
         fontSize={team ? fontSize : fontSize * 0.8}
         color={team ? theme.accent : theme.label}
-        alignment="left"
+        alignment={direction.start}
         isRegular={!team || hasLost}
         testID={`bracket-${team ? 'name' : slot}`}
       />
@@ -108,7 +112,7 @@ export function BracketTree({ competition, section, layout, headings }: BracketT
             fixture={fixture}
             sideIndex={sideIndex}
             rect={sideRect}
-            fontSize={fontSize}
+            layout={layout}
           />
         )),
       )}

@@ -5,6 +5,8 @@ import { getBoardTheme } from '../../theme/boardThemes';
 import { formatProgress, joinCaptions } from '../../translations/competitionText';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardCanvas } from '../parts/BoardCanvas';
+import { useReadingDirection, type ReadingDirection } from '../parts/readingDirection';
+import { alignRect } from '../parts/rect';
 import type { BoardPage } from './boardPages';
 import { layOutBracket } from './bracketLayout';
 import { BracketTree } from './BracketTree';
@@ -18,6 +20,7 @@ function renderPageBody(
   { competition }: CompetitionState,
   page: BoardPage,
   layout: PageLayout,
+  direction: ReadingDirection,
 ): ReactElement {
   const { participants } = competition;
   switch (page.type) {
@@ -36,7 +39,7 @@ function renderPageBody(
         <BracketTree
           competition={competition}
           section={page.section}
-          layout={layOutBracket(page.section, layout.body, layout.fontSize)}
+          layout={layOutBracket(page.section, layout.bracket, layout.fontSize, direction)}
           headings={layout.headings}
         />
       );
@@ -63,6 +66,8 @@ export const CompetitionPage = memo(function CompetitionPage({
   const { translate, translateLabel } = translator;
   const theme = getBoardTheme(state.competition.themeId);
   const layout = getPageLayout(canvasProps.width, canvasProps.height);
+  const { headings } = layout;
+  const direction = useReadingDirection();
   const page = getItem(pages, pageIndex);
   const caption = joinCaptions([
     formatProgress(state, translator),
@@ -76,31 +81,31 @@ export const CompetitionPage = memo(function CompetitionPage({
     <BoardCanvas {...canvasProps} theme={theme} isSevenSegment={false} isAnimated={false}>
       <SizedText
         text={state.competition.name}
-        rect={layout.title}
+        rect={direction.orientRect(layout.title, headings)}
         fontSize={layout.fontSize * 1.1}
         color={theme.accent}
-        alignment="left"
+        alignment={direction.start}
       />
       {caption !== '' && (
         <SizedText
           text={caption}
-          rect={layout.caption}
+          rect={direction.orientRect(layout.caption, headings)}
           fontSize={layout.fontSize * 0.68}
-          alignment={layout.isUpright ? 'left' : 'right'}
+          alignment={layout.isUpright ? direction.start : direction.end}
           testID="board-caption"
         />
       )}
       {subtitle ? (
         <SizedText
           text={subtitle}
-          rect={{ ...layout.headings, width: layout.headings.width * 0.35 }}
+          rect={alignRect(headings, headings.width * 0.35, headings.height, direction.start)}
           fontSize={layout.fontSize * 0.78}
           color={theme.digit}
-          alignment="left"
+          alignment={direction.start}
           testID="board-subtitle"
         />
       ) : null}
-      {renderPageBody(state, page, layout)}
+      {renderPageBody(state, page, layout, direction)}
     </BoardCanvas>
   );
 });

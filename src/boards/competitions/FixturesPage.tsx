@@ -7,7 +7,8 @@ import { formatBooking, formatSideScore, formatSlot } from '../../translations/c
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
-import { insetRect, splitColumns } from '../parts/rect';
+import { useReadingDirection } from '../parts/readingDirection';
+import { insetRect } from '../parts/rect';
 import { getRowRects, type PageLayout } from './pageLayout';
 import { getRowColors } from './rowColors';
 import { SizedText } from './SizedText';
@@ -22,17 +23,20 @@ interface FixturesPageProps {
 export function FixturesPage({ state, fixtures, layout }: FixturesPageProps): ReactElement {
   const translator = useTranslator();
   const { theme } = useBoardAppearance();
+  const direction = useReadingDirection();
   const { row, highlightedRow } = getRowColors(theme);
   const rowRects = getRowRects(layout, fixtures.length);
   const fontSize = layout.fontSize * 0.85;
 
   function renderRow(fixture: Fixture, rowIndex: number): ReactElement {
     const rect = getItem(rowRects, rowIndex);
-    const [captionRect, homeRect, scoreRect, awayRect] = splitColumns(
+    const [captionRect, homeRect, scoreRect, awayRect] = direction.splitColumns(
       insetRect(rect, fontSize * 0.4, 0),
       [25, 31, 13, 31],
     );
     const scores = SIDE_INDEXES.map((sideIndex) => formatSideScore(fixture, sideIndex, translator));
+    // The score line runs left to right, with each number beside its own side.
+    if (translator.isRightToLeft) scores.reverse();
     return (
       <Fragment key={fixture.id}>
         <BoardBox
@@ -44,7 +48,7 @@ export function FixturesPage({ state, fixtures, layout }: FixturesPageProps): Re
           text={formatBooking(state, fixture, translator) ?? translator.translateLabel(fixture.roundLabel)}
           rect={captionRect}
           fontSize={fontSize * 0.75}
-          alignment="left"
+          alignment={direction.start}
         />
         {fixture.slots.map((slot, sideIndex) => (
           <SizedText
@@ -53,8 +57,9 @@ export function FixturesPage({ state, fixtures, layout }: FixturesPageProps): Re
             rect={sideIndex === 0 ? homeRect : awayRect}
             fontSize={fontSize}
             color={typeof slot === 'number' ? theme.accent : theme.label}
-            alignment={sideIndex === 0 ? 'right' : 'left'}
+            alignment={sideIndex === 0 ? direction.end : direction.start}
             isRegular={typeof slot !== 'number' || fixture.result?.winnerSideIndex === 1 - sideIndex}
+            testID="board-fixture-name"
           />
         ))}
         <SizedText
@@ -63,6 +68,7 @@ export function FixturesPage({ state, fixtures, layout }: FixturesPageProps): Re
           fontSize={fontSize}
           color={theme.digit}
           isLeftToRight
+          testID="board-fixture-score"
         />
       </Fragment>
     );

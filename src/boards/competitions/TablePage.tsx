@@ -8,7 +8,8 @@ import type { Translator } from '../../translations/translator';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
-import { alignRect, getRectStyle, splitColumns, type Rect } from '../parts/rect';
+import { useReadingDirection } from '../parts/readingDirection';
+import { alignRect, getRectStyle, type Rect } from '../parts/rect';
 import { estimateBlockWidth, estimateTextWidth } from '../parts/textMetrics';
 import { getRowRects, type PageLayout } from './pageLayout';
 import { getRowColors } from './rowColors';
@@ -59,6 +60,7 @@ interface TablePageProps {
 export function TablePage({ table, rows, participants, layout }: TablePageProps): ReactElement {
   const translator = useTranslator();
   const { theme } = useBoardAppearance();
+  const direction = useReadingDirection();
   const rowColors = getRowColors(theme);
   const { fontSize } = layout;
   const rankWidth = estimateTextWidth(String(table.rows.length)) + COLUMN_PADDING + 0.2;
@@ -67,7 +69,7 @@ export function TablePage({ table, rows, participants, layout }: TablePageProps)
   const columnWidths = columns.map(({ width }) => width);
   const nameWidth = Math.max(MIN_NAME_WIDTH / 2, flexibleWidth - sumItems(columnWidths));
   const splitRow = (rect: Rect): [Rect, Rect, Rect, ...Rect[]] =>
-    splitColumns(rect, [rankWidth, BADGE_WIDTH, nameWidth, ...columnWidths, 0.2]);
+    direction.splitColumns(rect, [rankWidth, BADGE_WIDTH, nameWidth, ...columnWidths, 0.2]);
   const [, , , ...headingRects] = splitRow(layout.headings);
   const rowRects = getRowRects(layout, rows.length);
 
@@ -84,10 +86,16 @@ export function TablePage({ table, rows, participants, layout }: TablePageProps)
           radius={fontSize * 0.2}
         />
         <SizedText {...textProps} text={formatTableValue(row.rank)} rect={rankRect} isRegular />
-        <View style={getRectStyle(alignRect(badgeRect, fontSize, fontSize, 'left'))}>
+        <View style={getRectStyle(alignRect(badgeRect, fontSize, fontSize, direction.start))}>
           <TeamBadge team={team} size={fontSize} />
         </View>
-        <SizedText {...textProps} text={team.name} rect={nameRect} alignment="left" testID="board-row-name" />
+        <SizedText
+          {...textProps}
+          text={team.name}
+          rect={nameRect}
+          alignment={direction.start}
+          testID="board-row-name"
+        />
         {columns.map(({ columnIndex }, index) => {
           const { role, isSigned } = getItem(table.columns, columnIndex);
           return (

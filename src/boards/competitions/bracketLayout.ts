@@ -1,5 +1,6 @@
 import type { Fixture } from '../../domain/competitions/fixture';
 import { getItem } from '../../domain/core/arrays';
+import { LEFT_TO_RIGHT_READING, type ReadingDirection } from '../parts/readingDirection';
 import { splitColumns, type Rect } from '../parts/rect';
 import type { BracketSection } from './boardPages';
 
@@ -12,15 +13,25 @@ export interface BracketLayout {
   /** Above the third-place match. */
   thirdPlaceHeading: Rect | null;
   fontSize: number;
+  /** The first round is at its start edge. */
+  direction: ReadingDirection;
 }
+
+/** The least height of a fixture's box, in multiples of the font size. */
+const MIN_BOX_HEIGHT = 2.4;
 
 /** The number of box heights that `section` needs. The third-place match goes below the final. */
 export function getBracketRowCount({ rounds, thirdPlaceFixture }: BracketSection): number {
-  return Math.max(getItem(rounds, 0).fixtures.length, thirdPlaceFixture ? 3.6 : 1);
+  return Math.max(getItem(rounds, 0).fixtures.length, thirdPlaceFixture ? 3.15 : 1);
 }
 
 /** Places each fixture of `section` midway between the two that feed it, within `area`. */
-export function layOutBracket(section: BracketSection, area: Rect, maxFontSize: number): BracketLayout {
+export function layOutBracket(
+  section: BracketSection,
+  area: Rect,
+  maxFontSize: number,
+  direction: ReadingDirection = LEFT_TO_RIGHT_READING,
+): BracketLayout {
   const gap = area.width * (0.14 / section.rounds.length);
   const columns = splitColumns(
     area,
@@ -28,9 +39,9 @@ export function layOutBracket(section: BracketSection, area: Rect, maxFontSize: 
     gap,
   );
   const columnWidth = getItem(columns, 0).width;
-  const rowHeight = area.height / getBracketRowCount(section);
-  const fontSize = Math.min(maxFontSize, rowHeight * 0.31, columnWidth / 8.5);
-  const boxHeight = Math.min(rowHeight * 0.86, fontSize * 4.6);
+  const maxBoxHeight = (area.height / getBracketRowCount(section)) * 0.86;
+  const fontSize = Math.min(maxFontSize, maxBoxHeight / MIN_BOX_HEIGHT, columnWidth / 8.5);
+  const boxHeight = Math.min(maxBoxHeight, fontSize * 4.6);
   const thickness = Math.max(1.5, fontSize * 0.07);
 
   const boxes: BracketLayout['boxes'] = [];
@@ -53,13 +64,22 @@ export function layOutBracket(section: BracketSection, area: Rect, maxFontSize: 
     });
   });
 
-  if (!section.thirdPlaceFixture) return { columns, boxes, connectors, thirdPlaceHeading: null, fontSize };
-  const rect = {
+  const thirdPlaceRect = {
     ...getItem(columns, columns.length - 1),
     y: area.y + area.height - boxHeight,
     height: boxHeight,
   };
-  boxes.push({ fixture: section.thirdPlaceFixture, rect });
-  const thirdPlaceHeading = { ...rect, y: rect.y - fontSize * 1.2, height: fontSize * 1.2 };
-  return { columns, boxes, connectors, thirdPlaceHeading, fontSize };
+  if (section.thirdPlaceFixture) boxes.push({ fixture: section.thirdPlaceFixture, rect: thirdPlaceRect });
+  const headingHeight = Math.min(fontSize * 1.2, (area.height - 3 * boxHeight) / 2);
+  const orientRect = (rect: Rect): Rect => direction.orientRect(rect, area);
+  return {
+    columns: columns.map(orientRect),
+    boxes: boxes.map(({ fixture, rect }) => ({ fixture, rect: orientRect(rect) })),
+    connectors: connectors.map(orientRect),
+    thirdPlaceHeading:
+      section.thirdPlaceFixture &&
+      orientRect({ ...thirdPlaceRect, y: thirdPlaceRect.y - headingHeight, height: headingHeight }),
+    fontSize,
+    direction,
+  };
 }

@@ -9,6 +9,8 @@ export interface PageLayout {
   /** Column headings. */
   headings: Rect;
   body: Rect;
+  /** The top of `body`: on an upright board, a tree as high as the body would be mostly connectors. */
+  bracket: Rect;
   maxRowCount: number;
   isUpright: boolean;
 }
@@ -32,7 +34,8 @@ export function getPageLayout(width: number, height: number): PageLayout {
   const body = { ...area, y: bodyY, height: area.y + area.height - bodyY };
   const minRowHeight = fontSize * (isUpright ? MIN_UPRIGHT_ROW_HEIGHT : MIN_ROW_HEIGHT);
   const maxRowCount = Math.max(1, Math.floor(body.height / minRowHeight) || 1);
-  return { fontSize, title, caption, headings, body, maxRowCount, isUpright };
+  const bracket = { ...body, height: Math.min(body.height, body.width) };
+  return { fontSize, title, caption, headings, body, bracket, maxRowCount, isUpright };
 }
 
 /** Rows that grow to fill the body when there are few. */

@@ -10,7 +10,7 @@ export interface Rect {
 }
 
 /** One `Rect` for each weight; a tuple of weights gives a tuple of the same length. */
-type RectsFor<Weights extends readonly number[]> = { -readonly [Index in keyof Weights]: Rect };
+export type RectsFor<Weights extends readonly number[]> = { -readonly [Index in keyof Weights]: Rect };
 
 function splitLength(
   start: number,

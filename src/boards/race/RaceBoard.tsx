@@ -6,12 +6,16 @@ import { getLapCount, isRaceOver, type RaceState } from '../../domain/engines/ra
 import { useTranslator } from '../../translations/TranslatorContext';
 import type { BoardProps } from '../boardProps';
 import { BoardText } from '../parts/BoardText';
-import { splitColumns, splitRows, type Rect } from '../parts/rect';
+import { useReadingDirection, type ReadingDirection } from '../parts/readingDirection';
+import { splitRows, type Rect } from '../parts/rect';
 import { RaceClock } from './RaceClock';
 import { RaceStandings } from './RaceStandings';
 import { StopwatchLaps } from './StopwatchLaps';
 
-function getRaceLayout(area: Rect): Record<'title' | 'clock' | 'table', Rect> {
+function getRaceLayout(
+  area: Rect,
+  { splitColumns }: ReadingDirection,
+): Record<'title' | 'clock' | 'table', Rect> {
   const gap = area.height * 0.025;
   if (area.height > area.width) {
     const [title, clock, table] = splitRows(area, [5, 12, 83], gap);
@@ -25,6 +29,7 @@ function getRaceLayout(area: Rect): Record<'title' | 'clock' | 'table', Rect> {
 /** The race clock above the standings, or above the latest laps of a single entrant. */
 export function RaceBoard({ session, area }: BoardProps<RaceRules, RaceState>): ReactElement {
   const { translate } = useTranslator();
+  const direction = useReadingDirection();
   const { rules, state } = session;
   const standings = getStandings(state);
   const leader = getItem(standings, 0);
@@ -52,7 +57,7 @@ export function RaceBoard({ session, area }: BoardProps<RaceRules, RaceState>): 
     });
   }
 
-  const layout = getRaceLayout(area);
+  const layout = getRaceLayout(area, direction);
   return (
     <>
       <BoardText text={getTitle()} rect={layout.title} testID="board-race-title" />

@@ -12,12 +12,16 @@ import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardText } from '../parts/BoardText';
 import { NameBand } from '../parts/NameBand';
-import { alignRect, insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+import { useReadingDirection, type ReadingDirection } from '../parts/readingDirection';
+import { alignRect, insetRect, splitRows, type Rect } from '../parts/rect';
 
 const PAGE_DURATION_MS = 6 * SECOND_MS;
 /** The height of a row's text, at most, as a fraction of the row's width. */
 const MAX_TEXT_HEIGHT_SCALE = 0.062;
+/** Digits have no descenders, so their line can be higher than their row. */
+const TEXT_HEIGHT_SCALE = 1.27;
 const MIN_ROW_COUNT = 4;
+const MIN_UPRIGHT_ROW_COUNT = 6;
 const PAGE_SIZE = 8;
 
 type RaceBoardProps = BoardProps<RaceRules, RaceState>;
@@ -27,25 +31,32 @@ function getRowLayout(
   area: Rect,
   isTall: boolean,
   hasLaps: boolean,
+  { splitColumns }: ReadingDirection,
 ): Record<'rank' | 'name' | 'laps' | 'time' | 'gap', Rect> {
   const spacing = area.width * 0.01;
   if (isTall) {
     const [rank, lines] = splitColumns(insetRect(area, spacing), [13, 87], spacing);
     const [name, numbers] = splitRows(lines, [1, 1]);
-    const [laps, time, gap] = splitColumns(numbers, [20, 45, 35], spacing);
+    const [laps, time, gap] = splitColumns(numbers, [18, 47, 35], 4 * spacing);
     return { rank: alignRect(rank, rank.width, rank.height * 0.7), name, laps, time, gap };
   }
   const content = alignRect(
     area,
-    area.width - 2 * spacing,
-    Math.min(area.height, area.width * MAX_TEXT_HEIGHT_SCALE),
+    area.width - 3 * spacing,
+    Math.min(area.height * TEXT_HEIGHT_SCALE, area.width * MAX_TEXT_HEIGHT_SCALE),
   );
   const [rank, name, laps, time, gap] = splitColumns(
     content,
     [7, hasLaps ? 38 : 50, hasLaps ? 12 : 0, 25, 18],
-    spacing,
+    1.5 * spacing,
   );
-  return { rank, name: { ...name, y: area.y, height: area.height }, laps, time, gap };
+  return {
+    rank,
+    name: alignRect(name, name.width, Math.min(area.height, name.height * 1.2)),
+    laps,
+    time,
+    gap,
+  };
 }
 
 /** Rank, name, laps, time and gap. */
@@ -59,7 +70,8 @@ function StandingRow({
   const { translate } = useTranslator();
   const { sideIndex, entrant, rank, gap } = standing;
   const hasLaps = rules.lapCount !== 1;
-  const layout = getRowLayout(area, isTall, hasLaps);
+  const direction = useReadingDirection();
+  const layout = getRowLayout(area, isTall, hasLaps, direction);
   const gapText =
     gap &&
     ('timeMs' in gap
@@ -121,7 +133,8 @@ export function RaceStandings({
     : standings.filter(({ rank }) => rank !== null).length;
   const pageCount = Math.max(1, Math.ceil(pagedCount / PAGE_SIZE));
   const pageIndex = useTimedValue((nowMs) => Math.floor(nowMs / PAGE_DURATION_MS) % pageCount, pageCount > 1);
-  const rowCount = isTall ? PAGE_SIZE : Math.max(MIN_ROW_COUNT, Math.min(PAGE_SIZE, standings.length));
+  const minRowCount = isTall ? MIN_UPRIGHT_ROW_COUNT : MIN_ROW_COUNT;
+  const rowCount = Math.max(minRowCount, Math.min(PAGE_SIZE, standings.length));
   const rows = splitRows(area, Array<number>(rowCount).fill(1), (area.height / rowCount) * 0.1);
   return (
     <>

@@ -7,7 +7,8 @@ import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardIcon } from '../parts/BoardIcon';
 import { BoardText } from '../parts/BoardText';
-import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+import { useReadingDirection } from '../parts/readingDirection';
+import { insetRect, splitRows, type Rect } from '../parts/rect';
 
 const WIDE_ROW_COUNT = 3;
 const TALL_ROW_COUNT = 8;
@@ -22,13 +23,14 @@ interface StopwatchLapsProps {
 export function StopwatchLaps({ entrant, precision, area }: StopwatchLapsProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { translate } = useTranslator();
+  const direction = useReadingDirection();
   const rowCount = area.height > area.width ? TALL_ROW_COUNT : WIDE_ROW_COUNT;
   const rows = splitRows(area, Array<number>(rowCount).fill(1), (area.height / rowCount) * 0.12);
   return (
     <>
       {rows.map((row, rowIndex) => {
         const lap = entrant.recentLaps[rowIndex];
-        const [numberRect, bestRect, timeRect, splitRect] = splitColumns(
+        const [numberRect, bestRect, timeRect, splitRect] = direction.splitColumns(
           insetRect(row, row.width * 0.02, row.height * 0.08),
           [26, 6, 34, 34],
           row.width * 0.02,
@@ -41,7 +43,7 @@ export function StopwatchLaps({ entrant, precision, area }: StopwatchLapsProps):
                 <BoardText
                   text={translate('race.lapNumber', { lapNumber: lap.lapNumber })}
                   rect={numberRect}
-                  alignment="left"
+                  alignment={direction.start}
                 />
                 {entrant.recentLaps.length > 1 && lap.lapTimeMs === entrant.bestLapTimeMs && (
                   <BoardIcon icon="star" rect={bestRect} color={theme.digit} />

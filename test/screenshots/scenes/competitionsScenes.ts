@@ -175,6 +175,7 @@ export const scenes: Scene[] = [
   createBoardScene('groups', createGroups),
   createBoardScene('knockout-empty', createEmptyKnockout),
   createBoardScene('knockout', createKnockout),
+  createBoardScene('knockout-large', createLargeKnockout),
   createBoardScene('knockout-finished', createFinishedKnockout),
   createBoardScene('leaderboard', createLeaderboard),
   createBoardScene('sheet', createSheet),
