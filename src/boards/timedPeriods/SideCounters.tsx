@@ -60,7 +60,12 @@ export function SideCounters({ session, sideIndex, rect }: SideCountersProps): R
   ].filter((counter) => counter !== false);
   const rightCounters = [
     bonus !== null &&
-      createBonusCounter(translate(`timedPeriods.board.${bonus}`), theme.accent, `board-bonus-${sideIndex}`),
+      createBonusCounter(
+        translate(`timedPeriods.board.${bonus}`),
+        translate(`timedPeriods.board.${bonus}Short`),
+        theme.accent,
+        `board-bonus-${sideIndex}`,
+      ),
     timeoutAllowance > 0 && createTimeoutCounter(remainingTimeoutCount, timeoutAllowance),
   ].filter((counter) => counter !== false);
 

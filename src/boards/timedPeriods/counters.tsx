@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+import type { IconName } from '../../components/Icon';
 import { createGameCountdown, type ClockState } from '../../domain/core/clock';
 import type { Suspension } from '../../domain/engines/timedPeriods/state';
 import { getTextColorOn } from '../../theme/contrast';
@@ -7,7 +9,7 @@ import { BoardIcon } from '../parts/BoardIcon';
 import { BoardText } from '../parts/BoardText';
 import { ClockText } from '../parts/ClockDigits';
 import { CountDots } from '../parts/CountDots';
-import { insetRect, splitColumns } from '../parts/rect';
+import { insetRect, splitColumns, type Rect } from '../parts/rect';
 import { estimateTextWidth } from '../parts/textMetrics';
 import { CARD_COLORS } from './cardColors';
 import type { Counter } from './CounterRow';
@@ -16,6 +18,31 @@ import type { Counter } from './CounterRow';
 const CAPTION_SCALE = 0.56;
 const NUMBER_SCALE = 0.88;
 const SPACE_RATIO = 0.15;
+const ICON_RATIO = 0.7;
+
+/** A number after an icon: the abbreviated form of the fouls and the timeouts. */
+function createIconCounter(
+  key: string,
+  icon: IconName,
+  count: number,
+  color?: string,
+  testID?: string,
+): Counter {
+  const ratios = [ICON_RATIO, estimateTextWidth(String(count)) * NUMBER_SCALE] as const;
+  return {
+    key,
+    aspectRatio: ratios[0] + ratios[1],
+    render(rect) {
+      const [iconRect, numberRect] = splitColumns(rect, ratios);
+      return (
+        <>
+          <BoardIcon icon={icon} rect={iconRect} />
+          <BoardText text={String(count)} rect={numberRect} color={color} testID={testID} />
+        </>
+      );
+    },
+  };
+}
 
 export function createFoulCounter(
   caption: string,
@@ -30,6 +57,7 @@ export function createFoulCounter(
   ] as const;
   return {
     key: 'fouls',
+    abbreviate: () => createIconCounter('fouls', 'whistle', foulCount, color, testID),
     aspectRatio: ratios[0] + ratios[1] + ratios[2],
     render(rect) {
       const [captionRect, , numberRect] = splitColumns(rect, ratios);
@@ -49,9 +77,10 @@ export function createFoulCounter(
   };
 }
 
-export function createBonusCounter(text: string, color: string, testID: string): Counter {
+export function createBonusCounter(text: string, shortText: string, color: string, testID: string): Counter {
   return {
     key: 'bonus',
+    abbreviate: () => createBonusCounter(shortText, shortText, color, testID),
     aspectRatio: estimateTextWidth(text.toUpperCase()) * 0.5 + 0.35,
     render: (rect) => (
       <BoardBanner text={text} rect={insetRect(rect, 0, rect.height * 0.14)} color={color} testID={testID} />
@@ -62,6 +91,8 @@ export function createBonusCounter(text: string, color: string, testID: string):
 export function createTimeoutCounter(remainingCount: number, allowance: number): Counter {
   return {
     key: 'timeouts',
+    isOptional: true,
+    abbreviate: () => createIconCounter('timeouts', 'timer-outline', remainingCount),
     aspectRatio: 0.65 + allowance * 0.52,
     render: (rect) => (
       <CountDots icon="timer-outline" filledCount={remainingCount} totalCount={allowance} rect={rect} />
@@ -74,12 +105,13 @@ export function createCardCounter(color: string, cardCount: number, testID: stri
   return {
     key: testID,
     aspectRatio: 0.75,
+    isOptional: true,
     render: (rect) => (
       <>
         <BoardBox rect={rect} color={color} />
         <BoardText
           text={String(cardCount)}
-          rect={insetRect(rect, rect.width * 0.08)}
+          rect={insetRect(rect, rect.width * 0.08, 0)}
           color={getTextColorOn(color)}
           testID={testID}
         />
@@ -99,8 +131,19 @@ export function createSuspensionCounter(
   const tagColor = CARD_COLORS[kind] ?? color;
   const textColor = getTextColorOn(tagColor);
   const ratios = [0.9, SPACE_RATIO, estimateTextWidth('0:00') * NUMBER_SCALE] as const;
+  const key = `suspension-${seq}`;
+  const renderTime = (rect: Rect): ReactElement => (
+    <ClockText
+      timer={createGameCountdown(clock, startPlayedTimeMs, durationMs)}
+      rect={rect}
+      color={color}
+      alignment="left"
+      testID={testID}
+    />
+  );
   return {
-    key: `suspension-${seq}`,
+    key,
+    abbreviate: () => ({ key, aspectRatio: ratios[2], render: renderTime }),
     aspectRatio: ratios[0] + ratios[1] + ratios[2],
     render(rect) {
       const [tagColumn, , timeRect] = splitColumns(rect, ratios);
@@ -114,13 +157,7 @@ export function createSuspensionCounter(
           ) : (
             <BoardText text={String(playerNumber)} rect={contentRect} color={textColor} />
           )}
-          <ClockText
-            timer={createGameCountdown(clock, startPlayedTimeMs, durationMs)}
-            rect={timeRect}
-            color={color}
-            alignment="left"
-            testID={testID}
-          />
+          {renderTime(timeRect)}
         </>
       );
     },
@@ -131,7 +168,7 @@ export function createSuspensionCounter(
 export function createOverflowCounter(hiddenCount: number, color: string): Counter {
   return {
     key: 'overflow',
-    aspectRatio: 0.8,
+    aspectRatio: 1,
     render: (rect) => <BoardText text={`+${hiddenCount}`} rect={rect} color={color} isLeftToRight />,
   };
 }

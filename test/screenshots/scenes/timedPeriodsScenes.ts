@@ -136,6 +136,17 @@ export const scenes: Scene[] = [
       .addPenalty(1, 'suspension', 7)
       .runClock(35 * SECOND_MS),
   ),
+  createBoardScene('handball-crowded-board', (sides) =>
+    new TimedMatchDriver('handball', {}, sides)
+      .addPenalty(0, 'yellowCard')
+      .addPenalty(0, 'suspension', 11)
+      .addPenalty(0, 'suspension', 23)
+      .runClock(20 * SECOND_MS)
+      .addPenalty(1, 'yellowCard')
+      .addPenalty(1, 'suspension', 4)
+      .addPenalty(1, 'suspension', 7)
+      .addPenalty(1, 'redCard', 9),
+  ),
   ...createMatchScenes('waterPolo', (sides) =>
     setScore(new TimedMatchDriver('waterPolo', {}, sides), [
       [3, 2],
