@@ -22,6 +22,12 @@ test('a snooker match is played from New Match to a result', async () => {
   expect(screen.getByTestId('report-score')).toHaveTextContent(/1.*0/);
 });
 
+test('a won snooker match replaces the balls with its result', async () => {
+  await startNewMatch('snooker', 'oneFrame');
+  await pressButtons('score-button-0-1', 'score-button-0-7', 'concede-button', 'concede-button-1');
+  expect(screen.getByTestId('pad-summary')).toHaveTextContent(/Winner: .*Top break 8/);
+});
+
 test('the snooker board shows the break and the points remaining', async () => {
   await resumeMatch(new MatchDriver('snooker'));
   await pressButtons('score-button-0-1', 'score-button-0-5');

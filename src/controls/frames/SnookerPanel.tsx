@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useResultText } from '../../boards/parts/useResultText';
 import { AppText } from '../../components/AppText';
 import { getItem } from '../../domain/core/arrays';
-import { RED_VALUE, type SnookerRules, type SnookerState } from '../../domain/engines/frames/snookerState';
+import {
+  isMatchWon,
+  RED_VALUE,
+  type SnookerRules,
+  type SnookerState,
+} from '../../domain/engines/frames/snookerState';
 import { getTextColorOn } from '../../theme/contrast';
 import { fontSizes, sizes, spacing } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
@@ -13,6 +19,7 @@ import type { ActionChoice } from '../parts/ActionMenuDialog';
 import { ActionMenuTool } from '../parts/ActionMenuTool';
 import { ButtonRow, CONTROL_GAP } from '../parts/ButtonRow';
 import { ControlToolbar, ToolButton } from '../parts/ControlToolbar';
+import { PadSummary } from '../parts/PadSummary';
 import { BallButton } from './BallButton';
 import { SnookerFoulButtons } from './SnookerFoulButtons';
 
@@ -21,6 +28,20 @@ const COLOR_VALUE_ROWS = [
   [5, 6, 7],
 ];
 
+function SnookerResult({ session }: PanelProps<SnookerRules, SnookerState>): ReactElement {
+  const { translate } = useTranslator();
+  return (
+    <>
+      <ControlToolbar />
+      <PadSummary
+        icon="trophy"
+        title={useResultText(session) ?? ''}
+        caption={translate('frames.board.highestBreak', { points: Math.max(...session.state.highestBreaks) })}
+      />
+    </>
+  );
+}
+
 /** One set of buttons, on the colour of the player at the table. */
 export function SnookerPanel({ session }: PanelProps<SnookerRules, SnookerState>): ReactElement {
   const { translate } = useTranslator();
@@ -28,6 +49,8 @@ export function SnookerPanel({ session }: PanelProps<SnookerRules, SnookerState>
   const { sides } = session.match;
   const sideIndex = session.state.frame.strikerIndex;
   const { name: side, colorPrimary } = getItem(sides, sideIndex).teamSnapshot;
+
+  if (isMatchWon(session.state, session.rules)) return <SnookerResult session={session} />;
 
   function listSideChoices(type: string, testID: string): ActionChoice[] {
     return sides.map(({ sideIndex: choiceIndex, teamSnapshot: team }) => ({

@@ -3,7 +3,7 @@ import { BackgammonPanel } from './BackgammonPanel';
 import { PetanquePanel } from './PetanquePanel';
 import { SnookerPanel } from './SnookerPanel';
 
-export const snookerControls = defineControls({ Panel: SnookerPanel, minHeight: 372 });
+export const snookerControls = defineControls({ Panel: SnookerPanel, minHeight: 372, decidedMinHeight: 270 });
 export const petanqueControls = defineControls({
   Panel: PetanquePanel,
   minHeight: 330,

@@ -28,8 +28,21 @@ interface EntrantGridProps extends PanelProps<RaceRules, RaceState> {
   onLongPress: (sideIndex: number) => void;
 }
 
+/** A longer name needs two lines. */
+const MAX_SHORT_NAME_LENGTH = 10;
+
+function getColumnCount(entrantCount: number): number {
+  return entrantCount > 2 * MAX_FIXED_ROW_COUNT ? 3 : 2;
+}
+
+function getNameFontSize(name: string, entrantCount: number): number {
+  const isWide = getColumnCount(entrantCount) === 2;
+  if (name.length > MAX_SHORT_NAME_LENGTH) return isWide ? fontSizes.body : fontSizes.caption;
+  return isWide ? fontSizes.display : fontSizes.label;
+}
+
 function groupIntoRows(sides: readonly MatchSide[]): MatchSide[][] {
-  const columnCount = sides.length > 2 * MAX_FIXED_ROW_COUNT ? 3 : 2;
+  const columnCount = getColumnCount(sides.length);
   return createRange(Math.ceil(sides.length / columnCount)).map((rowIndex) =>
     sides.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
@@ -60,7 +73,7 @@ export function EntrantGrid({
         variant={isRacing(entrant) ? 'gradient' : 'flat'}
         label={name}
         caption={caption}
-        fontSize={name.length > 10 ? fontSizes.caption : fontSizes.label}
+        fontSize={getNameFontSize(name, match.sides.length)}
         style={{
           borderStartColor: colorPrimary,
           borderStartWidth: spacing.sm,

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { MatchAction } from '../../domain/core/events';
 import type { Label } from '../../domain/core/label';
-import { darkColors } from '../../theme/tokens';
+import { darkColors, spacing } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { ActionButton } from '../parts/ActionButton';
 
@@ -44,7 +45,13 @@ export function PointButton({
       testID={`score-button-${action.sideIndex}-1`}
     >
       {stake && (
-        <AppText variant="label" color={darkColors.highlight} numberOfLines={1} allowFontScaling={false}>
+        <AppText
+          variant="label"
+          color={darkColors.highlight}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.stake}
+        >
           {translateLabel(stake)}
         </AppText>
       )}
@@ -62,3 +69,6 @@ export function PointButton({
     </ActionButton>
   );
 }
+
+// The stake is out of the flow, above "+1", so that both sides' labels stay level.
+const styles = StyleSheet.create({ stake: { position: 'absolute', top: -spacing.md } });

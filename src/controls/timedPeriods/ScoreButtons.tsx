@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TimedSession } from '../../boards/timedPeriods/session';
+import { useWindowSize } from '../../components/WindowSizeProvider';
 import { getScoreTypeLabel, isNamedScore } from '../../domain/engines/timedPeriods/eventLabels';
 import type { ScoreType, TimedPeriodsRules } from '../../domain/engines/timedPeriods/rules';
 import { createScoreAction, isConversion, isScoreAvailable } from '../../domain/engines/timedPeriods/scoring';
@@ -14,8 +15,9 @@ export const MAX_ROW_LENGTH = 3;
 const MAIN_FONT_SIZES = [48, 28, fontSizes.heading];
 const OTHER_FONT_SIZES = [28, fontSizes.display, fontSizes.heading];
 
-/** Leaves room for a caption in a main button that shares its column with other scores. */
+/** In a short window, leaves room for a caption in a main button that shares its column with other scores. */
 const CAPTIONED_FONT_SIZE = 28;
+const MIN_TALL_WINDOW_HEIGHT = 800;
 
 export interface SideProps {
   session: TimedSession;
@@ -52,6 +54,7 @@ export function getScoreRows(
 export function ScoreButtons({ session, sideIndex, sideName }: SideProps): ReactElement {
   const { translate, translateLabel } = useTranslator();
   const { mainTypes, otherTypes, isConverting } = getScoreRows(session, sideIndex);
+  const isCramped = useWindowSize().height < MIN_TALL_WINDOW_HEIGHT && otherTypes.length > 0;
 
   function renderButton(scoreType: ScoreType, fontSize: number | undefined, isAlone: boolean): ReactElement {
     const testID = getTestId(scoreType, sideIndex, session.rules);
@@ -66,7 +69,7 @@ export function ScoreButtons({ session, sideIndex, sideName }: SideProps): React
         variant="scoring"
         label={`+${scoreType.value}`}
         caption={isNamed ? translateLabel(name) : undefined}
-        fontSize={isNamed && isAlone && otherTypes.length > 0 ? CAPTIONED_FONT_SIZE : fontSize}
+        fontSize={isNamed && isAlone && isCramped ? CAPTIONED_FONT_SIZE : fontSize}
         accessibilityLabel={
           isNamed
             ? translate('timedPeriods.control.forSide', {
