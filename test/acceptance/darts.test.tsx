@@ -52,6 +52,13 @@ it('lets any of three players throw first', async () => {
   expect(readBoardText('board-score-2')).toBe('451');
 });
 
+it('shows the next of three players as the thrower after a visit', async () => {
+  await resumeMatch(recordVisits(new MatchDriver('darts', { sides: createSides(3) }), 60));
+  expect(screen.getAllByTestId(/^board-marker-/).map(({ props }) => props.testID)).toEqual([
+    'board-marker-1',
+  ]);
+});
+
 it('gives the reason for refusing an impossible total', async () => {
   await resumeMatch(recordVisits(new MatchDriver('darts'), 60));
   await enterVisit(179);

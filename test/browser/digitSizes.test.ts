@@ -1,12 +1,9 @@
-import type { Page } from 'playwright-core';
-import { PLAIN_CAP_HEIGHT } from '../../src/boards/parts/textMetrics';
 import type { SportId } from '../../src/domain/core/boardIds';
 import { SPORTS } from '../../src/domain/sports/catalog';
 import type { BoardLayout } from '../../src/domain/sports/sportDef';
 import { MatchDriver } from '../support/MatchDriver';
+import { FULL_HD, measureDigitHeight, measureFontSize, measureTextBox, openScene } from './boardMeasurements';
 import { clickButtons, startPreviewBrowser, type PreviewBrowser } from './previewBrowser';
-
-const FULL_HD = { width: 1920, height: 1080 };
 
 /** The least height of each main number at 16:9, as a fraction of the board's height. */
 const MIN_HEIGHTS: Partial<Record<BoardLayout, Record<string, number>>> = {
@@ -41,22 +38,6 @@ async function openBoard(sportId: SportId, viewport: typeof FULL_HD) {
   return page;
 }
 
-async function measureDigitHeight(page: Page, testId: string): Promise<number> {
-  const [fontSize, fontFamily]: string[] = await page.evaluate(
-    `(({ fontSize, fontFamily }) => [fontSize, fontFamily])(getComputedStyle(document.querySelector('[data-testid=fullscreen-board] [data-testid=${testId}]')))`,
-  );
-  return parseFloat(fontSize) * (fontFamily.includes('DSEG') ? 1 : PLAIN_CAP_HEIGHT);
-}
-
-/** The box of the text itself, without its element's padding. */
-function measureTextBox(page: Page, testId: string): Promise<DOMRect> {
-  return page.evaluate(`{
-    const range = document.createRange();
-    range.selectNodeContents(document.querySelector('[data-testid=fullscreen-board] [data-testid=${testId}]'));
-    range.getBoundingClientRect().toJSON();
-  }`);
-}
-
 test.each(Object.entries(MIN_HEIGHTS))(
   'the main numbers of the %s board can be read across a hall',
   async (layout, minHeights) => {
@@ -85,3 +66,44 @@ test.each([FULL_HD, { width: 1024, height: 768 }])(
     await page.context().close();
   },
 );
+
+test.each([
+  ['darts-three-board', 'en', 'board-score-2', 0.3],
+  ['darts-three-board', 'en', 'board-score-0', 0.3],
+  ['darts-five-board', 'en', 'board-score-3', 0.3],
+  ['darts-eight-board', 'en', 'board-score-0', 0.3],
+  ['darts-eight-board', 'en', 'board-score-7', 0.12],
+  ['darts-five-board', 'he', 'board-average-0', 0.05],
+  ['futsal-board', 'en', 'board-fouls-1', 0.08],
+  ['futsal-board', 'he', 'board-suspension-1-0', 0.08],
+  ['futsal-board', 'he', 'board-red-cards-1', 0.08],
+  ['handball-crowded-board', 'en', 'board-suspension-1-2', 0.08],
+  ['iceHockey-board', 'en', 'board-suspension-1-1', 0.08],
+  ['competition-knockout-empty-board', 'en', 'bracket-name', 0.08],
+  ['race-board', 'en', 'board-score-3', 0.08],
+] as const)(
+  'on %s in %s, the font size of %s is at least %d of the height',
+  async (sceneName, language, testId, minSize) => {
+    const page = await openScene(browser, sceneName, language);
+    expect((await measureFontSize(page, testId)) / FULL_HD.height).toBeGreaterThanOrEqual(minSize);
+    await page.context().close();
+  },
+);
+
+test.each([
+  ['tennis-control', 'board-games-heading'],
+  ['tennis-control', 'board-set-heading-1'],
+  ['darts-control', 'board-average-0'],
+])('in the Hebrew preview of %s on a small phone, %s is at least 10 points', async (sceneName, testId) => {
+  const page = await openScene(browser, sceneName, 'he', { width: 360, height: 640 });
+  expect(await measureFontSize(page, testId)).toBeGreaterThanOrEqual(10);
+  await page.context().close();
+});
+
+test('a two-digit score has the size of the three-digit score beside it', async () => {
+  const page = await openScene(browser, 'darts-sets-board', 'en');
+  expect(await measureDigitHeight(page, 'board-score-0')).toBe(
+    await measureDigitHeight(page, 'board-score-1'),
+  );
+  await page.context().close();
+});

@@ -102,7 +102,11 @@ export function BaseballBoard({ session, area }: BaseballBoardProps): ReactEleme
           />
         </Fragment>
       ))}
-      <LineScore session={session} rect={resultText ? lineScoreRect : layout.lineScore} />
+      <LineScore
+        session={session}
+        rect={resultText ? lineScoreRect : layout.lineScore}
+        isUpright={area.height > area.width}
+      />
       {resultText ? (
         <>
           <BoardText text={translate('baseball.ending.final')} rect={layout.inning} />

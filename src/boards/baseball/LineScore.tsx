@@ -21,8 +21,7 @@ import { NameBand } from '../parts/NameBand';
 import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 
 /** A longer game shows the innings up to the current one. */
-const MAX_SHOWN_INNING_COUNT = { wide: 10, narrow: 6 };
-const MIN_WIDE_ASPECT_RATIO = 4;
+const MAX_SHOWN_INNING_COUNT = { landscape: 10, upright: 6 };
 const TOTALS = ['runs', 'hits', 'errors'] as const;
 const NAME_COLUMN_WEIGHT = 3.4;
 
@@ -39,15 +38,19 @@ interface Column {
 interface LineScoreProps {
   session: MatchSession<BaseballRules, BaseballState>;
   rect: Rect;
+  isUpright: boolean;
 }
 
 /** Runs by inning, then runs, hits and errors. The away side bats first, so its row is on top. */
-export function LineScore({ session: { state, rules, match }, rect }: LineScoreProps): ReactElement {
+export function LineScore({
+  session: { state, rules, match },
+  rect,
+  isUpright,
+}: LineScoreProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { translate } = useTranslator();
   const inningNumber = getInningNumber(state.halfIndex);
-  const shownCount =
-    MAX_SHOWN_INNING_COUNT[rect.width / rect.height < MIN_WIDE_ASPECT_RATIO ? 'narrow' : 'wide'];
+  const shownCount = MAX_SHOWN_INNING_COUNT[isUpright ? 'upright' : 'landscape'];
   const firstIndex = Math.max(0, inningNumber - shownCount);
   const inningColumns = getLineScore(state, getListedInningCount(state, rules)).map(
     (scores, inningIndex): Column => ({

@@ -47,6 +47,7 @@ export function ChessPlayerRow({ session, area, sideIndex, isStacked }: ChessPla
       <BoardBox
         rect={area}
         radius={area.height * 0.08}
+        borderWidth={area.height * 0.018}
         borderColor={isActive ? theme.digit : theme.unlitDigit}
       />
       <NameBand team={getItem(match.sides, sideIndex).teamSnapshot} rect={layout.name} />

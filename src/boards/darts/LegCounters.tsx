@@ -7,6 +7,7 @@ import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardText } from '../parts/BoardText';
 import { Digits } from '../parts/Digits';
 import { splitColumns, splitRows, type Rect } from '../parts/rect';
+import { estimateTextWidth } from '../parts/textMetrics';
 
 interface LegCountersProps {
   player: DartsPlayer;
@@ -23,7 +24,7 @@ export function LegCounters({ player, sideIndex, rules, rect }: LegCountersProps
   const counters = hasSets(rules) ? [{ name: 'sets', count: player.setCount } as const, legs] : [legs];
   const cells = splitColumns(
     rect,
-    counters.map(() => 1),
+    counters.map(({ name }) => estimateTextWidth(translate(`darts.form.${name}`))),
     rect.width * 0.1,
   );
   return (

@@ -1,10 +1,22 @@
 import type { ReactElement } from 'react';
+import { memoizeByValue } from '../../components/memoizeByValue';
 import { formatAverage, type DartsPlayer } from '../../domain/engines/darts/dartsState';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardBanner } from '../parts/BoardBanner';
 import { useBoardAppearance } from '../parts/BoardCanvas';
 import { BoardText } from '../parts/BoardText';
-import { splitColumns, type Rect } from '../parts/rect';
+import { alignRect, splitColumns, splitRows, type Rect } from '../parts/rect';
+
+/** A narrower `rect` has the average above the last visit. */
+const MIN_SINGLE_LINE_ASPECT_RATIO = 4.5;
+/** The height of a single line, at most, as a fraction of its width. */
+const MAX_LINE_HEIGHT_RATIO = 0.125;
+
+function splitFigures(rect: Rect, isStacked: boolean): [average: Rect, visit: Rect] {
+  if (isStacked) return splitRows(rect, [1, 1]);
+  const height = Math.min(rect.height, rect.width * MAX_LINE_HEIGHT_RATIO);
+  return splitColumns(alignRect(rect, rect.width, height), [54, 46], rect.width * 0.03);
+}
 
 interface PlayerFiguresProps {
   player: DartsPlayer;
@@ -13,14 +25,19 @@ interface PlayerFiguresProps {
 }
 
 /** The three-dart average, and the last visit: its points, a bust or a checkout. */
-export function PlayerFigures({ player, sideIndex, rect }: PlayerFiguresProps): ReactElement {
+export const PlayerFigures = memoizeByValue(function PlayerFigures({
+  player,
+  sideIndex,
+  rect,
+}: PlayerFiguresProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { translate } = useTranslator();
-  const [averageRect, visitRect] = splitColumns(rect, [1, 1], rect.width * 0.06);
+  const isStacked = rect.width / rect.height < MIN_SINGLE_LINE_ASPECT_RATIO;
+  const [averageRect, visitRect] = splitFigures(rect, isStacked);
   const { lastVisit } = player;
   const visitProps = {
     rect: visitRect,
-    alignment: 'right',
+    alignment: isStacked ? 'center' : 'right',
     testID: `board-last-visit-${sideIndex}`,
   } as const;
   return (
@@ -28,7 +45,7 @@ export function PlayerFigures({ player, sideIndex, rect }: PlayerFiguresProps): 
       <BoardText
         text={translate('darts.board.average', { average: formatAverage(player) })}
         rect={averageRect}
-        alignment="left"
+        alignment={isStacked ? 'center' : 'left'}
         testID={`board-average-${sideIndex}`}
       />
       {lastVisit?.outcome === 'scored' && (
@@ -46,4 +63,4 @@ export function PlayerFigures({ player, sideIndex, rect }: PlayerFiguresProps): 
       )}
     </>
   );
-}
+});

@@ -63,7 +63,7 @@ export function JudoBoard({ session, area }: BoardProps<JudoRules, JudoState>): 
       {resultText !== null && (
         <BoardBanner
           text={resultText}
-          rect={insetRect(layout.footer, layout.footer.width * 0.24, 0)}
+          rect={insetRect(layout.footer, layout.isStacked ? 0 : layout.footer.width * 0.19, 0)}
           testID="board-result"
         />
       )}

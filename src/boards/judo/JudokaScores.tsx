@@ -82,6 +82,7 @@ export function JudokaScores({ session, sideIndex, layout }: JudokaScoresProps):
             <BoardBox
               rect={insetRect(countRect, countRect.width * 0.02, 0)}
               borderColor={theme.label}
+              borderWidth={countRect.width * 0.02}
               radius={countRect.width * 0.08}
             />
             <Digits

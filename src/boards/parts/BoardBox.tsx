@@ -7,6 +7,8 @@ interface BoardBoxProps {
   rect: Rect;
   color?: string;
   borderColor?: string;
+  /** The default suits a small shape. A panel gives its own, in proportion to the board. */
+  borderWidth?: number;
   /** A sixth of the shorter side by default. */
   radius?: number;
   testID?: string;
@@ -17,13 +19,14 @@ export const BoardBox = memoizeByValue(function BoardBox({
   rect,
   color,
   borderColor,
+  borderWidth,
   radius,
   testID,
 }: BoardBoxProps): ReactElement {
   const shortSide = Math.min(rect.width, rect.height);
   const border = borderColor !== undefined && {
     borderColor,
-    borderWidth: Math.max(1, Math.min(shortSide * 0.14, 6)),
+    borderWidth: Math.max(1, borderWidth ?? Math.min(shortSide * 0.14, 6)),
   };
   return (
     <View

@@ -59,7 +59,7 @@ export const BoardText = memoizeByValue(function BoardText({
 }: BoardTextProps): ReactElement {
   const { theme } = useBoardAppearance();
   const { isRightToLeft } = useTranslator();
-  const { lineCount, fontSize } = fitText(text, rect, keepsCase);
+  const { lineCount, fontSize, width } = fitText(text, rect, keepsCase);
   const lineHeight = fontSize * LINE_HEIGHT;
   const frame = alignRect(rect, rect.width, Math.max(rect.height, lineHeight * lineCount + 1));
   return (
@@ -79,6 +79,8 @@ export const BoardText = memoizeByValue(function BoardText({
           !keepsCase && styles.upperCase,
           isRegular && styles.regular,
           getLineStyle(fontSize, lineHeight),
+          // The width of the longer line makes the text wrap where `fitText` split it.
+          lineCount > 1 && { maxWidth: width + 2 },
           {
             color: color ?? theme.label,
             textAlign: alignment,

@@ -8,6 +8,9 @@ import { Digits } from './Digits';
 import { NameBand } from './NameBand';
 import type { TwoSidedLayout } from './twoSidedLayout';
 
+/** A longer score is drawn in the plain face, which has no unlit positions. */
+const MAX_SEGMENT_DIGIT_COUNT = 3;
+
 interface SideScoresProps {
   layout: TwoSidedLayout;
   sides: readonly MatchSide[];
@@ -19,6 +22,8 @@ interface SideScoresProps {
 /** Both name bands, both scores and the divider of a two-sided board. */
 export function SideScores({ layout, sides, scoreTexts, marker }: SideScoresProps): ReactElement {
   const { theme } = useBoardAppearance();
+  // Both scores have the same number of positions, and so the same size.
+  const digitCount = Math.max(2, ...scoreTexts.map(({ length }) => length));
   return (
     <>
       <BoardBox rect={layout.divider} color={theme.unlitDigit} />
@@ -33,7 +38,7 @@ export function SideScores({ layout, sides, scoreTexts, marker }: SideScoresProp
           <Digits
             text={getItem(scoreTexts, sideIndex)}
             rect={score}
-            minDigitCount={2}
+            minDigitCount={Math.min(digitCount, MAX_SEGMENT_DIGIT_COUNT)}
             pulses
             testID={`board-score-${sideIndex}`}
           />

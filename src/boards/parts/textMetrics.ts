@@ -5,7 +5,7 @@ export const PLAIN_CAP_HEIGHT = 0.711;
 const CHARACTER_WIDTHS: readonly [characters: RegExp, width: number][] = [
   [/[\d+]/, 0.575],
   [/[\u2066-\u2069]/, 0],
-  [/[ .,:;'!|·()Iijlויןנ]/, 0.34],
+  [/[ \u00A0.,:;'!|·()Iijlויןנ׳]/, 0.34],
   [/[frt/\-גז]/, 0.44],
   [/[MWmw@%—ש]/, 0.9],
   [/[a-z]/, 0.57],

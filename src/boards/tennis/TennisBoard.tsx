@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memoizeByValue } from '../../components/memoizeByValue';
 import { useBreakCountdown } from '../../components/useBreakCountdown';
 import { getItem } from '../../domain/core/arrays';
 import { getAnnouncement } from '../../domain/engines/tennis/announcements';
@@ -13,14 +14,33 @@ import { useTranslator } from '../../translations/TranslatorContext';
 import type { BoardProps } from '../boardProps';
 import { BoardBanner } from '../parts/BoardBanner';
 import { useBoardAppearance } from '../parts/BoardCanvas';
-import { BoardText } from '../parts/BoardText';
+import { BoardText, fitText } from '../parts/BoardText';
 import { ClockText } from '../parts/ClockDigits';
-import { insetRect, splitColumns } from '../parts/rect';
+import { insetRect, splitColumns, type Rect } from '../parts/rect';
 import { getTennisLayout } from './tennisLayout';
 import { TennisSide } from './TennisSide';
 
-/** Headings are abbreviated from this many finished sets on. */
-const CROWDED_SET_COUNT = 3;
+/** A set's heading is abbreviated where its font size would fall below this fraction of its height. */
+const MIN_SET_HEADING_SCALE = 0.66;
+
+const SetHeading = memoizeByValue(function SetHeading({
+  number,
+  rect,
+}: {
+  number: number;
+  rect: Rect;
+}): ReactElement {
+  const { translate } = useTranslator();
+  const fullText = translate('tennis.set', { number });
+  const isReadable = fitText(fullText, rect).fontSize >= rect.height * MIN_SET_HEADING_SCALE;
+  return (
+    <BoardText
+      text={isReadable ? fullText : translate('tennis.setShort', { number })}
+      rect={rect}
+      testID={`board-set-heading-${number}`}
+    />
+  );
+});
 
 function getScoreHeadingKey(state: TennisState, rules: TennisRules): TranslationKey {
   if (isAmericano(rules)) return 'tennis.points';
@@ -56,7 +76,7 @@ function ScoreHeading({ session, area }: BoardProps<TennisRules, TennisState>): 
       />
       <ClockText
         timer={countdown.timer}
-        rect={insetRect(clockRect, 0, -area.height * 0.4)}
+        rect={insetRect(clockRect, 0, -area.height * 0.25)}
         color={theme.alert}
         alignment="left"
         testID="board-clock"
@@ -75,7 +95,6 @@ export function TennisBoard({ session, area }: BoardProps<TennisRules, TennisSta
   const announcement = result ?? getAnnouncement(state, rules);
   const serverIndex = result ? null : getServe(state, rules).sideIndex;
   const { scoreTexts } = tennisEngine.getRunningScore(state, rules);
-  const setHeadingKey = setCount < CROWDED_SET_COUNT ? 'tennis.set' : 'tennis.setShort';
   return (
     <>
       {announcement && (
@@ -87,13 +106,11 @@ export function TennisBoard({ session, area }: BoardProps<TennisRules, TennisSta
         />
       )}
       {headings.sets.map((rect, setIndex) => (
-        <BoardText
-          key={setIndex}
-          text={translate(setHeadingKey, { number: setIndex + 1 })}
-          rect={insetRect(rect, rect.width * 0.06, 0)}
-        />
+        <SetHeading key={setIndex} number={setIndex + 1} rect={insetRect(rect, rect.width * 0.08, 0)} />
       ))}
-      {hasGames && <BoardText text={translate('tennis.games')} rect={headings.games} />}
+      {hasGames && (
+        <BoardText text={translate('tennis.games')} rect={headings.games} testID="board-games-heading" />
+      )}
       <ScoreHeading session={session} area={headings.points} />
       {sides.map((layout, sideIndex) => (
         <TennisSide

@@ -14,7 +14,7 @@ interface TennisNameProps {
   rect: Rect;
   /** Present for the serving side. Its room is always reserved, so the name keeps its size. */
   serveIcon?: IconName;
-  markerTestID: string;
+  sideIndex: number;
 }
 
 /** The crest, the name and the serve marker, from the left. */
@@ -22,7 +22,7 @@ export const TennisName = memoizeByValue(function TennisName({
   team,
   rect,
   serveIcon,
-  markerTestID,
+  sideIndex,
 }: TennisNameProps): ReactElement {
   const { theme } = useBoardAppearance();
   const iconSize = Math.min(rect.height * 0.6, rect.width * 0.16);
@@ -37,13 +37,19 @@ export const TennisName = memoizeByValue(function TennisName({
           <TeamBadge team={team} size={iconSize} />
         </View>
       )}
-      <BoardText text={team.name} rect={textRect} color={theme.accent} alignment="left" />
+      <BoardText
+        text={team.name}
+        rect={textRect}
+        color={theme.accent}
+        alignment="left"
+        testID={`board-name-${sideIndex}`}
+      />
       {serveIcon && (
         <BoardIcon
           icon={serveIcon}
           rect={alignRect(markerRect, iconSize, iconSize)}
           color={theme.digit}
-          testID={markerTestID}
+          testID={`board-marker-${sideIndex}`}
         />
       )}
     </>

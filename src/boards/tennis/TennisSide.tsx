@@ -1,5 +1,4 @@
-import { colord } from 'colord';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { getServeIcon } from '../../components/serveIcon';
 import { getItem, sumItems } from '../../domain/core/arrays';
 import { getServeLabels } from '../../domain/engines/tennis/announcements';
@@ -10,14 +9,12 @@ import type { MatchSession } from '../../domain/match/session';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { BoardBox } from '../parts/BoardBox';
 import { useBoardAppearance } from '../parts/BoardCanvas';
+import { BoardPanel } from '../parts/BoardPanel';
 import { BoardText } from '../parts/BoardText';
 import { Digits } from '../parts/Digits';
 import { insetRect, splitColumns, splitRows, type Rect } from '../parts/rect';
 import type { TennisSideLayout } from './tennisLayout';
 import { TennisName } from './TennisName';
-
-/** The panel is fainter than the unlit segments, which stay visible on it. */
-const PANEL_OPACITY = 0.55;
 
 interface SetScoreProps {
   set: CompletedSet;
@@ -68,19 +65,18 @@ export function TennisSide({
   const { state, rules, match } = session;
   const { translateLabel } = useTranslator();
   const { theme } = useBoardAppearance();
-  const panelColor = useMemo(() => colord(theme.unlitDigit).alpha(PANEL_OPACITY).toRgbString(), [theme]);
   const team = getItem(match.sides, sideIndex).teamSnapshot;
   const radius = layout.stripe.width / 2;
   const serveLabels = isServing ? getServeLabels(state, rules, getSideNames(match)) : [];
   return (
     <>
-      <BoardBox rect={layout.panel} color={panelColor} radius={radius} />
+      <BoardPanel rect={layout.panel} radius={radius} />
       <BoardBox rect={layout.stripe} color={team.colorPrimary} radius={radius} />
       <TennisName
         team={team}
         rect={layout.name}
         serveIcon={isServing ? getServeIcon(match.sportId) : undefined}
-        markerTestID={`board-marker-${sideIndex}`}
+        sideIndex={sideIndex}
       />
       {isServing && (
         <BoardText

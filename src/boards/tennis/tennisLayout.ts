@@ -28,9 +28,11 @@ interface TennisColumns {
   hasGames: boolean;
 }
 
-/** Below this ratio, or with more finished sets, a row has no room for the name beside the sets. It goes above them. */
-const MIN_WIDE_ASPECT_RATIO = 1.5;
-const MAX_SET_COUNT_BESIDE_NAME = 2;
+/** In row heights. A name that the finished sets would leave less room than this goes above them. */
+const MIN_NAME_WIDTH = 0.95;
+const SET_WIDTH = 0.46;
+/** As a fraction of the header's height. */
+const HEADING_HEIGHT = 0.74;
 
 /** Splits `rect` into `setCount` cells of at most `maxCellWidth` at its right edge, and the rest. */
 function splitSetCells(
@@ -60,20 +62,14 @@ function getPanelContent(panel: Rect): Rect {
 function getRowLayout(area: Rect, { setCount, hasGames }: TennisColumns): TennisLayout {
   const [header, ...panels] = splitRows(area, [10, 44, 44], area.height * 0.015);
   const rowHeight = panels[0].height;
-  const isNameBesideSets =
-    area.width / area.height >= MIN_WIDE_ASPECT_RATIO && setCount <= MAX_SET_COUNT_BESIDE_NAME;
   const content = getPanelContent(panels[0]);
   const pointsWidth = Math.min(rowHeight * 1.26, content.width * 0.415);
-  const gamesWidth = hasGames ? pointsWidth * 0.42 : 0;
-  const gapWidth = content.width * 0.03;
+  const gamesWidth = hasGames ? pointsWidth * 0.54 : 0;
+  const gapWidth = content.width * (hasGames ? 0.005 : 0.03);
   const detailsWidth = content.width - gamesWidth - gapWidth - pointsWidth;
   const [details, games, , points] = splitColumns(content, [detailsWidth, gamesWidth, gapWidth, pointsWidth]);
-  const [beforeSets, sets] = splitSetCells(
-    details,
-    setCount,
-    rowHeight * 0.46,
-    isNameBesideSets ? 0.5 : 0.66,
-  );
+  const isNameBesideSets = detailsWidth >= rowHeight * (MIN_NAME_WIDTH + setCount * SET_WIDTH);
+  const [beforeSets, sets] = splitSetCells(details, setCount, rowHeight * SET_WIDTH, 0.66);
   const getCellRect = (column: Rect, row: Rect, heightShare: number): Rect =>
     alignRect({ ...column, y: row.y, height: row.height }, column.width, row.height * heightShare);
 
@@ -88,16 +84,16 @@ function getRowLayout(area: Rect, { setCount, hasGames }: TennisColumns): Tennis
       sets: sets.map((column) =>
         isNameBesideSets ? getCellRect(column, panel, 0.52) : getCellRect(column, lowerRow, 0.85),
       ),
-      games: getCellRect(games, panel, 0.58),
+      games: getCellRect(insetRect(games, games.width * 0.06, 0), panel, 0.58),
       points: getCellRect(points, panel, 0.82),
     };
   });
   return {
     banner: { ...header, width: beforeSets.x + beforeSets.width - header.x },
     headings: {
-      sets: sets.map((column) => getCellRect(column, header, 0.62)),
-      games: getCellRect(insetRect(games, games.width * 0.05, 0), header, 0.62),
-      points: getCellRect(points, header, 0.62),
+      sets: sets.map((column) => getCellRect(column, header, HEADING_HEIGHT)),
+      games: getCellRect(games, header, HEADING_HEIGHT),
+      points: getCellRect(points, header, HEADING_HEIGHT),
     },
     sides,
   };

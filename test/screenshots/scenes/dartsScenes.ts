@@ -57,7 +57,8 @@ export const scenes: Scene[] = [
   createBoardScene('darts-sets-board', playSets),
   createControlScene('darts-visit-control', playSets, 'digit-button-4', 'digit-button-0'),
   ...createMatchScenes('darts-eight', playGroup(8)),
-  createBoardScene('darts-three-board', playGroup(3, { setsToWin: 2 })),
+  ...createMatchScenes('darts-three', playGroup(3, { setsToWin: 2 })),
+  createBoardScene('darts-five-board', playGroup(5)),
   createControlScene('darts-result-control', (sides) =>
     recordVisits(new MatchDriver('darts', { sides, rules: { startScore: 170, legsToWin: 1 } }), 170),
   ),
