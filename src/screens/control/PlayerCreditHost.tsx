@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useAdapters } from '../../components/AdaptersContext';
-import { Button } from '../../components/Button';
+import { AppText } from '../../components/AppText';
+import { sharedStyles } from '../../components/sharedStyles';
 import type { MatchAction } from '../../domain/core/events';
 import { getSideNames } from '../../domain/match/match';
 import type { CreditedPlayer } from '../../domain/match/playerCredit';
@@ -14,6 +15,7 @@ import {
 } from '../../domain/teams/creditCandidates';
 import { PlayerCreditSheet } from '../../modals/PlayerCreditSheet';
 import { useAppStore, useStores } from '../../stores/StoresContext';
+import { colors, sizes } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
 import { useMatchCommands } from '../useMatchCommands';
 
@@ -73,13 +75,16 @@ function CreditQuestion({ session, pending, onCorrected, onSkip }: CreditQuestio
   }
 
   const alternativeButton = step && alternative && (
-    <Button
-      variant="text"
-      label={translateLabel(alternative.label)}
+    <Pressable
+      role="button"
       onPress={() => correctEvent(step.event.seq, alternative.action)}
-      style={styles.alternativeButton}
+      style={({ pressed }) => [styles.alternativeButton, pressed && sharedStyles.pressed]}
       testID="credit-alternative-button"
-    />
+    >
+      <AppText variant="label" color={colors.primary} isCentered allowFontScaling={false}>
+        {translateLabel(alternative.label)}
+      </AppText>
+    </Pressable>
   );
   return (
     <PlayerCreditSheet
@@ -124,5 +129,5 @@ export function PlayerCreditHost({ session }: { session: MatchSession }): ReactE
 
 // The label wraps, which leaves the prompt two lines on a small phone.
 const styles = StyleSheet.create({
-  alternativeButton: { width: 48, paddingHorizontal: 0, paddingVertical: 0 },
+  alternativeButton: { width: 48, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -104,8 +104,6 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
         }}
       />
       {presetSetsSideCount && sidesSection}
-      <SectionTitle title={translate('setup.match.theme')} />
-      <ThemePicker themeId={themeId} isSevenSegment={settings.sevenSegment} onChange={setThemeId} />
       {sport.engine.getPlayerCredit && (
         <Card>
           <SwitchRow
@@ -130,6 +128,8 @@ export function MatchSetupForm({ sport, template }: MatchSetupFormProps): ReactE
           )}
         </Card>
       )}
+      <SectionTitle title={translate('setup.match.theme')} />
+      <ThemePicker themeId={themeId} isSevenSegment={settings.sevenSegment} onChange={setThemeId} />
       {discardDialog}
     </Screen>
   );

@@ -190,3 +190,12 @@ describe('restore', () => {
     expect(allowedWriteCount).toBeGreaterThan(10);
   });
 });
+
+test('a restore adds a line-up that only the backup has', async () => {
+  const [session] = createFullSeed().matches;
+  const lineUp = [{ playerId: 'omar', playerSnapshot: { name: 'Omar Haddad' }, sideIndex: 0 }];
+  const source = await launchSeededStores({ matches: [{ ...session, match: { ...session.match, lineUp } }] });
+  const target = await launchSeededStores({ matches: [session] });
+  await target.restoreFile(await source.createBackupBytes());
+  expect((await readDeviceContent(target.device)).matches).toMatchObject([{ match: { lineUp } }]);
+});
