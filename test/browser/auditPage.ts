@@ -33,10 +33,39 @@ const AUDIT_SCRIPT = `(() => {
       problems.add('board text is cut: ' + describeElement(element));
     }
   }
+
+  const isCovered = (element) => element.closest('[aria-hidden=true]') !== null;
+  const textNodes = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (textNodes.nextNode()) {
+    const node = textNodes.currentNode;
+    const element = node.parentElement;
+    if (!element.checkVisibility() || isCovered(element) || element.closest('[data-testid$=-board], textarea')) continue;
+    for (const { 0: word, index } of node.data.matchAll(/[\\p{L}\\d:.]{2,}/gu)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1) problems.add('word is split across lines: "' + word + '"');
+    }
+    if (!isInScroller(element) && isOutside(element.getBoundingClientRect(), viewport)) problems.add('text outside the window: ' + describeElement(element));
+    const control = element.closest('button, [role=button], [role=radio], [role=tab]');
+    if (control && isOutside(element.getBoundingClientRect(), control.getBoundingClientRect())) problems.add('text outside its control: ' + describeElement(element));
+  }
+
+  const [keyboard] = findAll('[data-testid=emulated-keyboard]');
+  if (keyboard) {
+    const isReachable = (element) => {
+      const { left, top, width, height } = element.getBoundingClientRect();
+      return element.contains(document.elementFromPoint(left + width / 2, top + height / 2));
+    };
+    const pinnedButtons = findAll('button').filter((button) => !isCovered(button) && !isInScroller(button) && !button.disabled && button.dataset.testid !== 'modal-backdrop');
+    for (const element of [document.activeElement, ...pinnedButtons]) {
+      if (!isReachable(element)) problems.add('out of reach with the keyboard open: ' + describeElement(element));
+    }
+  }
   return [...problems];
 })()`;
 
-/** Lists missing translations, small or overflowing controls, and cut board text on the visible screen. */
+/** Lists missing translations, small or overflowing controls, cut text, and what the keyboard hides on the visible screen. */
 export function auditPage(page: Page): Promise<string[]> {
   return page.evaluate(AUDIT_SCRIPT);
 }

@@ -11,7 +11,13 @@ import { seedStorage, type StorageSeed } from '../support/seedStorage';
 
 const PHONE = { width: 390, height: 844 };
 
-interface PageOptions extends BrowserContextOptions {
+/** What `dev/emulation/` adds to the preview. */
+export interface Emulation {
+  fontScale?: number;
+  showsKeyboard?: boolean;
+}
+
+interface PageOptions extends BrowserContextOptions, Emulation {
   language?: Language;
   showsTv?: boolean;
   seed?: StorageSeed;
@@ -39,6 +45,8 @@ export async function startPreviewBrowser() {
   async function openPage({
     language = 'en',
     showsTv,
+    fontScale,
+    showsKeyboard,
     seed = {},
     nowMs = START_EPOCH_MS,
     ...contextOptions
@@ -65,7 +73,11 @@ export async function startPreviewBrowser() {
         !message.location().url.endsWith('favicon.ico') &&
         errors.push(message.text()),
     );
-    await page.goto(`${origin}/?language=${language}${showsTv ? '&tv=1' : ''}`);
+    const parameters = new URLSearchParams({ language });
+    if (showsTv) parameters.set('tv', '1');
+    if (fontScale) parameters.set('fontScale', String(fontScale));
+    if (showsKeyboard) parameters.set('keyboard', '1');
+    await page.goto(`${origin}/?${parameters}`);
     await page.getByTestId('app-root').waitFor();
     return { page, errors };
   }

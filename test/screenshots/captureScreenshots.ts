@@ -10,11 +10,19 @@ const { values: options, positionals } = parseArgs({
   options: {
     language: { type: 'string', default: 'en,he' },
     size: { type: 'string' },
+    'font-scale': { type: 'string' },
+    keyboard: { type: 'boolean' },
     jobs: { type: 'string', default: '2' },
   },
 });
 
-/** Usage: `npm run screenshots -- [NAME_PATTERN] [--language he] [--size 360x640,1920x1080] [--jobs 2]`. */
+const emulation = { fontScale: Number(options['font-scale'] ?? 1), showsKeyboard: options.keyboard };
+const fileSuffix = `${options['font-scale'] ? `-font${options['font-scale']}` : ''}${options.keyboard ? '-keyboard' : ''}`;
+
+/**
+ * Usage: `npm run screenshots -- [NAME_PATTERN] [--language he] [--size 360x640,1920x1080] [--font-scale 2]
+ * [--keyboard] [--jobs 2]`.
+ */
 async function captureScreenshots() {
   const namePattern = new RegExp(positionals[0] ?? '');
   const languages = options.language.split(',') as Language[];
@@ -31,10 +39,17 @@ async function captureScreenshots() {
         (size) => options.size?.split(',').includes(size) ?? true,
       );
       if (sizes.length === 0) continue;
-      const problems = await visitScene(browser, scene, language, sizes, async (page, size) => {
-        await page.screenshot({ path: `screenshots/${scene.name}-${language}-${size}.png` });
-        return auditPage(page);
-      });
+      const problems = await visitScene(
+        browser,
+        scene,
+        language,
+        sizes,
+        async (page, size) => {
+          await page.screenshot({ path: `screenshots/${scene.name}-${language}-${size}${fileSuffix}.png` });
+          return auditPage(page);
+        },
+        emulation,
+      );
       console.log([`${scene.name} (${language})`, ...problems].join('\n  '));
       if (problems.length > 0) process.exitCode = 1;
     }

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Page } from 'playwright-core';
 import type { Language } from '../../src/translations/translator';
-import type { PreviewBrowser } from '../browser/previewBrowser';
+import type { Emulation, PreviewBrowser } from '../browser/previewBrowser';
 import type { Scene } from './scene';
 
 export const SCENE_SIZES = {
@@ -20,6 +20,16 @@ export function listScenes(): Scene[] {
     .flatMap((fileName) => module.require(`${SCENE_DIRECTORY}/${fileName}`).scenes);
 }
 
+/** Opens the keyboard for the lowest field of the top screen or dialog, if it has one. */
+async function focusLastField(page: Page) {
+  const field = page.locator(':is(input, textarea):visible:not([aria-hidden=true] *)').last();
+  if ((await field.count()) === 0) return;
+  await page.evaluate('document.activeElement.blur()');
+  await page.getByTestId('emulated-keyboard').waitFor({ state: 'hidden' });
+  await field.focus();
+  await page.waitForTimeout(SETTLE_MS);
+}
+
 /** Opens `scene`, calls `inspect` at each of `sizes`, and returns the problems that it and the console report. */
 export async function visitScene(
   browser: PreviewBrowser,
@@ -27,9 +37,16 @@ export async function visitScene(
   language: Language,
   sizes: string[],
   inspect: (page: Page, size: string) => Promise<string[]>,
+  emulation: Emulation = {},
 ): Promise<string[]> {
   const { nowMs, ...seed } = scene.prepare?.(language) ?? {};
-  const { page, errors } = await browser.openPage({ language, seed, nowMs, reducedMotion: 'reduce' });
+  const { page, errors } = await browser.openPage({
+    language,
+    seed,
+    nowMs,
+    reducedMotion: 'reduce',
+    ...emulation,
+  });
   const problems: string[] = [];
   try {
     await scene.open?.(page, language);
@@ -38,6 +55,7 @@ export async function visitScene(
       const [width, height] = size.split('x').map(Number);
       await page.setViewportSize({ width, height });
       await page.waitForTimeout(SETTLE_MS);
+      if (emulation.showsKeyboard) await focusLastField(page);
       problems.push(...(await inspect(page, size)).map((problem) => `${size}: ${problem}`));
     }
   } catch (error) {
