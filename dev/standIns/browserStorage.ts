@@ -9,9 +9,19 @@ function listKeys(prefix: string): string[] {
   );
 }
 
+/** Setting this `sessionStorage` key to `stall` or `fail` shows the loading and read-failure states. */
+export const READ_FAULT_KEY = 'scorebeam-read-fault';
+
+async function applyReadFault(): Promise<void> {
+  const fault = sessionStorage.getItem(READ_FAULT_KEY);
+  if (fault === 'fail') throw new Error(`simulated read failure: ${READ_FAULT_KEY} is "fail"`);
+  if (fault === 'stall') await new Promise(() => {});
+}
+
 export const browserStorage: KeyValueStorage = {
-  getAllKeys: async () => listKeys(RECORD_PREFIX),
-  getItems: async (keys) => keys.map((key) => localStorage.getItem(RECORD_PREFIX + key)),
+  getAllKeys: () => applyReadFault().then(() => listKeys(RECORD_PREFIX)),
+  getItems: (keys) =>
+    applyReadFault().then(() => keys.map((key) => localStorage.getItem(RECORD_PREFIX + key))),
   setItem: async (key, value) => localStorage.setItem(RECORD_PREFIX + key, value),
   removeItems: async (keys) => keys.forEach((key) => localStorage.removeItem(RECORD_PREFIX + key)),
 };

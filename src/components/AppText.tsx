@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, fonts, fontSizes } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
+import { MaxFontScaleContext } from './fontScale';
 
 const variants = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: fontSizes.display, color: colors.title },
@@ -13,6 +14,18 @@ const variants = StyleSheet.create({
   caption: { fontFamily: fonts.regular, fontSize: fontSizes.caption, color: colors.caption },
   captionBold: { fontFamily: fonts.bold, fontSize: fontSizes.caption, color: colors.caption },
 });
+
+/** As in the platforms' own type scales, large text grows less than body text, which doubles. */
+export const MAX_FONT_SCALES = {
+  display: 1.5,
+  heading: 1.6,
+  title: 1.8,
+  large: 1.8,
+  label: 2,
+  body: 2,
+  caption: 2,
+  captionBold: 2,
+} satisfies Record<keyof typeof variants, number>;
 
 const styles = StyleSheet.create({
   leftToRight: { writingDirection: 'ltr', includeFontPadding: false },
@@ -37,9 +50,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { isRightToLeft } = useTranslator();
+  const maxFontScale = Math.min(MAX_FONT_SCALES[variant], useContext(MaxFontScaleContext));
   const direction = isRightToLeft && !isLeftToRight ? styles.rightToLeft : styles.leftToRight;
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         variants[variant],

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
+import { useIsFontLarge } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { sharedStyles } from './sharedStyles';
 
@@ -16,6 +17,7 @@ interface ChipProps {
 
 export function Chip({ label, onPress, isSelected, icon, testID }: ChipProps): ReactElement {
   const color = isSelected ? colors.white : colors.accentText;
+  const isFontLarge = useIsFontLarge();
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -26,7 +28,7 @@ export function Chip({ label, onPress, isSelected, icon, testID }: ChipProps): R
       style={({ pressed }) => [styles.chip, isSelected && styles.selected, pressed && sharedStyles.pressed]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={sharedStyles.shrink}>
+      <AppText variant="label" color={color} numberOfLines={isFontLarge ? 2 : 1} style={sharedStyles.shrink}>
         {label}
       </AppText>
     </Pressable>

@@ -4,6 +4,7 @@ import { Modal } from 'react-native-paper';
 import { colors, radii, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 import { AppText } from './AppText';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { IconButton } from './IconButton';
 import { useKeyboardInset } from './KeyboardInsetProvider';
 import { ModalLayer } from './ModalHost';
@@ -42,7 +43,12 @@ export function DialogFrame({ title, onClose, children, actions, testID }: Dialo
       >
         <View role="dialog" aria-label={title} style={styles.card} testID={testID}>
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="heading" style={sharedStyles.fill}>
+            <AppText
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={sharedStyles.fill}
+            >
               {title}
             </AppText>
             <IconButton
@@ -56,7 +62,11 @@ export function DialogFrame({ title, onClose, children, actions, testID }: Dialo
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
-          {actions ? <View style={styles.actions}>{actions}</View> : null}
+          {actions ? (
+            <View style={styles.actions}>
+              <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{actions}</MaxFontScaleContext>
+            </View>
+          ) : null}
         </View>
       </Modal>
     </ModalLayer>

@@ -33,6 +33,7 @@ export function DurationFields({ draft, onChange, error, testID }: DurationField
             maxLength={5}
             selectTextOnFocus
             isCentered
+            isInvalid={Boolean(error)}
             style={sharedStyles.fill}
             testID={`${testID}-${part}`}
           />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, gradients, sizes, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 import { AppText } from './AppText';
+import { COMPACT_FONT_SCALE } from './fontScale';
 import { HeaderButton } from './HeaderButton';
 import { Icon, type IconName } from './Icon';
 import { sharedStyles } from './sharedStyles';
@@ -50,7 +51,7 @@ export function Header({ title, icon, actions }: HeaderProps): ReactElement {
           variant="heading"
           color={colors.white}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={sharedStyles.fill}
         >
           {title}

@@ -4,12 +4,14 @@ import { radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { TONES, type Tone } from './tones';
 
+const MAX_FONT_SCALE = 1.6;
+
 /** A small read-only status or count. */
 export function Pill({ label, tone = 'accent' }: { label: string; tone?: Tone }): ReactElement {
   const { color, backgroundColor } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor }]}>
-      <AppText variant="captionBold" color={color} numberOfLines={1}>
+      <AppText variant="captionBold" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
     </View>

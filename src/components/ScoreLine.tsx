@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MatchSide } from '../domain/match/match';
 import { colors, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
+import { COMPACT_FONT_SCALE } from './fontScale';
 import { LEFT_TO_RIGHT, sharedStyles } from './sharedStyles';
 import { TeamBadge } from './TeamBadge';
 
@@ -47,7 +48,13 @@ export function ScoreLine({
   const [home, away] = sides.map(({ sideIndex, teamSnapshot }) => (
     <View key={sideIndex} style={[styles.side, sideIndex === 1 && styles.awaySide]}>
       <TeamBadge team={teamSnapshot} size={28} />
-      <AppText variant="label" color={color} numberOfLines={1} style={sharedStyles.shrink}>
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={sharedStyles.shrink}
+      >
         {teamSnapshot.name}
       </AppText>
     </View>
@@ -55,7 +62,13 @@ export function ScoreLine({
   return (
     <View style={[sharedStyles.row, LEFT_TO_RIGHT]}>
       {home}
-      <AppText variant="display" color={color} isLeftToRight maxFontSizeMultiplier={1.3} testID={testID}>
+      <AppText
+        variant="display"
+        color={color}
+        isLeftToRight
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        testID={testID}
+      >
         {scoreTexts.join('–')}
       </AppText>
       {away}

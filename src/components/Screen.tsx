@@ -3,6 +3,7 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { Header, type HeaderProps } from './Header';
 import { useKeyboardInset } from './KeyboardInsetProvider';
 import { ModalHost } from './ModalHost';
@@ -50,7 +51,9 @@ export function Screen({
           </View>
           {footer ? (
             <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
-              <View style={[sharedStyles.content, styles.footerRow]}>{footer}</View>
+              <View style={[sharedStyles.content, styles.footerRow]}>
+                <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{footer}</MaxFontScaleContext>
+              </View>
             </View>
           ) : null}
         </View>

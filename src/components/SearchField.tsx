@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { colors } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
+import { COMPACT_FONT_SCALE } from './fontScale';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -29,6 +30,7 @@ export function SearchField({ placeholder, value, onChangeText, testID }: Search
       placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       autoCorrect={false}
       returnKeyType="search"
       trailing={value !== '' && clearButton}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
+import { useIsFontLarge } from './fontScale';
 import { sharedStyles } from './sharedStyles';
 
 interface SegmentedTabsProps<Value> {
@@ -18,8 +19,9 @@ export function SegmentedTabs<Value extends string | number>({
   onChange,
   testID = 'tab',
 }: SegmentedTabsProps<Value>): ReactElement {
+  const isFontLarge = useIsFontLarge();
   return (
-    <View role="tablist" style={styles.container}>
+    <View role="tablist" style={[styles.container, isFontLarge && styles.wrapping]}>
       {options.map((option) => (
         <Pressable
           key={option.value}
@@ -29,6 +31,7 @@ export function SegmentedTabs<Value extends string | number>({
           testID={`${testID}-${option.value}`}
           style={({ pressed }) => [
             styles.tab,
+            isFontLarge ? styles.fittedTab : sharedStyles.fill,
             option.value === value && styles.selected,
             pressed && sharedStyles.pressed,
           ]}
@@ -38,7 +41,6 @@ export function SegmentedTabs<Value extends string | number>({
             color={option.value === value ? colors.title : colors.body}
             isCentered
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
           >
             {option.label}
           </AppText>
@@ -51,7 +53,6 @@ export function SegmentedTabs<Value extends string | number>({
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', padding: 3, borderRadius: radii.scoring, backgroundColor: colors.inset },
   tab: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
@@ -59,5 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderColor: colors.transparent,
   },
+  wrapping: { flexWrap: 'wrap' },
+  fittedTab: { flexGrow: 1, minWidth: '34%', maxWidth: '100%' },
   selected: { borderColor: colors.border, backgroundColor: colors.card },
 });

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { colors, fonts, fontSizes, radii, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALES } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -17,6 +17,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   isLabelHidden?: boolean;
   error?: string | null;
+  /** Marks the field while its error is shown elsewhere. */
+  isInvalid?: boolean;
   hint?: string;
   icon?: IconName;
   /** A unit or button inside the field, at the end edge. */
@@ -29,6 +31,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  isInvalid = Boolean(error),
   hint,
   icon,
   trailing,
@@ -50,11 +53,12 @@ export function TextField({
   return (
     <View style={[styles.container, style]}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {icon && <Icon name={icon} color={colors.caption} />}
         <TextInput
           accessibilityLabel={label}
           placeholderTextColor={colors.caption}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.large}
           {...inputProps}
           value={shownValue}
           onChangeText={(text) => {

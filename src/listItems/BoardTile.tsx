@@ -8,6 +8,9 @@ import type { BoardDef } from '../domain/sports/sportDef';
 import { spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 
+/** The longest name of one word still fits two columns on a small phone. */
+const MAX_FONT_SCALE = 1.6;
+
 interface BoardTileProps {
   board: BoardDef;
   columnCount: number;
@@ -22,7 +25,7 @@ export function BoardTile({ board, columnCount, onPress, testID }: BoardTileProp
     <View style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
       <Card onPress={onPress} accessibilityLabel={name} style={styles.card} testID={testID}>
         <IconTile icon={toIconName(board.icon)} />
-        <AppText variant="label" isCentered>
+        <AppText variant="label" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {name}
         </AppText>
       </Card>

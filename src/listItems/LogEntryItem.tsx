@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '../components/fontScale';
 import { Icon, type IconName } from '../components/Icon';
 import { sharedStyles } from '../components/sharedStyles';
 import type { MatchLogEntry } from '../domain/match/logEntries';
@@ -59,8 +60,10 @@ export function LogEntryItem({ session, entry, onPress }: LogEntryItemProps): Re
       ]}
     >
       <View style={styles.times}>
-        <AppText variant="title">{formatEventClock(session, event)}</AppText>
-        <AppText variant="caption">{formatTimeOfDay(event.wallTime, true)}</AppText>
+        <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+          <AppText variant="title">{formatEventClock(session, event)}</AppText>
+          <AppText variant="caption">{formatTimeOfDay(event.wallTime, true)}</AppText>
+        </MaxFontScaleContext>
       </View>
       <View
         style={[
@@ -104,7 +107,7 @@ export function LogEntryItem({ session, entry, onPress }: LogEntryItemProps): Re
         )}
       </View>
       {score !== null && (
-        <AppText variant="title" isLeftToRight>
+        <AppText variant="title" isLeftToRight maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {score}
         </AppText>
       )}

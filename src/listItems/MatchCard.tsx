@@ -89,7 +89,7 @@ export const MatchCard = memo(function MatchCard({
       >
         <View style={[sharedStyles.row, onOpenMenu && styles.besideMenuButton]}>
           <Icon name={toIconName(sport.icon)} size={16} color={colors.body} />
-          <AppText variant="caption" numberOfLines={1} style={sharedStyles.fill}>
+          <AppText variant="caption" style={sharedStyles.fill}>
             {caption}
           </AppText>
           <Pill label={translate(`setup.status.${status}`)} tone={STATUS_TONES[status]} />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { useIsFontLarge } from '../components/fontScale';
 import { IconButton } from '../components/IconButton';
 import { Pill } from '../components/Pill';
 import { LEFT_TO_RIGHT, sharedStyles } from '../components/sharedStyles';
@@ -16,7 +17,9 @@ import { colors, darkColors, gradients, radii, spacing } from '../theme/tokens';
 import { formatClock } from '../translations/formatClock';
 import { useTranslator } from '../translations/TranslatorContext';
 
-const MAX_LARGE_SCORE_LENGTH = '100–99'.length;
+/** A longer score or name gives each side a row of its own. */
+const MAX_INLINE_SCORE_LENGTH = '100–99'.length;
+const MAX_INLINE_NAME_LENGTH = 10;
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };
 
@@ -48,6 +51,41 @@ function SideName({ team, isReversed }: { team: TeamSnapshot; isReversed?: boole
   );
 }
 
+function TwoSideScore({
+  teams: [home, away],
+  scoreTexts,
+}: {
+  teams: [TeamSnapshot, TeamSnapshot];
+  scoreTexts: readonly string[];
+}): ReactElement {
+  const isFontLarge = useIsFontLarge();
+  const scoreLine = scoreTexts.some(Boolean) ? scoreTexts.join('–') : '–';
+  const nameLength = Math.max(home.name.length, away.name.length);
+  if (isFontLarge || scoreLine.length > MAX_INLINE_SCORE_LENGTH || nameLength > MAX_INLINE_NAME_LENGTH) {
+    return (
+      <View style={styles.sideRows} testID="resume-score">
+        {[home, away].map((team, sideIndex) => (
+          <View key={sideIndex} style={sharedStyles.row}>
+            <SideName team={team} />
+            <AppText variant="display" color={colors.white} isLeftToRight>
+              {scoreTexts[sideIndex]}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    );
+  }
+  return (
+    <View style={[sharedStyles.row, LEFT_TO_RIGHT]}>
+      <SideName team={home} />
+      <AppText variant="display" color={colors.white} isLeftToRight testID="resume-score">
+        {scoreLine}
+      </AppText>
+      <SideName team={away} isReversed />
+    </View>
+  );
+}
+
 interface ResumeBannerProps {
   session: MatchSession;
   onResume: () => void;
@@ -59,7 +97,8 @@ export function ResumeBanner({ session, onResume, onDismiss }: ResumeBannerProps
   const { match, sport, state, rules } = session;
   const [home, away] = match.sides;
   const { scoreTexts } = sport.engine.getRunningScore(state, rules);
-  const scoreLine = scoreTexts.some(Boolean) ? scoreTexts.join('–') : '–';
+  const isFontLarge = useIsFontLarge();
+  const clockPill = session.hasGameClock && <ClockPill clock={session.clock} />;
   const sportName = translateLabel({ key: sport.nameKey });
   return (
     <LinearGradient
@@ -78,7 +117,7 @@ export function ResumeBanner({ session, onResume, onDismiss }: ResumeBannerProps
             {sportName}
           </AppText>
         </View>
-        {session.hasGameClock && <ClockPill clock={session.clock} />}
+        {!isFontLarge && clockPill}
         <IconButton
           icon="close"
           color={colors.white}
@@ -87,20 +126,9 @@ export function ResumeBanner({ session, onResume, onDismiss }: ResumeBannerProps
           testID="dismiss-resume-button"
         />
       </View>
+      {isFontLarge && clockPill && <View style={sharedStyles.row}>{clockPill}</View>}
       {home && away && match.sides.length === 2 ? (
-        <View style={[sharedStyles.row, LEFT_TO_RIGHT]}>
-          <SideName team={home.teamSnapshot} />
-          <AppText
-            variant={scoreLine.length > MAX_LARGE_SCORE_LENGTH ? 'title' : 'display'}
-            color={colors.white}
-            isLeftToRight
-            maxFontSizeMultiplier={1.3}
-            testID="resume-score"
-          >
-            {scoreLine}
-          </AppText>
-          <SideName team={away.teamSnapshot} isReversed />
-        </View>
+        <TwoSideScore teams={[home.teamSnapshot, away.teamSnapshot]} scoreTexts={scoreTexts} />
       ) : (
         home && (
           <AppText variant="label" color={colors.white} numberOfLines={2}>
@@ -127,5 +155,6 @@ const styles = StyleSheet.create({
     borderColor: darkColors.gradientBorder,
   },
   titleRow: { marginVertical: -spacing.xs, marginEnd: -spacing.sm, gap: spacing.xs },
+  sideRows: { gap: spacing.sm },
   reversed: { flexDirection: 'row-reverse' },
 });

@@ -95,6 +95,7 @@ export function ScoreFormItem({
       maxLength={6}
       selectTextOnFocus
       isCentered
+      isInvalid={isInvalid}
       style={sharedStyles.fill}
       testID={`${testID}-${index}`}
     />

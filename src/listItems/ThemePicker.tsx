@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { BoardCanvas } from '../boards/parts/BoardCanvas';
 import { Digits } from '../boards/parts/Digits';
@@ -10,6 +10,14 @@ import { useTranslator } from '../translations/TranslatorContext';
 const SWATCH = { width: 64, height: 48 };
 const DIGITS_RECT = { x: 4, y: 11, width: 56, height: 26 };
 
+const MIN_PITCH = SWATCH.width + 2 + spacing.md;
+
+/** Widens the swatches until the row ends halfway through one, which shows that it scrolls. */
+function getSwatchWidth(rowWidth: number): number {
+  const visibleCount = Math.floor(rowWidth / MIN_PITCH - 0.5) + 0.5;
+  return Math.max(MIN_PITCH, rowWidth / visibleCount) - spacing.md;
+}
+
 interface ThemePickerProps {
   themeId: string;
   isSevenSegment: boolean;
@@ -19,8 +27,14 @@ interface ThemePickerProps {
 /** A scrolling row of the board themes. */
 export function ThemePicker({ themeId, isSevenSegment, onChange }: ThemePickerProps): ReactElement {
   const { translateLabel } = useTranslator();
+  const [rowWidth, setRowWidth] = useState(0);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
+    >
       {BOARD_THEMES.map((theme) => (
         <Pressable
           key={theme.id}
@@ -31,7 +45,7 @@ export function ThemePicker({ themeId, isSevenSegment, onChange }: ThemePickerPr
           testID={`theme-${theme.id}`}
           style={({ pressed }) => [
             styles.swatch,
-            { backgroundColor: theme.bg },
+            { width: getSwatchWidth(rowWidth), backgroundColor: theme.bg },
             theme.id === themeId && styles.selected,
             pressed && sharedStyles.pressed,
           ]}
@@ -47,6 +61,12 @@ export function ThemePicker({ themeId, isSevenSegment, onChange }: ThemePickerPr
 
 const styles = StyleSheet.create({
   row: { gap: spacing.md, padding: spacing.xs + 1 },
-  swatch: { overflow: 'hidden', borderWidth: 1, borderRadius: radii.card, borderColor: colors.border },
+  swatch: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.border,
+  },
   selected: { outlineWidth: 3, outlineOffset: 2, outlineStyle: 'solid', outlineColor: colors.primary },
 });

@@ -35,6 +35,7 @@ export function UndoEventDialog({ session, entry, onConfirm, onClose }: UndoEven
       actions={
         <DialogActions
           confirmLabel={translate('control.undo')}
+          cancelLabel={translate('log.keepEvent')}
           isDestructive
           onConfirm={() => onConfirm(correction)}
           onCancel={onClose}

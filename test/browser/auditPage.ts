@@ -40,7 +40,7 @@ const AUDIT_SCRIPT = `(() => {
     const node = textNodes.currentNode;
     const element = node.parentElement;
     if (!element.checkVisibility() || isCovered(element) || element.closest('[data-testid$=-board], textarea')) continue;
-    for (const { 0: word, index } of node.data.matchAll(/[\\p{L}\\d:.]{2,}/gu)) {
+    for (const { 0: word, index } of node.data.matchAll(/(?<![/.]\\S*)[\\p{L}\\d:]{2,}/gu)) {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);

@@ -6,7 +6,7 @@ import { auditPage } from './auditPage';
 import { startPreviewBrowser, type PreviewBrowser } from './previewBrowser';
 
 /** The sizes at which content is most likely to be cut. `npm run screenshots` audits every size in both languages. */
-const TIGHTEST_SIZES = { screen: ['360x640'], board: ['1024x768', '390x844'] };
+const TIGHTEST_SIZES = { screen: ['360x640'], board: ['1024x768', '390x844'], tv: ['1440x880'] };
 const AXE_RULES = [
   'color-contrast',
   'button-name',
@@ -40,7 +40,7 @@ test.concurrent.each(listScenes().map((scene, index) => [scene.name, LANGUAGES[i
       TIGHTEST_SIZES[scene.kind ?? 'screen'],
       async (page) => [
         ...(await auditPage(page)),
-        ...(scene.kind === 'board' ? [] : await findAccessibilityProblems(page)),
+        ...((scene.kind ?? 'screen') === 'screen' ? await findAccessibilityProblems(page) : []),
       ],
     );
     expect(problems).toEqual([]);

@@ -8,8 +8,8 @@ import type { StorageSeed } from '../support/seedStorage';
 /** One state of the app. Each file in `scenes/` exports `scenes: Scene[]`. */
 export interface Scene {
   name: string;
-  /** A `screen` is captured at phone and tablet sizes; a `board` at TV sizes and on a phone both ways up. */
-  kind?: 'screen' | 'board';
+  /** A `screen` is captured at phone and tablet sizes; a `board` at TV sizes and on a phone both ways up; a `tv` beside the phone. */
+  kind?: 'screen' | 'board' | 'tv';
   /** What is stored, and the device's time, at launch. */
   prepare?(language: Language): StorageSeed & { nowMs?: number };
   /** Goes from Home to the state. */

@@ -8,6 +8,7 @@ import type { Scene } from './scene';
 export const SCENE_SIZES = {
   screen: ['360x640', '390x844', '820x1180'],
   board: ['1920x1080', '1024x768', '844x390', '390x844'],
+  tv: ['1440x880'],
 };
 
 const SCENE_DIRECTORY = resolve('test/screenshots/scenes');
@@ -44,6 +45,7 @@ export async function visitScene(
     language,
     seed,
     nowMs,
+    showsTv: scene.kind === 'tv',
     reducedMotion: 'reduce',
     ...emulation,
   });

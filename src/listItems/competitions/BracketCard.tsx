@@ -1,22 +1,23 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { BracketSection } from '../../boards/competitions/boardPages';
 import { getBracketRowCount, layOutBracket } from '../../boards/competitions/bracketLayout';
 import { BracketTree } from '../../boards/competitions/BracketTree';
 import { BoardCanvas } from '../../boards/parts/BoardCanvas';
 import { getRectStyle } from '../../boards/parts/rect';
-import { LEFT_TO_RIGHT } from '../../components/sharedStyles';
 import type { Competition } from '../../domain/competitions/competition';
 import { canEnterResult, type Fixture } from '../../domain/competitions/fixture';
 import { DEFAULT_THEME } from '../../theme/boardThemes';
-import { competitionColors, darkColors, radii, spacing } from '../../theme/tokens';
+import { darkColors, spacing } from '../../theme/tokens';
 import { formatFixture } from '../../translations/competitionText';
 import { useTranslator } from '../../translations/TranslatorContext';
+import { BracketScrollView } from './BracketScrollView';
 
 const FONT_SIZE = 14;
 const ROW_HEIGHT = 82;
-const HEADING_HEIGHT = 28;
-/** A round's boxes and the connectors after them. On a phone the third round shows in part, which invites a swipe. */
+/** As high as the scroll arrows, which share its line. */
+const HEADING_HEIGHT = 44;
+/** A round's boxes and the connectors after them. */
 const MIN_ROUND_WIDTH = 146;
 
 interface BracketCardProps {
@@ -42,44 +43,42 @@ export const BracketCard = memo(function BracketCard({
     height: getBracketRowCount(section) * ROW_HEIGHT,
   };
   const layout = layOutBracket(section, area, FONT_SIZE);
+  const treeWidth = area.width + 2 * spacing.md;
   return (
-    <View style={[styles.card, LEFT_TO_RIGHT]}>
-      <ScrollView horizontal testID="bracket-section">
-        <View>
-          <View aria-hidden>
-            <BoardCanvas
-              width={area.width + 2 * spacing.md}
-              height={area.y + area.height + spacing.sm}
-              theme={DEFAULT_THEME}
-              isSevenSegment={false}
-              isAnimated={false}
-            >
-              <BracketTree
-                competition={competition}
-                section={section}
-                layout={layout}
-                headings={{ ...area, y: spacing.xs, height: HEADING_HEIGHT }}
-              />
-            </BoardCanvas>
-          </View>
-          {layout.boxes.map(({ fixture, rect }) => (
-            <Pressable
-              key={fixture.id}
-              role="button"
-              accessibilityLabel={`${translator.translateLabel(fixture.roundLabel)}, ${formatFixture(competition, fixture, translator)}`}
-              disabled={!canEnterResult(fixture)}
-              onPress={() => onOpen(fixture)}
-              style={({ pressed }) => [getRectStyle(rect), pressed && styles.pressed]}
-              testID={`fixture-${fixture.id}`}
+    <BracketScrollView overflowWidth={treeWidth - width} stepWidth={MIN_ROUND_WIDTH}>
+      <View>
+        <View aria-hidden>
+          <BoardCanvas
+            width={treeWidth}
+            height={area.y + area.height + spacing.sm}
+            theme={DEFAULT_THEME}
+            isSevenSegment={false}
+            isAnimated={false}
+          >
+            <BracketTree
+              competition={competition}
+              section={section}
+              layout={layout}
+              headings={{ ...area, y: spacing.md, height: HEADING_HEIGHT - spacing.lg }}
             />
-          ))}
+          </BoardCanvas>
         </View>
-      </ScrollView>
-    </View>
+        {layout.boxes.map(({ fixture, rect }) => (
+          <Pressable
+            key={fixture.id}
+            role="button"
+            accessibilityLabel={`${translator.translateLabel(fixture.roundLabel)}, ${formatFixture(competition, fixture, translator)}`}
+            disabled={!canEnterResult(fixture)}
+            onPress={() => onOpen(fixture)}
+            style={({ pressed }) => [getRectStyle(rect), pressed && styles.pressed]}
+            testID={`fixture-${fixture.id}`}
+          />
+        ))}
+      </View>
+    </BracketScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: radii.scoring, backgroundColor: competitionColors.page },
   pressed: { backgroundColor: darkColors.headerButton },
 });

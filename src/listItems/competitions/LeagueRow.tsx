@@ -36,7 +36,13 @@ export function LeagueHeading({
   const { translate, translateLabel } = useTranslator();
   return (
     <View style={tableStyles.heading}>
-      <AppText role="heading" variant="label" numberOfLines={1} style={sharedStyles.fill}>
+      <AppText
+        role="heading"
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        style={sharedStyles.fill}
+      >
         {table.title ? translateLabel(table.title) : translate('competitions.tab.table')}
       </AppText>
       {table.columns.map(({ heading, isSigned }, columnIndex) => (

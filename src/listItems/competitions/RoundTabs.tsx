@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { useIsFontLarge } from '../../components/fontScale';
 import { IconButton } from '../../components/IconButton';
 import { isSettled, type Round } from '../../domain/competitions/fixture';
 import { colors } from '../../theme/tokens';
@@ -19,7 +20,7 @@ interface RoundTabsProps {
 /** A chip for each round from the one before the selected round. A finished round has a tick. */
 export function RoundTabs({ rounds, selectedIndex, onSelect }: RoundTabsProps): ReactElement {
   const { translate, translateLabel } = useTranslator();
-  const firstIndex = Math.max(0, selectedIndex - EARLIER_TAB_COUNT);
+  const firstIndex = Math.max(0, selectedIndex - (useIsFontLarge() ? 0 : EARLIER_TAB_COUNT));
   return (
     <ChipRow key={firstIndex}>
       {firstIndex > 0 && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { COMPACT_FONT_SCALE, useIsFontLarge } from '../../components/fontScale';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { LEFT_TO_RIGHT, sharedStyles } from '../../components/sharedStyles';
@@ -34,6 +35,7 @@ function getSteppedValue(draft: NumberDraft, step: number): number {
 /** An integer between step buttons, or a duration as one input for each unit. */
 export function NumberRuleField({ name, draft, onChange, testID }: NumberRuleFieldProps): ReactElement {
   const { translate, translateLabel } = useTranslator();
+  const isFontLarge = useIsFontLarge();
   const error = getNumberError(draft);
 
   function renderStepButton(step: 1 | -1): ReactElement | null {
@@ -55,7 +57,7 @@ export function NumberRuleField({ name, draft, onChange, testID }: NumberRuleFie
   return (
     <View style={styles.field}>
       <View style={[sharedStyles.wrappingRow, styles.row]}>
-        <View style={styles.name}>
+        <View style={[styles.name, isFontLarge && styles.nameAboveInputs]}>
           <AppText variant="title">{name}</AppText>
           <AppText variant="caption">
             {translate(
@@ -78,7 +80,8 @@ export function NumberRuleField({ name, draft, onChange, testID }: NumberRuleFie
                 }
                 keyboardType={draft.min < 0 ? 'numbers-and-punctuation' : 'number-pad'}
                 maxLength={6}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                isInvalid={error !== null}
                 selectTextOnFocus
                 style={styles.input}
                 testID={unit === 'count' ? testID : `${testID}-${unit}`}
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   row: { justifyContent: 'flex-end' },
   name: { flexGrow: 1, flexBasis: 100 },
+  nameAboveInputs: { flexBasis: '100%' },
   inputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   input: { width: 72 },
 });

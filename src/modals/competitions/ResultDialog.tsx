@@ -70,6 +70,7 @@ export function ResultDialog({
             label={translate('competitions.result.scoreOf', { name: team.name })}
             isLabelHidden
             isCentered
+            isInvalid={Boolean(error)}
             value={draft.scoreTexts[sideIndex]}
             onChangeText={(text) =>
               setDraft({ ...draft, scoreTexts: replaceItem(draft.scoreTexts, sideIndex, text) })

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { sharedStyles } from '../../components/sharedStyles';
@@ -10,7 +10,7 @@ import { useTranslator } from '../../translations/TranslatorContext';
 export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { translate } = useTranslator();
   return (
-    <View style={styles.page} testID="recovery-screen">
+    <ScrollView style={styles.page} contentContainerStyle={styles.content} testID="recovery-screen">
       <View style={sharedStyles.content}>
         <EmptyState
           icon="lifebuoy"
@@ -21,10 +21,11 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactEleme
           }
         />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+  page: { backgroundColor: colors.page },
+  content: { flexGrow: 1, justifyContent: 'center' },
 });

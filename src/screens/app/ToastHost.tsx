@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import { COMPACT_FONT_SCALE } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { sharedStyles } from '../../components/sharedStyles';
 import { useAppStore } from '../../stores/StoresContext';
@@ -32,7 +33,12 @@ export function ToastHost(): ReactElement | null {
     <View style={[styles.placement, { top: insets.top + spacing.xs }]}>
       <View role="alert" style={[sharedStyles.row, styles.toast, { backgroundColor }]} testID="toast">
         <Icon name={icon} color={colors.white} />
-        <AppText variant="label" color={colors.white} style={sharedStyles.fill}>
+        <AppText
+          variant="label"
+          color={colors.white}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={sharedStyles.fill}
+        >
           {toast.message}
         </AppText>
       </View>

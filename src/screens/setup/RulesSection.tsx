@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { useIsFontLarge } from '../../components/fontScale';
 import { SectionTitle } from '../../components/SectionTitle';
 import { sharedStyles } from '../../components/sharedStyles';
 import { useStableCallback } from '../../components/useStableCallback';
@@ -46,6 +47,7 @@ export function RulesSection({
   const { builtInPresets, savedPresets } = usePresetOptions(sport);
   const { editedRules } = (route.params ?? {}) as { editedRules?: EditedRules };
   const [chosenPresetId, setChosenPresetId] = useState<string>();
+  const isFontLarge = useIsFontLarge();
   const presets: PresetOption[] = [...builtInPresets, ...savedPresets];
   const matchingPresets = presets.filter((preset) => areRulesEqual(sport, preset.rules, rules));
   const selectedPreset = matchingPresets.find(({ id }) => id === chosenPresetId) ?? matchingPresets[0];
@@ -92,8 +94,8 @@ export function RulesSection({
             />
           )}
         </View>
-        <View style={sharedStyles.row}>
-          <AppText style={sharedStyles.fill} testID="rules-summary">
+        <View style={isFontLarge ? styles.summaryColumn : sharedStyles.row}>
+          <AppText style={[styles.summary, !isFontLarge && sharedStyles.fill]} testID="rules-summary">
             {formatRulesSummary(sport, rules, translator)}
           </AppText>
           <Button
@@ -111,5 +113,7 @@ export function RulesSection({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
-  editButton: { marginEnd: -spacing.sm },
+  summaryColumn: { alignItems: 'flex-start' },
+  summary: { paddingVertical: spacing.xs },
+  editButton: { marginHorizontal: -spacing.sm },
 });

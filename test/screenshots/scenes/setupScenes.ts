@@ -93,5 +93,8 @@ export const scenes: Scene[] = [
   ]),
   createScene('rules-choice', [...RULES_EDITOR, 'rule-scoreTypes-0-kind']),
   createScene('rules-save-preset', [...RULES_EDITOR, 'save-preset-button']),
+  createScene('rules-rename-preset', [...RULES_EDITOR, 'rename-preset-button']),
+  createScene('rules-delete-preset', [...RULES_EDITOR, 'delete-preset-button']),
+  createScene('setup-discard', [...BASKETBALL, 'preset-club', 'back-button']),
   createScene('rules-discard', [...RULES_EDITOR, 'rule-periodCount-increase', 'back-button']),
 ];
