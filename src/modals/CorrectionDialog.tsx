@@ -42,6 +42,12 @@ function listCandidates(
   return step && credit ? getCreditCandidates(corrected, step, credit, getRoster(credit.sideIndex)) : [];
 }
 
+/** The side whose player is credited with the live event with `seq`. */
+function findCreditedSideIndex(session: MatchSession, seq: number): number | undefined {
+  const step = findStep(session, seq);
+  return step && getStepCredit(session, step)?.sideIndex;
+}
+
 /** Corrects the side, value or player of an earlier event, or adds a missed one. */
 export function CorrectionDialog({
   session,
@@ -78,8 +84,13 @@ export function CorrectionDialog({
       : undefined;
   const preview = action && previewCorrection(session, { kind, seq, action }, time.getNowMs());
   const candidates = preview?.rejection === null ? listCandidates(preview.session, getRoster) : [];
-  const replacedPlayer =
-    replaced?.playerId === playerId && replaced.sideIndex === action?.sideIndex ? replaced : undefined;
+  // A wicket or an own goal is credited to the other side, although the event's own side is unchanged.
+  const keepsCreditedSide =
+    replaced !== undefined &&
+    preview !== undefined &&
+    findCreditedSideIndex(session, replaced.seq) ===
+      findCreditedSideIndex(preview.session, preview.session.events.length);
+  const replacedPlayer = keepsCreditedSide && replaced.playerId === playerId ? replaced : undefined;
   const player = candidates.find((candidate) => candidate.playerId === playerId) ?? replacedPlayer;
 
   function confirmCorrection(): void {
