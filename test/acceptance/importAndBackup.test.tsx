@@ -13,7 +13,7 @@ import {
 } from '../support/appHarness';
 import { CompetitionDriver, createCompetitionSeed } from '../support/CompetitionDriver';
 import { MatchDriver } from '../support/MatchDriver';
-import { endMatch } from '../support/savedTeams';
+import { createTeamRecords, endMatch, LIONS } from '../support/savedTeams';
 import {
   createFullSeed,
   createSeededDevice,
@@ -153,7 +153,10 @@ describe('a backup', () => {
 });
 
 test('Settings shows the storage used', async () => {
-  const device = await createSeededDevice({ crests: { 'large.png': new Uint8Array(3 * 1024 * 1024) } });
+  const device = await createSeededDevice({
+    records: createTeamRecords([{ ...LIONS, crestFileName: 'large.png' }]),
+    crests: { 'large.png': new Uint8Array(3 * 1024 * 1024) },
+  });
   await launchApp(device);
   await pressButtons('settings-button');
   expect(screen.getByTestId('storage-used')).toHaveTextContent('3.0 MB');
