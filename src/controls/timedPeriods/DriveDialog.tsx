@@ -32,8 +32,10 @@ export function DriveDialog({
   const [half, setHalf] = useState<(typeof HALVES)[number]>(
     drive.ballYards <= midfieldYards ? 'ownHalf' : 'opponentHalf',
   );
-  const [distanceText, setDistanceText] = useState(String(drive.distanceYards));
-  const [yardLineText, setYardLineText] = useState(String(getYardLine(drive.ballYards, rules)));
+  const initialDistanceText = String(drive.distanceYards);
+  const initialYardLineText = String(getYardLine(drive.ballYards, rules));
+  const [distanceText, setDistanceText] = useState(initialDistanceText);
+  const [yardLineText, setYardLineText] = useState(initialYardLineText);
   const maxDistanceYards = rules.fieldLengthYards - 1;
   const distanceYards = parseWholeNumber(distanceText, 1, maxDistanceYards);
   const yardLine = parseWholeNumber(yardLineText, 1, midfieldYards);
@@ -48,7 +50,7 @@ export function DriveDialog({
     <Dialog
       title={translate('timedPeriods.control.driveTitle')}
       onClose={onClose}
-      closesOnBackdrop={false}
+      hasChanges={distanceText !== initialDistanceText || yardLineText !== initialYardLineText}
       actions={
         <DialogActions
           confirmLabel={translate('common.save')}

@@ -45,7 +45,7 @@ export function PlayDialog({
     <Dialog
       title={translate('timedPeriods.control.playTitle')}
       onClose={onClose}
-      closesOnBackdrop={yardsText === ''}
+      hasChanges={yardsText !== ''}
       actions={
         yardsText !== '' && (
           <DialogActions
