@@ -5,7 +5,6 @@ const REACT_NATIVE_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
-  '@gorhom',
 ];
 
 function createNodeProject(displayName, testMatch, overrides) {

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters } from './adapters/adapters';
 import { AdaptersContext, useAdapters } from './components/AdaptersContext';
@@ -17,7 +16,6 @@ import { StatusBanner } from './screens/app/StatusBanner';
 import { ToastHost } from './screens/app/ToastHost';
 import { createAppStores, loadAppStores } from './stores/appStores';
 import { StoresContext, useAppStore, useStores } from './stores/StoresContext';
-import { paperTheme } from './theme/paperTheme';
 import { resolveLanguage, TRANSLATORS } from './translations/translator';
 import { TranslatorContext } from './translations/TranslatorContext';
 
@@ -73,13 +71,11 @@ export function createApp(adapters: Adapters): ComponentType {
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ThemeProvider theme={paperTheme}>
-            <AdaptersContext value={adapters}>
-              <StoresContext value={stores}>
-                <LaunchGate />
-              </StoresContext>
-            </AdaptersContext>
-          </ThemeProvider>
+          <AdaptersContext value={adapters}>
+            <StoresContext value={stores}>
+              <LaunchGate />
+            </StoresContext>
+          </AdaptersContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal } from 'react-native-paper';
+import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 import { AppText } from './AppText';
@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { useKeyboardInset } from './KeyboardInsetProvider';
 import { ModalLayer } from './ModalHost';
 import { sharedStyles } from './sharedStyles';
-import { useWindowSize } from './WindowSizeProvider';
+import { useBackButton } from './useBackButton';
 
 const MAX_WIDTH = 480;
 
@@ -25,21 +25,29 @@ export interface DialogFrameProps {
 /** Open while mounted. It sits at the bottom, within reach of the thumb and clear of the board. */
 export function DialogFrame({ title, onClose, children, actions, testID }: DialogFrameProps): ReactElement {
   const { translate } = useTranslator();
-  // On iOS Paper applies `maxWidth` to an inner view, which `alignSelf` does not centre.
-  const width = Math.min(useWindowSize().width - 2 * spacing.sm, MAX_WIDTH);
+  const insets = useSafeAreaInsets();
   const keyboardInset = useKeyboardInset();
+  useBackButton(onClose);
   // A focused field of the covered screen would keep receiving keystrokes.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <ModalLayer>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={translate('common.close')}
-        style={[styles.placement, { paddingBottom: keyboardInset + spacing.sm }]}
-        contentContainerStyle={[styles.surface, { width }]}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={styles.backdrop}
+        testID="modal-backdrop"
+      />
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.placement,
+          { marginTop: insets.top, marginBottom: insets.bottom, paddingBottom: keyboardInset + spacing.sm },
+        ]}
+        testID="modal-wrapper"
       >
         <View role="dialog" aria-label={title} style={styles.card} testID={testID}>
           <View style={styles.titleRow}>
@@ -68,15 +76,27 @@ export function DialogFrame({ title, onClose, children, actions, testID }: Dialo
             </View>
           ) : null}
         </View>
-      </Modal>
+      </View>
     </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  placement: { justifyContent: 'flex-end', padding: spacing.sm },
-  surface: { flexShrink: 1, maxHeight: '100%', alignSelf: 'center' },
-  card: { flexShrink: 1, borderRadius: radii.scoring, backgroundColor: colors.card },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  placement: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    borderRadius: radii.scoring,
+    backgroundColor: colors.card,
+  },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

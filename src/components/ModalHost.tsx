@@ -1,56 +1,63 @@
 import {
   createContext,
-  useCallback,
   useContext,
   useId,
   useLayoutEffect,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { sharedStyles } from './sharedStyles';
 
-/** Puts the layer `layerId` on top, and returns the function that removes it. */
-const AddLayerContext = createContext<(layerId: string) => () => void>(() => () => {});
-const TopLayerIdContext = createContext<string | undefined>(undefined);
+interface LayerCommands {
+  /** A new `layerId` goes on top. */
+  setLayer(layerId: string, content: ReactNode): void;
+  removeLayer(layerId: string): void;
+}
+
+const LayerCommandsContext = createContext<LayerCommands>({ setLayer: () => {}, removeLayer: () => {} });
 
 /**
  * Draws each `ModalLayer` among `children` over them, and hides everything below the top layer from screen readers.
- * Paper's `Modal` does not: its `accessibilityViewIsModal` is for iOS only, and hides siblings, of which a portal has none.
+ * React Native's `Modal` is not used, because on iOS it can open in the TV's window.
  */
 export function ModalHost({ children }: { children: ReactNode }): ReactElement {
-  const [layerIds, setLayerIds] = useState<string[]>([]);
-  const addLayer = useCallback((layerId: string) => {
-    setLayerIds((current) => [...current, layerId]);
-    return () => setLayerIds((current) => current.filter((id) => id !== layerId));
-  }, []);
+  const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const commands = useMemo<LayerCommands>(
+    () => ({
+      setLayer: (layerId, content) => setLayers((current) => new Map(current).set(layerId, content)),
+      removeLayer: (layerId) =>
+        setLayers((current) => new Map([...current].filter(([id]) => id !== layerId))),
+    }),
+    [],
+  );
+  // Without `collapsable`, a change of `aria-hidden` would create the native view and move every child.
   return (
-    <AddLayerContext value={addLayer}>
-      <TopLayerIdContext value={layerIds.at(-1)}>
-        <Portal.Host>
-          {/* Without `collapsable`, a change of `aria-hidden` would create the native view and move every child. */}
-          <View aria-hidden={layerIds.length > 0} collapsable={false} style={sharedStyles.fill}>
-            {children}
-          </View>
-        </Portal.Host>
-      </TopLayerIdContext>
-    </AddLayerContext>
+    <LayerCommandsContext value={commands}>
+      <View aria-hidden={layers.size > 0} collapsable={false} style={sharedStyles.fill}>
+        {children}
+      </View>
+      {[...layers].map(([layerId, content], index) => (
+        <View
+          key={layerId}
+          aria-hidden={index < layers.size - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {content}
+        </View>
+      ))}
+    </LayerCommandsContext>
   );
 }
 
 /** Covers the nearest `ModalHost`, and the layers mounted earlier, for as long as it is mounted. */
-export function ModalLayer({ children }: { children: ReactNode }): ReactElement {
+export function ModalLayer({ children }: { children: ReactNode }): null {
   const layerId = useId();
-  const addLayer = useContext(AddLayerContext);
-  const isCovered = useContext(TopLayerIdContext) !== layerId;
-  useLayoutEffect(() => addLayer(layerId), [addLayer, layerId]);
-  return (
-    <Portal>
-      <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
-        {children}
-      </View>
-    </Portal>
-  );
+  const { setLayer, removeLayer } = useContext(LayerCommandsContext);
+  useLayoutEffect(() => setLayer(layerId, children), [setLayer, layerId, children]);
+  useLayoutEffect(() => () => removeLayer(layerId), [removeLayer, layerId]);
+  return null;
 }

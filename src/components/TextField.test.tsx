@@ -1,14 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
-import { Portal } from 'react-native-paper';
+import { ModalHost, ModalLayer } from './ModalHost';
 import { TextField } from './TextField';
 
 function FieldInPortal() {
   const [name, setName] = useState('');
   return (
-    <Portal>
+    <ModalLayer>
       <TextField label="Name" value={name} onChangeText={setName} />
-    </Portal>
+    </ModalLayer>
   );
 }
 
@@ -18,9 +18,9 @@ test('a field in a portal has the typed text in every commit after a keystroke',
   const handleCommit = jest.fn();
   render(
     <Profiler id="portal" onRender={handleCommit}>
-      <Portal.Host>
+      <ModalHost>
         <FieldInPortal />
-      </Portal.Host>
+      </ModalHost>
     </Profiler>,
   );
   const committedValues = new Set();

@@ -1,19 +1,27 @@
+import { createRange, getItem } from '../domain/core/arrays';
 import { getLeadHistory, type LeadHistory } from '../domain/match/leadHistory';
 import type { MatchSession } from '../domain/match/session';
 import type { Translator } from '../translations/translator';
 
-/** The chart's coordinate space. Whoever draws it stretches it to fit. */
-export const CHART_WIDTH = 1000;
-export const CHART_HEIGHT = 100;
 /** With more periods than this, only the first and the last are named. */
 const MAX_LABELLED_PERIOD_COUNT = 5;
+/** A longer match is sampled, since a bar would be under two points wide on a phone. */
+const MAX_BAR_COUNT = 200;
 
-/** SVG path data, with side 0 above the axis. Time runs left to right, and each period has the same width. */
+/** Positions and sizes are fractions of the chart's width and height, from its top left corner. */
+export interface LeadBar {
+  sideIndex: number;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** Side 0 is above the axis, which is at half height. Time runs left to right, and each period has the same width. */
 export interface LeadChart {
-  /** One filled path for each side. */
-  sidePaths: [string, string];
-  /** The axis, and the lines between periods. */
-  gridPath: string;
+  bars: LeadBar[];
+  /** The `x` of each line between two periods. */
+  dividerPositions: number[];
   periodLabels: string[];
   /** False when `periodLabels` names only the two ends. */
   isEveryPeriodLabelled: boolean;
@@ -21,16 +29,21 @@ export interface LeadChart {
   caption: string;
 }
 
-function createSidePath({ leads, periods, biggestLead }: LeadHistory, sign: 1 | -1): string {
-  const axisY = CHART_HEIGHT / 2;
-  const steps = periods.flatMap(({ startIndex, endIndex }, position) =>
-    leads.slice(startIndex, endIndex).map((lead, index) => {
-      const endX = ((position + (index + 1) / (endIndex - startIndex)) / periods.length) * CHART_WIDTH;
-      const y = axisY - (Math.sign(lead) === sign ? (lead / biggestLead) * axisY : 0);
-      return `V${y.toFixed(1)}H${endX.toFixed(1)}`;
-    }),
-  );
-  return `M0 ${axisY}${steps.join('')}V${axisY}Z`;
+function createBars({ leads, periods, biggestLead }: LeadHistory): LeadBar[] {
+  const sampleRate = Math.min(1, MAX_BAR_COUNT / leads.length);
+  const bars = periods.flatMap(({ startIndex, endIndex }, position) => {
+    const leadCount = endIndex - startIndex;
+    const barCount = Math.ceil(leadCount * sampleRate);
+    const width = 1 / barCount / periods.length;
+    return createRange(barCount).map((barIndex): LeadBar => {
+      // Each bar shows the last lead of its share of the period, so the last bar is the final lead.
+      const lead = getItem(leads, startIndex + Math.ceil(((barIndex + 1) * leadCount) / barCount) - 1);
+      const height = Math.abs(lead) / biggestLead / 2;
+      const x = position / periods.length + barIndex * width;
+      return { sideIndex: lead > 0 ? 0 : 1, x, y: lead > 0 ? 0.5 - height : 0.5, width, height };
+    });
+  });
+  return bars.filter(({ height }) => height > 0);
 }
 
 /** Null where the lead never changed from zero, or has no meaning. */
@@ -42,12 +55,9 @@ export function createLeadChart(
   if (!history) return null;
   const { periods, leadChangeCount, biggestLead } = history;
   const isEveryPeriodLabelled = periods.length <= MAX_LABELLED_PERIOD_COUNT;
-  const dividers = periods
-    .slice(1)
-    .map((_, index) => `M${(((index + 1) / periods.length) * CHART_WIDTH).toFixed(1)} 0V${CHART_HEIGHT}`);
   return {
-    sidePaths: [createSidePath(history, 1), createSidePath(history, -1)],
-    gridPath: `M0 ${CHART_HEIGHT / 2}H${CHART_WIDTH}${dividers.join('')}`,
+    bars: createBars(history),
+    dividerPositions: periods.slice(1).map((_, index) => (index + 1) / periods.length),
     periodLabels: periods
       .filter((_, index) => isEveryPeriodLabelled || index === 0 || index === periods.length - 1)
       .map(({ periodIndex }) =>

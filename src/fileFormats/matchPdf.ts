@@ -8,7 +8,7 @@ import { formatRuleRows } from '../translations/ruleRows';
 import type { Translator } from '../translations/translator';
 import type { Crests } from './crests';
 import { createPngDataUri, safeHtml, type Html } from './html';
-import { CHART_HEIGHT, CHART_WIDTH, createLeadChart } from './leadChart';
+import { createLeadChart } from './leadChart';
 import { createMatchReport, type MatchReport, type ReportSide } from './matchReport';
 import { createLogPages } from './pdfLog';
 import { PDF_STYLES } from './pdfStyles';
@@ -87,14 +87,17 @@ function createChart({ session, translator }: PdfContext): Html | null {
     (team, index) =>
       safeHtml`<div class="legend"><span style="color:${getChartColor(team.colorPrimary)}">${index === 0 ? '▲' : '▼'}</span> <bdi>${team.name}</bdi></div>`,
   );
-  const paths = teams.map(
-    (team, index) =>
-      safeHtml`<path d="${chart.sidePaths[index] ?? ''}" fill="${getChartColor(team.colorPrimary)}"/>`,
-  );
+  const paths = teams.map((team, index) => {
+    const outlines = chart.bars
+      .filter(({ sideIndex }) => sideIndex === index)
+      .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}H${x}Z`);
+    return safeHtml`<path d="${outlines.join('')}" fill="${getChartColor(team.colorPrimary)}"/>`;
+  });
+  const gridPath = `M0 0.5H1${chart.dividerPositions.map((x) => `M${x} 0V1`).join('')}`;
   return safeHtml`<section class="unbroken"><h2>${translator.translate('report.lead.title')}<small>${chart.caption}</small></h2>
 ${legends.slice(0, 1)}
-<svg class="chart" viewBox="0 0 ${CHART_WIDTH} ${CHART_HEIGHT}" preserveAspectRatio="none">${paths}
-<path d="${chart.gridPath}" fill="none" stroke="${colors.fieldBorder}" vector-effect="non-scaling-stroke"/></svg>
+<svg class="chart" viewBox="0 0 1 1" preserveAspectRatio="none">${paths}
+<path d="${gridPath}" fill="none" stroke="${colors.fieldBorder}" vector-effect="non-scaling-stroke"/></svg>
 ${legends.slice(1)}
 <div dir="ltr" class="chartLabels muted ${chart.isEveryPeriodLabelled && 'everyPeriod'}">${chart.periodLabels.map((label) => safeHtml`<bdi>${label}</bdi>`)}</div></section>`;
 }

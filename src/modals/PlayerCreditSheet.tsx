@@ -1,8 +1,8 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
+import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { sharedStyles } from '../components/sharedStyles';
@@ -12,23 +12,13 @@ import type { CreditCandidate } from '../domain/teams/creditCandidates';
 import { CandidateTile } from '../listItems/CandidateTile';
 import { CREDIT_COLUMN_COUNT, CREDIT_ROW_HEIGHT, CREDIT_TILE_MARGIN } from '../listItems/CreditTile';
 import { ShirtNumberKeypad } from '../listItems/ShirtNumberKeypad';
-import { colors, radii, sizes, spacing } from '../theme/tokens';
+import { colors, sizes, spacing } from '../theme/tokens';
 import { useTranslator } from '../translations/TranslatorContext';
 
-const HANDLE_HEIGHT = 12;
 const HEADER_HEIGHT = sizes.touchTarget + spacing.xs;
 const KEYPAD_ROW_COUNT = 2;
 /** Part of a third row shows that the list scrolls. */
 const MAX_VISIBLE_ROW_COUNT = 2.2;
-
-// The library's own background and handle announce themselves in English, as sliders.
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, styles.background]} />;
-}
-
-function SheetHandle(): ReactElement {
-  return <View style={styles.handle} />;
-}
 
 interface PlayerCreditSheetProps {
   prompt: string;
@@ -60,55 +50,47 @@ export function PlayerCreditSheet({
       ? Math.min(Math.ceil(candidates.length / CREDIT_COLUMN_COUNT), MAX_VISIBLE_ROW_COUNT)
       : KEYPAD_ROW_COUNT;
   const paddingBottom = Math.max(insets.bottom, spacing.xs);
-  const sheetHeight = HANDLE_HEIGHT + HEADER_HEIGHT + rowCount * CREDIT_ROW_HEIGHT + paddingBottom;
-  const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
 
-  return (
-    <BottomSheet
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      enablePanDownToClose
-      onClose={onSkip}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-    >
-      <View style={[sharedStyles.row, styles.header]} testID="player-credit-sheet">
-        <TeamBadge team={team} size={32} />
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          allowFontScaling={false}
-          style={[sharedStyles.fill, styles.prompt]}
-        >
-          {digits ? translate('teams.credit.typedNumber', { digits }) : prompt}
-        </AppText>
-        {headerAction}
-        {candidates.length > 0 && (
-          <IconButton
-            icon={digits === null ? 'dialpad' : 'account-group'}
-            color={colors.primary}
-            isOutlined
-            accessibilityLabel={translate(
-              digits === null ? 'teams.credit.addByNumber' : 'teams.credit.showRoster',
-            )}
-            onPress={() => setDigits(digits === null ? '' : null)}
-            testID="credit-keypad-button"
-          />
-        )}
-        <Button
-          variant="secondary"
-          label={translate('teams.credit.skip')}
-          onPress={onSkip}
-          style={styles.skipButton}
-          testID="credit-skip-button"
+  const header = (
+    <View style={[sharedStyles.row, styles.header]} testID="player-credit-sheet">
+      <TeamBadge team={team} size={32} />
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={[sharedStyles.fill, styles.prompt]}
+      >
+        {digits ? translate('teams.credit.typedNumber', { digits }) : prompt}
+      </AppText>
+      {headerAction}
+      {candidates.length > 0 && (
+        <IconButton
+          icon={digits === null ? 'dialpad' : 'account-group'}
+          color={colors.primary}
+          isOutlined
+          accessibilityLabel={translate(
+            digits === null ? 'teams.credit.addByNumber' : 'teams.credit.showRoster',
+          )}
+          onPress={() => setDigits(digits === null ? '' : null)}
+          testID="credit-keypad-button"
         />
-      </View>
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
+      )}
+      <Button
+        variant="secondary"
+        label={translate('teams.credit.skip')}
+        onPress={onSkip}
+        style={styles.skipButton}
+        testID="credit-skip-button"
+      />
+    </View>
+  );
+  return (
+    <BottomSheet header={header} onClose={onSkip}>
+      <ScrollView
+        style={{ height: rowCount * CREDIT_ROW_HEIGHT + paddingBottom }}
+        contentContainerStyle={{ paddingBottom }}
+      >
         <View style={styles.grid}>
           {digits === null ? (
             candidates.map((candidate) => (
@@ -122,26 +104,12 @@ export function PlayerCreditSheet({
             <ShirtNumberKeypad digits={digits} onChange={setDigits} onConfirm={onPickNumber} />
           )}
         </View>
-      </BottomSheetScrollView>
+      </ScrollView>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  background: {
-    pointerEvents: 'none',
-    borderTopLeftRadius: 2 * radii.card,
-    borderTopRightRadius: 2 * radii.card,
-    backgroundColor: colors.page,
-  },
-  handle: {
-    width: 40,
-    height: HANDLE_HEIGHT / 3,
-    marginVertical: HANDLE_HEIGHT / 3,
-    alignSelf: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.fieldBorder,
-  },
   header: { height: HEADER_HEIGHT, paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   prompt: { lineHeight: 20 },
   skipButton: { minHeight: sizes.touchTarget, minWidth: 72 },

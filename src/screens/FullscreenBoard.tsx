@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DisplaySize } from '../adapters/adapters';
 import { AppText } from '../components/AppText';
 import { sharedStyles } from '../components/sharedStyles';
+import { useBackButton } from '../components/useBackButton';
 import { useStableCallback } from '../components/useStableCallback';
 import { useWindowSize } from '../components/WindowSizeProvider';
 import { colors, darkColors, radii, spacing } from '../theme/tokens';
@@ -50,13 +51,7 @@ export function FullscreenBoard({
     return () => navigation.setOptions({ navigationBarHidden: false, autoHideHomeIndicator: false });
   }, [navigation]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      exit();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [exit]);
+  useBackButton(onExit);
 
   useEffect(() => {
     if (!isHintShown) return undefined;

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LEFT_TO_RIGHT, sharedStyles } from '../../components/sharedStyles';
+import { getItem } from '../../domain/core/arrays';
 import type { TeamSnapshot } from '../../domain/match/match';
-import { CHART_HEIGHT, CHART_WIDTH, type LeadChart } from '../../fileFormats/leadChart';
+import type { LeadChart } from '../../fileFormats/leadChart';
 import { getChartColor } from '../../theme/sideColors';
 import { colors, spacing } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
 
 const SIDE_ICONS = ['menu-up', 'menu-down'] as const;
+const CHART_HEIGHT = 100;
+
+const toPercent = (fraction: number) => `${fraction * 100}%` as const;
 
 export function LeadChartCard({
   chart,
@@ -21,6 +24,7 @@ export function LeadChartCard({
   teams: readonly TeamSnapshot[];
 }): ReactElement {
   const { translate } = useTranslator();
+  const sideColors = teams.map((team) => getChartColor(team.colorPrimary));
   return (
     <Card testID="lead-chart">
       <View style={[sharedStyles.wrappingRow, styles.spread]}>
@@ -30,23 +34,27 @@ export function LeadChartCard({
         <AppText variant="caption">{chart.caption}</AppText>
       </View>
       <View aria-hidden style={[LEFT_TO_RIGHT, styles.plot]}>
-        <Svg
-          width="100%"
-          height={CHART_HEIGHT}
-          viewBox={`0 0 ${CHART_WIDTH} ${CHART_HEIGHT}`}
-          preserveAspectRatio="none"
-        >
-          {teams.map((team, sideIndex) => (
-            <Path key={sideIndex} d={chart.sidePaths[sideIndex]} fill={getChartColor(team.colorPrimary)} />
+        <View style={styles.bars}>
+          {chart.bars.map(({ sideIndex, x, y, width, height }) => (
+            <View
+              key={x}
+              style={[
+                styles.bar,
+                {
+                  left: toPercent(x),
+                  top: toPercent(y),
+                  width: toPercent(width),
+                  height: toPercent(height),
+                  backgroundColor: getItem(sideColors, sideIndex),
+                },
+              ]}
+            />
           ))}
-          <Path
-            d={chart.gridPath}
-            fill="none"
-            stroke={colors.fieldBorder}
-            strokeWidth={0.5}
-            vectorEffect="non-scaling-stroke"
-          />
-        </Svg>
+          {chart.dividerPositions.map((x) => (
+            <View key={x} style={[styles.gridLine, styles.divider, { left: toPercent(x) }]} />
+          ))}
+          <View style={[styles.gridLine, styles.axis]} />
+        </View>
         <View style={[styles.labels, styles.spread]}>
           {chart.periodLabels.map((label, index) => (
             <AppText
@@ -63,11 +71,7 @@ export function LeadChartCard({
       <View style={[sharedStyles.row, sharedStyles.centered, LEFT_TO_RIGHT]}>
         {teams.map((team, sideIndex) => (
           <View key={sideIndex} style={styles.legend}>
-            <Icon
-              name={SIDE_ICONS[sideIndex] ?? 'menu-up'}
-              size={24}
-              color={getChartColor(team.colorPrimary)}
-            />
+            <Icon name={SIDE_ICONS[sideIndex] ?? 'menu-up'} size={24} color={sideColors[sideIndex]} />
             <AppText variant="caption" numberOfLines={1} style={sharedStyles.shrink}>
               {team.name}
             </AppText>
@@ -81,6 +85,11 @@ export function LeadChartCard({
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between', rowGap: 0 },
   plot: { gap: spacing.xs },
+  bars: { height: CHART_HEIGHT },
+  bar: { position: 'absolute' },
+  gridLine: { position: 'absolute', backgroundColor: colors.fieldBorder },
+  axis: { top: CHART_HEIGHT / 2, width: '100%', height: StyleSheet.hairlineWidth },
+  divider: { width: StyleSheet.hairlineWidth, height: CHART_HEIGHT },
   labels: { flexDirection: 'row' },
   legend: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
 });
