@@ -1,10 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
-const phoneConfig = require('../metro.config');
 
 // The preview has no install of its own: its source and packages are in the parent directory.
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;

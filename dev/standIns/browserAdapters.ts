@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Asset } from 'expo-asset';
 import { loadAsync } from 'expo-font';
 import { v4 as createUuid } from 'uuid';
@@ -37,7 +36,7 @@ const startup: Startup = {
   appVersion: version,
   loadFonts: () =>
     loadAsync({
-      ...MaterialCommunityIcons.font,
+      [fonts.icons]: require('../../assets/fonts/Icons.ttf'),
       [fonts.regular]: require('../../assets/fonts/Heebo-Regular.ttf'),
       [fonts.bold]: require('../../assets/fonts/Heebo-Bold.ttf'),
       [fonts.segment]: require('../../assets/fonts/DSEG7Classic-Bold.ttf'),

@@ -81,7 +81,12 @@ export const TEAM_COLORS = [
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { card: 8, scoring: 10, pill: 999 } as const;
 export const fontSizes = { caption: 12, body: 14, label: 16, heading: 20, display: 24 } as const;
-export const fonts = { regular: 'Heebo-Regular', bold: 'Heebo-Bold', segment: 'DSEG7Classic-Bold' } as const;
+export const fonts = {
+  regular: 'Heebo-Regular',
+  bold: 'Heebo-Bold',
+  segment: 'DSEG7Classic-Bold',
+  icons: 'Icons',
+} as const;
 
 /** Heebo's ascent plus descent, in em. */
 export const PLAIN_LINE_HEIGHT = 1.47;

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports */
 
-// Metro evaluates an imported native library at launch, despite inline requires, because it has side effects.
+// Metro evaluates every imported library at launch.
 // Few sessions use these, so each is required at its first use.
 
 export const loadPrint = (): typeof import('expo-print') => require('expo-print');

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { version } from '../../../package.json';
@@ -15,7 +14,7 @@ export function createStartup(): Startup {
         'Heebo-Regular': require('../../../assets/fonts/Heebo-Regular.ttf'),
         'Heebo-Bold': require('../../../assets/fonts/Heebo-Bold.ttf'),
         'DSEG7Classic-Bold': require('../../../assets/fonts/DSEG7Classic-Bold.ttf'),
-        ...MaterialCommunityIcons.font,
+        Icons: require('../../../assets/fonts/Icons.ttf'),
       }),
     hideSplashScreen: hide,
   };

@@ -1,4 +1,4 @@
-import glyphMap from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+import glyphMap from '../../../assets/fonts/Icons.json';
 import { BOARD_IDS } from '../core/boardIds';
 import { BOARDS, SPORTS } from './catalog';
 import { getPresetRules } from './sportDef';
