@@ -94,6 +94,8 @@ test.each([
   ['tennis-control', 'board-games-heading'],
   ['tennis-control', 'board-set-heading-1'],
   ['darts-control', 'board-average-0'],
+  ['darts-three-control', 'board-average-0'],
+  ['darts-eight-control', 'board-average-0'],
 ])('in the Hebrew preview of %s on a small phone, %s is at least 10 points', async (sceneName, testId) => {
   const page = await openScene(browser, sceneName, 'he', { width: 360, height: 640 });
   expect(await measureFontSize(page, testId)).toBeGreaterThanOrEqual(10);

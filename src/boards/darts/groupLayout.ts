@@ -28,6 +28,10 @@ const SCORE_HEIGHT_RATIO = 0.449;
 const MAX_FIGURES_HEIGHT_RATIO = 0.4;
 /** In multiples of the name's height. */
 const MIN_BODY_HEIGHT_WITH_FIGURES = 2.8;
+/** A board or card of at least this aspect ratio, such as a short phone's preview, sets its small text side by side. */
+const MIN_WIDE_BOARD_ASPECT_RATIO = 2.1;
+const MIN_WIDE_CARD_ASPECT_RATIO = 2.4;
+
 /** A name row of at least this aspect ratio has room for the caption of the legs. */
 const MIN_CAPTIONED_ASPECT_RATIO = 6;
 
@@ -44,6 +48,10 @@ function getCardLayout(panel: Rect, nameHeight: number): PlayerLayout {
   const content = insetRect(body, Math.max(padding, panel.width * 0.05), padding);
   if (content.height < nameHeight * MIN_BODY_HEIGHT_WITH_FIGURES) {
     return { ...splitNameRow(nameRow), panel, score: content, figures: null };
+  }
+  if (content.width / content.height >= MIN_WIDE_CARD_ASPECT_RATIO) {
+    const [score, figures] = splitColumns(content, [52, 48], padding);
+    return { ...splitNameRow(nameRow), panel, score, figures: insetRect(figures, 0, figures.height * 0.15) };
   }
   const spareHeight = Math.max(nameHeight * 0.65, content.height - content.width * SCORE_HEIGHT_RATIO);
   const figuresHeight = Math.min(spareHeight, content.width * MAX_FIGURES_HEIGHT_RATIO);
@@ -66,12 +74,27 @@ function splitCards(rect: Rect, cardCount: number, columnCount: number, gap: num
   });
 }
 
+function splitThrowerDetails(
+  rect: Rect,
+  isWide: boolean,
+  gap: number,
+): [name: Rect, headline: Rect, detail: Rect, figures: Rect] {
+  if (!isWide) return splitRows(rect, [10.3, 9.7, 6.5, 6.5], gap);
+  const [name, status, figures] = splitRows(rect, [12, 11.5, 10], gap);
+  const [headline, detail] = splitColumns(status, [56, 44], 3 * gap);
+  return [name, headline, detail, figures];
+}
+
 function getLandscapeLayout(area: Rect, waitingCount: number): GroupLayout {
   const gap = area.height * 0.028;
   const [throwerRow, waitingRect] = splitRows(area, [36.5, 50.5], gap * 1.2);
   const scoreWidth = Math.min(throwerRow.height / SCORE_HEIGHT_RATIO, area.width * 0.57);
   const [details, score] = splitColumns(throwerRow, [area.width - scoreWidth, scoreWidth], gap);
-  const [nameRow, headline, detail, figures] = splitRows(details, [10.3, 9.7, 6.5, 6.5], gap * 0.4);
+  const [nameRow, headline, detail, figures] = splitThrowerDetails(
+    details,
+    area.width / area.height >= MIN_WIDE_BOARD_ASPECT_RATIO,
+    gap * 0.4,
+  );
   const isSingleRow = waitingCount <= MAX_SINGLE_ROW_COUNT;
   const cards = splitCards(waitingRect, waitingCount, Math.ceil(waitingCount / (isSingleRow ? 1 : 2)), gap);
   const nameHeight = area.height * (isSingleRow ? 0.104 : 0.09);

@@ -28,8 +28,9 @@ interface EntrantGridProps extends PanelProps<RaceRules, RaceState> {
   onLongPress: (sideIndex: number) => void;
 }
 
-/** A longer name needs two lines. */
+/** The names that fit one line in large type, and two lines of a wide button in medium type. */
 const MAX_SHORT_NAME_LENGTH = 10;
+const MAX_MEDIUM_NAME_LENGTH = 24;
 
 function getColumnCount(entrantCount: number): number {
   return entrantCount > 2 * MAX_FIXED_ROW_COUNT ? 3 : 2;
@@ -37,8 +38,8 @@ function getColumnCount(entrantCount: number): number {
 
 function getNameFontSize(name: string, entrantCount: number): number {
   const isWide = getColumnCount(entrantCount) === 2;
-  if (name.length > MAX_SHORT_NAME_LENGTH) return isWide ? fontSizes.body : fontSizes.caption;
-  return isWide ? fontSizes.display : fontSizes.label;
+  if (name.length <= MAX_SHORT_NAME_LENGTH) return isWide ? fontSizes.display : fontSizes.label;
+  return isWide && name.length <= MAX_MEDIUM_NAME_LENGTH ? fontSizes.label : fontSizes.caption;
 }
 
 function groupIntoRows(sides: readonly MatchSide[]): MatchSide[][] {
