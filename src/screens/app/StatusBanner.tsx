@@ -2,11 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { MaxFontScaleContext } from '../../components/fontScale';
 import { Notice } from '../../components/Notice';
 import { sharedStyles } from '../../components/sharedStyles';
 import { useAppStore, useStores } from '../../stores/StoresContext';
 import { colors, spacing } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
+
+/** A taller banner would push Control's buttons off a small phone. */
+const MAX_FONT_SCALE = 1.15;
 
 interface Status {
   tone: 'danger' | 'warning';
@@ -69,19 +73,21 @@ export function StatusBanner({ children }: { children: ReactNode }): ReactElemen
             },
           ]}
         >
-          <Notice
-            tone={status.tone}
-            message={status.message}
-            testID={status.testID}
-            action={
-              <Button
-                variant="text"
-                label={status.actionLabel}
-                onPress={status.onAction}
-                testID={`${status.testID}-button`}
-              />
-            }
-          />
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            <Notice
+              tone={status.tone}
+              message={status.message}
+              testID={status.testID}
+              action={
+                <Button
+                  variant="text"
+                  label={status.actionLabel}
+                  onPress={status.onAction}
+                  testID={`${status.testID}-button`}
+                />
+              }
+            />
+          </MaxFontScaleContext>
         </View>
       )}
       <SafeAreaInsetsContext value={status ? { ...insets, top: 0 } : insets}>

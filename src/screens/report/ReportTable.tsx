@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { sharedStyles } from '../../components/sharedStyles';
-import { spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
+import { useTranslator } from '../../translations/TranslatorContext';
 
 /** Keeps the height of an empty cell. */
 const NO_BREAK_SPACE = '\u00A0';
@@ -37,7 +39,11 @@ export function ReportTable({
   rows,
   testID,
 }: ReportTableProps): ReactElement {
-  return (
+  const { translate } = useTranslator();
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const hasHiddenColumns = contentWidth > visibleWidth + 1;
+  const table = (
     <View style={styles.table} testID={testID}>
       <View
         style={headings.length === 0 ? [styles.names, sharedStyles.fill] : [styles.names, styles.narrowNames]}
@@ -53,7 +59,9 @@ export function ReportTable({
         <ScrollView
           horizontal
           persistentScrollbar
-          style={sharedStyles.fill}
+          onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
+          onContentSizeChange={setContentWidth}
+          style={[sharedStyles.fill, hasHiddenColumns && styles.scrollingColumns]}
           contentContainerStyle={styles.columns}
         >
           {headings.map((heading, columnIndex) => (
@@ -90,6 +98,19 @@ export function ReportTable({
       )}
     </View>
   );
+  return (
+    <>
+      {table}
+      {hasHiddenColumns && (
+        <View aria-hidden style={[sharedStyles.row, sharedStyles.centered]}>
+          <Icon name="swap-horizontal" size={16} color={colors.caption} />
+          <AppText variant="caption" style={sharedStyles.shrink}>
+            {translate('common.moreColumns')}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -98,6 +119,7 @@ const styles = StyleSheet.create({
   narrowNames: { minWidth: '16%', maxWidth: '40%' },
   name: { maxWidth: '100%' },
   columns: { flexGrow: 1, justifyContent: 'space-around' },
+  scrollingColumns: { borderEndWidth: 1, borderColor: colors.border },
   column: { alignItems: 'center', paddingHorizontal: spacing.xs + 2 },
   cell: { lineHeight: 30 },
 });

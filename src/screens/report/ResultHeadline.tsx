@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { COMPACT_FONT_SCALE } from '../../components/fontScale';
 import { Icon, toIconName } from '../../components/Icon';
 import { LEFT_TO_RIGHT, sharedStyles } from '../../components/sharedStyles';
 import { TeamBadge } from '../../components/TeamBadge';
@@ -63,6 +64,7 @@ function HeadToHead({
             color={colors.white}
             isCentered
             allowFontScaling={allowFontScaling}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.name}
           >
             {name}
