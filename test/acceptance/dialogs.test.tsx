@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { FakeDevice } from '../fakes/FakeDevice';
+import { createExternalFile } from '../fakes/FakeFiles';
 import {
   INCLUDE_HIDDEN,
   launchApp,
@@ -10,6 +12,7 @@ import {
 } from '../support/appHarness';
 import { MatchDriver } from '../support/MatchDriver';
 import { createTeamRecords, LIONS } from '../support/savedTeams';
+import { waitForTransfer } from '../support/waitForTransfer';
 
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -126,6 +129,12 @@ describe('a screen reader', () => {
     await resumeMatch(new MatchDriver('basketball'));
     await pressButtons('more-button');
     expect(screen.queryByTestId('score-button-0-2')).toBeNull();
+  });
+
+  test('cannot reach the stack behind the dialog of a refused file', async () => {
+    await launchApp(new FakeDevice({ launchFile: createExternalFile(Buffer.from('not a match file')) }));
+    await waitForTransfer(() => screen.getByTestId('import-result-dialog'));
+    expect(screen.queryByTestId('new-match-button')).toBeNull();
   });
 
   test('reaches the scoring buttons beside the player sheet', async () => {

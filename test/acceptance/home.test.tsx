@@ -37,6 +37,13 @@ describe('Home', () => {
     expect(listShownMatchIds()).toEqual([1, 2, 0].map((index) => matches[index].match.id));
   });
 
+  test('gives each side of the resume banner its own row when a name is long', async () => {
+    await launchApp(new FakeDevice(), {
+      matches: [playMatch('basketball', ['Harbour United', 'Hawks']).session],
+    });
+    expect(screen.getByTestId('resume-score')).toHaveTextContent(/Harbour United0.*Hawks0/);
+  });
+
   test('offers to resume every match in progress', async () => {
     const matches = ['basketball', 'countdown', 'race'].map((sportId) => new MatchDriver(sportId).session);
     await launchApp(new FakeDevice(), { matches });

@@ -32,3 +32,31 @@ test('a sheet of 100 rounds scrolls to its first round without rendering all at 
   const sheet = new CompetitionDriver('sheet', 4).enterRounds(...Array(100).fill([1, 2, 3, 4]));
   expect(await countWhileScrolling(sheet, 'tab-rounds', /^sheet-round-/, 'sheet-round-0')).toBeLessThan(80);
 });
+
+describe.each(['en', 'he'] as const)('a bracket of three rounds on a phone (%s)', (language) => {
+  async function openBracket() {
+    const driver = new CompetitionDriver('knockout', 8);
+    const { page } = await browser.openPage({ language, seed: createCompetitionSeed(driver) });
+    await clickButtons(
+      page,
+      'competitions-button',
+      `competition-card-${driver.competition.id}`,
+      'tab-bracket',
+    );
+    return page;
+  }
+
+  test('starts without an arrow to earlier rounds', async () => {
+    const page = await openBracket();
+    await findVisible(page, 'bracket-later-button').waitFor();
+    expect(await page.getByTestId('bracket-earlier-button').count()).toBe(0);
+  });
+
+  test('shows the whole final after one press of the arrow', async () => {
+    const page = await openBracket();
+    await clickButtons(page, 'bracket-later-button');
+    await page.getByTestId('bracket-later-button').waitFor({ state: 'detached' });
+    const { x, width } = (await page.getByTestId(/^fixture-k2-/).boundingBox())!;
+    expect(x + width).toBeLessThan(page.viewportSize()!.width);
+  });
+});

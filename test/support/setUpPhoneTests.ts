@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -7,3 +8,7 @@ jest.mock(
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 
 setUpTests();
+
+// React Native's mock reports a font scale of 2.
+const window = { ...Dimensions.get('window'), fontScale: 1 };
+Dimensions.set({ window, screen: window });

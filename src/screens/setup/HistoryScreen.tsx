@@ -62,8 +62,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     toast.getState().showToast(translate('setup.history.deleted'));
   }
 
+  // Below the recent matches, which are already loaded, a failure would be out of sight.
+  const hasFailed = loading.status === 'failed';
   const header = (
     <View style={styles.header}>
+      {hasFailed && <SummariesStatus {...loading} />}
       <SearchField
         placeholder={translate('setup.history.search')}
         value={query}
@@ -118,9 +121,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
         renderItem={({ item }) => (
           <MatchCard summary={item} onPress={openMatch} onOpenMenu={setMenuSummary} />
         )}
-        ListHeaderComponent={summaries.length > 0 ? header : null}
+        ListHeaderComponent={summaries.length > 0 || hasFailed ? header : null}
         ListEmptyComponent={loading.status === 'loaded' ? emptyState : null}
-        ListFooterComponent={<SummariesStatus {...loading} />}
+        ListFooterComponent={hasFailed ? null : <SummariesStatus {...loading} />}
         contentContainerStyle={sharedStyles.content}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { READ_FAULT_KEY } from '../../../dev/standIns/browserStorage';
+import { createRange } from '../../../src/domain/core/arrays';
 import { clickButtons, findVisible } from '../../browser/previewBrowser';
 import { createCompetitionSeed, CompetitionDriver } from '../../support/CompetitionDriver';
 import { endMatch } from '../../support/savedTeams';
@@ -8,11 +9,17 @@ import type { Scene } from '../scene';
 
 type ReadFault = 'stall' | 'fail';
 
+/** More than launch loads, so that a screen which needs every match reads the storage. */
+const MATCH_COUNT = 21;
+
 const league = new CompetitionDriver('league', 4);
 
 function prepareClub(language) {
   const records = { ...createClub(language).records, ...createCompetitionSeed(league).records };
-  return { records, matches: [endMatch(playClubMatch(language, 1))] };
+  return {
+    records,
+    matches: createRange(MATCH_COUNT).map((daysAgo) => endMatch(playClubMatch(language, daysAgo))),
+  };
 }
 
 function setReadFault(page: Page, fault: ReadFault) {
@@ -24,7 +31,11 @@ function createReadScenes(name: string, open: (page: Page) => Promise<unknown>):
   const createScene = (suffix: string, fault: ReadFault): Scene => ({
     name: `state-${name}-${suffix}`,
     prepare: prepareClub,
-    open: (page) => setReadFault(page, fault).then(() => open(page)),
+    async open(page) {
+      await setReadFault(page, fault);
+      await open(page);
+      if (fault === 'stall') await findVisible(page, 'loading-state').waitFor();
+    },
   });
   return [createScene('loading', 'stall'), createScene('read-failure', 'fail')];
 }
@@ -32,12 +43,18 @@ function createReadScenes(name: string, open: (page: Page) => Promise<unknown>):
 const TEAM_EDITOR = ['teams-button', 'team-card-team0'];
 
 export const scenes: Scene[] = [
-  ...createReadScenes('history', (page) => clickButtons(page, 'history-button')),
-  ...createReadScenes('report', (page) => page.getByTestId(/^match-card-/).click()),
-  ...createReadScenes('player-stats', (page) => clickButtons(page, 'teams-button', 'player-stats-button')),
-  ...createReadScenes('competition', (page) =>
-    clickButtons(page, 'competitions-button', `competition-card-${league.competition.id}`),
+  ...createReadScenes('history', async (page) => {
+    await clickButtons(page, 'history-button');
+    await findVisible(page, 'history-search').fill('2026');
+  }),
+  ...createReadScenes('report', (page) =>
+    page
+      .getByTestId(/^match-card-/)
+      .first()
+      .click(),
   ),
+  ...createReadScenes('player-stats', (page) => clickButtons(page, 'teams-button', 'player-stats-button')),
+  ...createReadScenes('competitions', (page) => clickButtons(page, 'competitions-button')),
   {
     name: 'state-save-failure',
     prepare: prepareClub,

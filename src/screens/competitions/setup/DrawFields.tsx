@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChoiceChips } from '../../../components/ChoiceChips';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '../../../components/fontScale';
 import { sharedStyles } from '../../../components/sharedStyles';
 import type { Knockout } from '../../../domain/competitions/competition';
 import { createDraw } from '../../../domain/competitions/createCompetition';
@@ -72,9 +73,11 @@ export function DrawFields({ knockout, onChange }: DrawFieldsProps): ReactElemen
       {drawMethod !== 'seeded' &&
         createRange(draw.length / 2).map((pairIndex) => (
           <View key={pairIndex} style={sharedStyles.row}>
-            {renderSlot(2 * pairIndex)}
-            <AppText variant="caption">{translate('competitions.draw.versus')}</AppText>
-            {renderSlot(2 * pairIndex + 1)}
+            <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+              {renderSlot(2 * pairIndex)}
+              <AppText variant="caption">{translate('competitions.draw.versus')}</AppText>
+              {renderSlot(2 * pairIndex + 1)}
+            </MaxFontScaleContext>
           </View>
         ))}
       {drawMethod === 'random' && (
