@@ -7,18 +7,10 @@ import { SwipeBackContext } from './SwipeBackContext';
 interface DialogProps extends DialogFrameProps {
   /** True while closing would lose something that the user entered. */
   hasChanges?: boolean;
-  /** @deprecated Pass `hasChanges`. */
-  closesOnBackdrop?: boolean;
 }
 
 /** While `hasChanges`, the close button, Cancel, the backdrop and Android's back button ask before `onClose`. */
-export function Dialog({
-  closesOnBackdrop = true,
-  hasChanges = !closesOnBackdrop,
-  onClose,
-  actions,
-  ...frameProps
-}: DialogProps): ReactElement {
+export function Dialog({ hasChanges = false, onClose, actions, ...frameProps }: DialogProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const requestClose = hasChanges ? () => setIsAsking(true) : onClose;
 
