@@ -8,8 +8,10 @@ import { memoizeByValue } from '../../components/memoizeByValue';
 import { sharedStyles } from '../../components/sharedStyles';
 import { colors, darkColors, fontSizes, gradients, radii, sizes, spacing } from '../../theme/tokens';
 
-const GRADIENT_START = { x: 0, y: 0 };
-const GRADIENT_END = { x: 1, y: 1 };
+const GRADIENT_PROPS = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 }, style: StyleSheet.absoluteFill };
+// Constant elements, which React skips when a button's label or availability changes.
+const GRADIENT = <LinearGradient colors={gradients.scoring} {...GRADIENT_PROPS} />;
+const PRESSED_GRADIENT = <LinearGradient colors={gradients.scoringPressed} {...GRADIENT_PROPS} />;
 
 const VARIANTS = {
   /** A scoring button on a team colour. */
@@ -122,14 +124,7 @@ export const ControlButtonFace = memoizeByValue(function ControlButtonFace(
     >
       {({ pressed }) => (
         <>
-          {look.hasGradient && (
-            <LinearGradient
-              colors={pressed ? gradients.scoringPressed : gradients.scoring}
-              start={GRADIENT_START}
-              end={GRADIENT_END}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+          {look.hasGradient && (pressed ? PRESSED_GRADIENT : GRADIENT)}
           {content}
         </>
       )}
