@@ -20,6 +20,16 @@ test('shows 0 as off where the rule can be off', () => {
   expect(formatChessRule('lowTimeWarningMs', { lowTimeWarningMs: 0 })).toBe('Off');
 });
 
+test('shows a rule that an older match lacks as off', () => {
+  const cricket = getSport('cricket');
+  const rows = formatRuleRows(
+    cricket,
+    { ...cricket.defaultRules, minBowlerCount: undefined },
+    TRANSLATORS.en,
+  );
+  expect(rows).toContainEqual({ name: 'Bowlers who must share the overs', value: 'Off' });
+});
+
 test('omits a rule while the rule that it depends on is off', () => {
   expect(formatChessRule('blackIncrementMs', { hasTimeOdds: false })).toBeUndefined();
 });

@@ -32,7 +32,7 @@ function formatRuleValue(field: RuleField, value: unknown, names: RuleNames, tra
   switch (field.kind) {
     case 'integer':
     case 'duration':
-      if (value === 0 && field.canBeOff) return translate('setup.rules.off');
+      if (!value && field.canBeOff) return translate('setup.rules.off');
       return field.kind === 'duration' ? formatDuration(value as number) : String(value);
     case 'boolean':
       return translate(value ? 'setup.rules.yes' : 'setup.rules.no');

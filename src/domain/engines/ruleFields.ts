@@ -51,6 +51,14 @@ export function createIntegerRule(options: RangeOptions): z.ZodType<number> {
   return createRangeRule('integer', options);
 }
 
+/** For a rule that version 1 records lack. They were played without it, so an absent value reads as "off". */
+export function createAddedIntegerRule(
+  options: Pick<RangeOptions, 'min' | 'max'>,
+): z.ZodOptional<z.ZodType<number>> {
+  const schema = createIntegerRule({ ...options, canBeOff: true });
+  return declareRule(schema.optional(), getRuleField(schema));
+}
+
 export function createDurationRule(options: RangeOptions): z.ZodType<number> {
   return createRangeRule('duration', options);
 }

@@ -7,7 +7,7 @@ import {
   createListRule,
   createTableRule,
 } from '../engines/ruleFields';
-import { SPORTS } from './catalog';
+import { getSport, SPORTS } from './catalog';
 import {
   appendListItem,
   appendTableRow,
@@ -119,4 +119,11 @@ test('a new table row copies the last row', () => {
     rules.stages[0],
     rules.stages[0],
   ]);
+});
+
+test('a rule that an older preset lacks is edited as off', () => {
+  const cricket = getSport('cricket');
+  const { minBowlerCount: _minBowlerCount, ...olderRules } = cricket.defaultRules;
+  const drafts = createRuleDrafts(cricket, olderRules);
+  expect(validateRuleDrafts(cricket, olderRules, drafts).rules).toEqual({ ...olderRules, minBowlerCount: 0 });
 });

@@ -70,7 +70,7 @@ function createRuleDraft(field: RuleField, value: unknown): RuleDraft {
   switch (field.kind) {
     case 'integer':
     case 'duration':
-      return createNumberDraft(field, value as number);
+      return createNumberDraft(field, (value ?? 0) as number);
     case 'boolean':
       return { ...field, value: value as boolean };
     case 'choice':

@@ -76,6 +76,16 @@ describe('the bowler', () => {
     expect(getRequest(new MatchDriver('cricket', { rules: { overCount } })).quota.max).toBe(max);
   });
 
+  test('may bowl half the overs where two bowlers must share them', () => {
+    expect(getRequest(new MatchDriver('cricket', { rules: { minBowlerCount: 2 } })).quota.max).toBe(10);
+  });
+
+  test('has no limit under rules from before that rule', () => {
+    expect(
+      getRequest(new MatchDriver('cricket', { rules: { minBowlerCount: undefined } })).quota,
+    ).toBeUndefined();
+  });
+
   test('cannot come from the batting side', () => {
     expect(new MatchDriver('cricket').tryAction({ type: 'bowler', sideIndex: 0 })).not.toBeNull();
   });

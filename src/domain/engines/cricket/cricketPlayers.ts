@@ -12,9 +12,6 @@ import {
 } from './cricketState';
 import { getBatterRuns, isBowlerDismissal, isDeliveryAction, readDelivery, type Delivery } from './delivery';
 
-/** No bowler may bowl more than a fifth of the overs, rounded up. */
-const MIN_BOWLER_COUNT = 5;
-
 function swapStrike({ strikerId, nonStrikerId, bowlerId }: ActivePlayers): ActivePlayers {
   return { strikerId: nonStrikerId, nonStrikerId: strikerId, bowlerId };
 }
@@ -72,11 +69,11 @@ export function trackPlayers(
   return { ...after, players: getNextPlayers(before.players ?? {}, event, getCurrentInnings(after), rules) };
 }
 
-function getBowlerCredit({ sideIndex, overLimit }: Innings): PlayerCredit {
+function getBowlerCredit({ sideIndex, overLimit }: Innings, { minBowlerCount }: CricketRules): PlayerCredit {
   return {
     sideIndex: getOpponentIndex(sideIndex),
     prompt: { key: 'cricket.credit.bowler' },
-    quota: { tally: 'overs', max: Math.ceil(overLimit / MIN_BOWLER_COUNT) },
+    quota: minBowlerCount ? { tally: 'overs', max: Math.ceil(overLimit / minBowlerCount) } : undefined,
   };
 }
 
@@ -89,7 +86,7 @@ export function getPlayerRequest(state: CricketState, rules: CricketRules): Play
     (over.deliveries.length === 0 || over.index < ballCount / rules.ballsPerOver);
   const needsBowler = isBeforeOver && state.players?.bowlerId === undefined;
   if (!needsBowler || isSuperOver(state.inningsIndex) || isInningsComplete(state, rules)) return null;
-  const credit = getBowlerCredit(innings);
+  const credit = getBowlerCredit(innings, rules);
   return { ...credit, action: { type: 'bowler', sideIndex: credit.sideIndex } };
 }
 
@@ -101,7 +98,7 @@ export function getPlayerCredit(
 ): PlayerCredit | null {
   if (isSuperOver(before.inningsIndex)) return null;
   const innings = getCurrentInnings(before);
-  if (event.type === 'bowler') return getBowlerCredit(innings);
+  if (event.type === 'bowler') return getBowlerCredit(innings, rules);
   if (!isDeliveryAction(event)) return null;
   const delivery = readDelivery(event, rules);
   if (delivery.dismissal && isBowlerDismissal(delivery.dismissal)) {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Label } from '../../core/label';
-import { createBooleanRule, createIntegerRule } from '../ruleFields';
+import { createAddedIntegerRule, createBooleanRule, createIntegerRule } from '../ruleFields';
 
 export const cricketRulesSchema = z.object({
   overCount: createIntegerRule({ min: 1, max: 50 }),
@@ -8,6 +8,8 @@ export const cricketRulesSchema = z.object({
   /** The wickets that end an innings. */
   wicketCount: createIntegerRule({ min: 1, max: 10 }),
   powerplayOverCount: createIntegerRule({ min: 1, max: 50, canBeOff: true }),
+  /** No bowler may bowl more than the innings' overs divided by this, rounded up. */
+  minBowlerCount: createAddedIntegerRule({ min: 2, max: 11 }),
   wideRuns: createIntegerRule({ min: 1, max: 5 }),
   noBallRuns: createIntegerRule({ min: 1, max: 5 }),
   hasFreeHit: createBooleanRule(),
