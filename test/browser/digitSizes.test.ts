@@ -91,8 +91,8 @@ test.each([
 );
 
 test.each([
-  ['tennis-control', 'board-games-heading'],
-  ['tennis-control', 'board-set-heading-1'],
+  ['tennis-control', 'board-heading-games'],
+  ['tennis-control', 'board-heading-set-1'],
   ['darts-control', 'board-average-0'],
   ['darts-three-control', 'board-average-0'],
   ['darts-eight-control', 'board-average-0'],

@@ -37,7 +37,7 @@ const SetHeading = memoizeByValue(function SetHeading({
     <BoardText
       text={isReadable ? fullText : translate('tennis.setShort', { number })}
       rect={rect}
-      testID={`board-set-heading-${number}`}
+      testID={`board-heading-set-${number}`}
     />
   );
 });
@@ -109,7 +109,7 @@ export function TennisBoard({ session, area }: BoardProps<TennisRules, TennisSta
         <SetHeading key={setIndex} number={setIndex + 1} rect={insetRect(rect, rect.width * 0.08, 0)} />
       ))}
       {hasGames && (
-        <BoardText text={translate('tennis.games')} rect={headings.games} testID="board-games-heading" />
+        <BoardText text={translate('tennis.games')} rect={headings.games} testID="board-heading-games" />
       )}
       <ScoreHeading session={session} area={headings.points} />
       {sides.map((layout, sideIndex) => (

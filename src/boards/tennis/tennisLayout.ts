@@ -64,7 +64,7 @@ function getRowLayout(area: Rect, { setCount, hasGames }: TennisColumns): Tennis
   const rowHeight = panels[0].height;
   const content = getPanelContent(panels[0]);
   const pointsWidth = Math.min(rowHeight * 1.26, content.width * 0.415);
-  const gamesWidth = hasGames ? pointsWidth * 0.54 : 0;
+  const gamesWidth = hasGames ? Math.min(pointsWidth * 0.54, content.width * 0.18) : 0;
   const gapWidth = content.width * (hasGames ? 0.005 : 0.03);
   const detailsWidth = content.width - gamesWidth - gapWidth - pointsWidth;
   const [details, games, , points] = splitColumns(content, [detailsWidth, gamesWidth, gapWidth, pointsWidth]);
