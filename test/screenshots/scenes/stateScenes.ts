@@ -23,7 +23,7 @@ function prepareClub(language) {
 }
 
 function setReadFault(page: Page, fault: ReadFault) {
-  return page.evaluate(([key, value]) => sessionStorage.setItem(key, value), [READ_FAULT_KEY, fault]);
+  return page.evaluate(`sessionStorage.setItem('${READ_FAULT_KEY}', '${fault}')`);
 }
 
 /** `state-<name>-loading` and `state-<name>-read-failure`: storage stalls or fails before `open`. */
