@@ -6,12 +6,16 @@ import { getLineStyle } from '../../components/getLineStyle';
 import { Icon, type IconName } from '../../components/Icon';
 import { memoizeByValue } from '../../components/memoizeByValue';
 import { sharedStyles } from '../../components/sharedStyles';
+import { useWindowSize } from '../../components/WindowSizeProvider';
 import { colors, darkColors, fontSizes, gradients, radii, sizes, spacing } from '../../theme/tokens';
 
 const GRADIENT_PROPS = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 }, style: StyleSheet.absoluteFill };
 // Constant elements, which React skips when a button's label or availability changes.
 const GRADIENT = <LinearGradient colors={gradients.scoring} {...GRADIENT_PROPS} />;
 const PRESSED_GRADIENT = <LinearGradient colors={gradients.scoringPressed} {...GRADIENT_PROPS} />;
+
+/** The growth of labels on a tablet, where scoring buttons grow far more than the others. */
+const TABLET_SCALES = { scoring: 1.75, other: 1.2 };
 
 const VARIANTS = {
   /** A scoring button on a team colour. */
@@ -76,7 +80,10 @@ export const ControlButtonFace = memoizeByValue(function ControlButtonFace(
   const { label, caption, icon, variant = 'flat', flex = 1, isUnavailable = false, isSelected } = props;
   const look = VARIANTS[isSelected ? 'light' : variant];
   const color = look === VARIANTS.light ? colors.black : colors.white;
-  const fontSize = props.fontSize ?? VARIANTS[variant].fontSize;
+  const { width, height } = useWindowSize();
+  const isTablet = Math.min(width, height) >= sizes.tabletShortSide;
+  const scale = isTablet ? TABLET_SCALES[variant === 'scoring' ? 'scoring' : 'other'] : 1;
+  const fontSize = (props.fontSize ?? VARIANTS[variant].fontSize) * scale;
   const isTool = variant === 'tool';
   const content = (
     <View aria-disabled={isUnavailable} style={[styles.content, isUnavailable && sharedStyles.disabled]}>
