@@ -57,6 +57,7 @@ describe.each(['en', 'he'] as const)('a bracket of three rounds on a phone (%s)'
     await clickButtons(page, 'bracket-later-button');
     await page.getByTestId('bracket-later-button').waitFor({ state: 'detached' });
     const { x, width } = (await page.getByTestId(/^fixture-k2-/).boundingBox())!;
+    expect(x).toBeGreaterThan(0);
     expect(x + width).toBeLessThan(page.viewportSize()!.width);
   });
 });

@@ -1,6 +1,6 @@
 import type { Fixture } from '../../domain/competitions/fixture';
 import { getItem } from '../../domain/core/arrays';
-import { LEFT_TO_RIGHT_READING, type ReadingDirection } from '../parts/readingDirection';
+import type { ReadingDirection } from '../parts/readingDirection';
 import { splitColumns, type Rect } from '../parts/rect';
 import type { BracketSection } from './boardPages';
 
@@ -30,7 +30,7 @@ export function layOutBracket(
   section: BracketSection,
   area: Rect,
   maxFontSize: number,
-  direction: ReadingDirection = LEFT_TO_RIGHT_READING,
+  direction: ReadingDirection,
 ): BracketLayout {
   const gap = area.width * (0.14 / section.rounds.length);
   const columns = splitColumns(

@@ -15,7 +15,7 @@ function mirrorRect(rect: Rect, frame: Rect): Rect {
   return { ...rect, x: 2 * frame.x + frame.width - rect.x - rect.width };
 }
 
-export const LEFT_TO_RIGHT_READING: ReadingDirection = {
+const LEFT_TO_RIGHT_READING: ReadingDirection = {
   start: 'left',
   end: 'right',
   orientRect: (rect) => rect,

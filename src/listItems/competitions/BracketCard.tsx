@@ -4,6 +4,7 @@ import type { BracketSection } from '../../boards/competitions/boardPages';
 import { getBracketRowCount, layOutBracket } from '../../boards/competitions/bracketLayout';
 import { BracketTree } from '../../boards/competitions/BracketTree';
 import { BoardCanvas } from '../../boards/parts/BoardCanvas';
+import { useReadingDirection } from '../../boards/parts/readingDirection';
 import { getRectStyle } from '../../boards/parts/rect';
 import type { Competition } from '../../domain/competitions/competition';
 import { canEnterResult, type Fixture } from '../../domain/competitions/fixture';
@@ -42,7 +43,7 @@ export const BracketCard = memo(function BracketCard({
     width: Math.max(width - 2 * spacing.md, section.rounds.length * MIN_ROUND_WIDTH),
     height: getBracketRowCount(section) * ROW_HEIGHT,
   };
-  const layout = layOutBracket(section, area, FONT_SIZE);
+  const layout = layOutBracket(section, area, FONT_SIZE, useReadingDirection());
   const treeWidth = area.width + 2 * spacing.md;
   return (
     <BracketScrollView overflowWidth={treeWidth - width} stepWidth={MIN_ROUND_WIDTH}>

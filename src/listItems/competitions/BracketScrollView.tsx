@@ -21,7 +21,7 @@ function ScrollEdge({ edge, onPress }: { edge: keyof typeof EDGES; onPress: () =
   return (
     <>
       <LinearGradient colors={FADE_COLORS} start={start} end={end} style={[styles.fade, styles[edge]]} />
-      {/* `Icon` mirrors a chevron in Hebrew, but a bracket runs left to right in both languages. */}
+      {/* In Hebrew `Icon` mirrors a chevron, which the mirrored card has already done. */}
       <View style={[styles.button, styles[edge], isRightToLeft && sharedStyles.mirrored]}>
         <IconButton
           icon={icon}
@@ -53,8 +53,10 @@ export function BracketScrollView({
   const [offset, setOffset] = useState(0);
   const scrollBy = (distance: number): void =>
     scrollViewRef.current?.scrollTo({ x: Math.max(0, Math.min(offset + distance, overflowWidth)) });
+  // Right-to-left scroll offsets differ by platform, so the card is mirrored and its content mirrored back.
+  const mirrorStyle = useTranslator().isRightToLeft && sharedStyles.mirrored;
   return (
-    <View style={[styles.card, LEFT_TO_RIGHT]}>
+    <View style={[styles.card, LEFT_TO_RIGHT, mirrorStyle]}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -62,7 +64,7 @@ export function BracketScrollView({
         scrollEventThrottle={16}
         testID="bracket-section"
       >
-        {children}
+        <View style={mirrorStyle}>{children}</View>
       </ScrollView>
       {offset > MIN_HIDDEN_WIDTH && <ScrollEdge edge="earlier" onPress={() => scrollBy(-stepWidth)} />}
       {overflowWidth - offset > MIN_HIDDEN_WIDTH && (
