@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { READ_FAULT_KEY } from '../../../dev/standIns/browserStorage';
 import { createRange } from '../../../src/domain/core/arrays';
+import { pickFile } from '../../browser/browserFiles';
 import { clickButtons, findVisible } from '../../browser/previewBrowser';
 import { createCompetitionSeed, CompetitionDriver } from '../../support/CompetitionDriver';
 import { endMatch } from '../../support/savedTeams';
@@ -72,16 +73,8 @@ export const scenes: Scene[] = [
     prepare: prepareClub,
     async open(page) {
       await clickButtons(page, ...TEAM_EDITOR);
-      const [fileChooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        clickButtons(page, 'pick-crest-button'),
-      ]);
       // The preview's picker reports a file that is no image as a refusal.
-      await fileChooser.setFiles({
-        name: 'crest.png',
-        mimeType: 'image/png',
-        buffer: Buffer.from('no image'),
-      });
+      await pickFile(page, 'pick-crest-button', Buffer.from('no image'));
       await findVisible(page, 'crest-note').waitFor();
     },
   },
