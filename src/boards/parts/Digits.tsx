@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { memoizeByValue } from '../../components/memoizeByValue';
 import { fonts } from '../../theme/tokens';
 import { useBoardAppearance } from './BoardCanvas';
@@ -22,6 +22,22 @@ export interface DigitsProps {
   pulses?: boolean;
   testID?: string;
 }
+
+/** A component of its own, so that a new number does not render it again. */
+const UnlitDigits = memoizeByValue(function UnlitDigits({
+  text,
+  style,
+}: {
+  text: string;
+  style: TextStyle;
+}): ReactElement {
+  const { theme } = useBoardAppearance();
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.segment, style, { color: theme.unlitDigit }]}>
+      {text}
+    </Text>
+  );
+});
 
 /** A number as high as `rect`, shrunk to fit its width, in the seven-segment face where that applies. */
 export const Digits = memoizeByValue(function Digits({
@@ -46,20 +62,12 @@ export const Digits = memoizeByValue(function Digits({
     insetRect(alignRect(rect, width, metrics.lineHeight, alignment), -margin, 0),
   );
   // Both layers end at the same right edge, which puts each lit digit on its unlit one.
-  const faceStyle =
-    unlitText === null ? styles.plain : [styles.segment, { paddingRight: margin - metrics.letterSpacing }];
+  const segmentStyle = { ...metrics, paddingRight: margin - metrics.letterSpacing };
+  const faceStyle = unlitText === null ? [styles.plain, metrics] : [styles.segment, segmentStyle];
   const layers = (
     <>
-      {unlitText !== null && (
-        <Text aria-hidden allowFontScaling={false} style={[faceStyle, metrics, { color: theme.unlitDigit }]}>
-          {unlitText}
-        </Text>
-      )}
-      <Text
-        allowFontScaling={false}
-        testID={testID}
-        style={[faceStyle, metrics, { color: color ?? theme.digit }]}
-      >
+      {unlitText !== null && <UnlitDigits text={unlitText} style={segmentStyle} />}
+      <Text allowFontScaling={false} testID={testID} style={[faceStyle, { color: color ?? theme.digit }]}>
         {text}
       </Text>
     </>

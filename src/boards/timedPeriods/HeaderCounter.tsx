@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memoizeByValue } from '../../components/memoizeByValue';
 import type { Timer } from '../../domain/core/clock';
 import type { ClockFormat } from '../../translations/formatClock';
 import { useBoardAppearance } from '../parts/BoardCanvas';
@@ -18,7 +19,7 @@ function splitCaption(rect: Rect): [caption: Rect, digits: Rect] {
 }
 
 /** A number below its caption, beside the game clock: the period, the target, a shoot-out score. */
-export function HeaderCounter({
+export const HeaderCounter = memoizeByValue(function HeaderCounter({
   caption,
   text,
   rect,
@@ -31,7 +32,7 @@ export function HeaderCounter({
       <Digits text={text} rect={digitsRect} testID={testID} />
     </>
   );
-}
+});
 
 /** A countdown below its caption, beside the game clock: the shot clock, a timeout. */
 export function HeaderCountdown({

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { memoizeByValue } from '../../components/memoizeByValue';
+import type { ClockState } from '../../domain/core/clock';
 import { getOpponentIndex } from '../../domain/core/sides';
 import { getBonus } from '../../domain/engines/timedPeriods/fouls';
-import { getSide } from '../../domain/engines/timedPeriods/state';
+import { getSide, type Suspension } from '../../domain/engines/timedPeriods/state';
 import { getTimeoutAllowance } from '../../domain/engines/timedPeriods/timeouts';
 import { darkColors } from '../../theme/tokens';
 import { useTranslator } from '../../translations/TranslatorContext';
@@ -27,21 +29,32 @@ interface SideCountersProps {
   rect: Rect;
 }
 
-/** One side's fouls, cards, suspensions, bonus and timeouts. */
-export function SideCounters({ session, sideIndex, rect }: SideCountersProps): ReactElement {
+interface SideStatus {
+  sideIndex: number;
+  /** Null where the rules count no fouls. */
+  foulCount: number | null;
+  yellowCardCount: number;
+  redCardCount: number;
+  suspensions: readonly Suspension[];
+  clock: ClockState;
+  bonus: ReturnType<typeof getBonus>;
+  isOpponentInBonus: boolean;
+  remainingTimeoutCount: number;
+  timeoutAllowance: number;
+  rect: Rect;
+}
+
+/** Takes values in place of the session, so that a score does not lay the row out again. */
+const SideStatusRow = memoizeByValue(function SideStatusRow(status: SideStatus): ReactElement {
+  const { sideIndex, foulCount, yellowCardCount, redCardCount, suspensions, clock } = status;
+  const { bonus, remainingTimeoutCount, timeoutAllowance, rect } = status;
   const { translate } = useTranslator();
   const { theme } = useBoardAppearance();
-  const suspensions = useActiveSuspensions(session, sideIndex);
-  const remainingTimeoutCount = useRemainingTimeoutCount(session, sideIndex);
-  const { state, rules, clock } = session;
-  const { foulCount, yellowCardCount, redCardCount } = getSide(state, sideIndex);
-  const bonus = getBonus(state, sideIndex, rules);
-  const foulColor = getBonus(state, getOpponentIndex(sideIndex), rules) ? theme.alert : theme.accent;
-  const timeoutAllowance = getTimeoutAllowance(state.periodIndex, rules);
+  const foulColor = status.isOpponentInBonus ? theme.alert : theme.accent;
   const hiddenCount = suspensions.length - MAX_SHOWN_SUSPENSION_COUNT;
 
   const leftCounters = [
-    rules.countsFouls &&
+    foulCount !== null &&
       createFoulCounter(
         translate('timedPeriods.board.fouls'),
         foulCount,
@@ -70,4 +83,27 @@ export function SideCounters({ session, sideIndex, rect }: SideCountersProps): R
   ].filter((counter) => counter !== false);
 
   return <CounterRow leftCounters={leftCounters} rightCounters={rightCounters} rect={rect} />;
+});
+
+/** One side's fouls, cards, suspensions, bonus and timeouts. */
+export function SideCounters({ session, sideIndex, rect }: SideCountersProps): ReactElement {
+  const suspensions = useActiveSuspensions(session, sideIndex);
+  const remainingTimeoutCount = useRemainingTimeoutCount(session, sideIndex);
+  const { state, rules, clock } = session;
+  const { foulCount, yellowCardCount, redCardCount } = getSide(state, sideIndex);
+  return (
+    <SideStatusRow
+      sideIndex={sideIndex}
+      foulCount={rules.countsFouls ? foulCount : null}
+      yellowCardCount={yellowCardCount}
+      redCardCount={redCardCount}
+      suspensions={suspensions}
+      clock={clock}
+      bonus={getBonus(state, sideIndex, rules)}
+      isOpponentInBonus={getBonus(state, getOpponentIndex(sideIndex), rules) !== null}
+      remainingTimeoutCount={remainingTimeoutCount}
+      timeoutAllowance={getTimeoutAllowance(state.periodIndex, rules)}
+      rect={rect}
+    />
+  );
 }
