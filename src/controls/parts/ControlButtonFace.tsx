@@ -131,7 +131,9 @@ export const ControlButtonFace = memoizeByValue(function ControlButtonFace(
     >
       {({ pressed }) => (
         <>
-          {look.hasGradient && (pressed ? PRESSED_GRADIENT : GRADIENT)}
+          {look.hasGradient && GRADIENT}
+          {/* A layer of its own: on iOS a change of `colors` would rasterise the gradient in the score's frame. */}
+          {look.hasGradient && pressed && PRESSED_GRADIENT}
           {content}
         </>
       )}
