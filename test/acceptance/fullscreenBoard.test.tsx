@@ -12,6 +12,7 @@ import {
   resumeMatch,
 } from '../support/appHarness';
 import { MatchDriver } from '../support/MatchDriver';
+import { createCreditedMatch } from '../support/savedTeams';
 
 const turnToLandscape = () => resizeWindow(844, 390);
 const turnUpright = () => resizeWindow(390, 844);
@@ -25,6 +26,14 @@ test('turning the phone fills it with the board', async () => {
   await resumeMatch(new MatchDriver('basketball'));
   await turnToLandscape();
   expect(screen.getByTestId('fullscreen-board')).toHaveStyle({ width: 844, height: 390 });
+});
+
+test('the player sheet is still open after turning the phone and back', async () => {
+  await resumeMatch(createCreditedMatch());
+  await pressButtons('score-button-0-2');
+  await turnToLandscape();
+  await turnUpright();
+  expect(screen.getByTestId('player-credit-sheet')).toBeOnTheScreen();
 });
 
 test('turning the phone twice changes neither the score, the clock nor the log', async () => {

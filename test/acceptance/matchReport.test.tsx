@@ -31,6 +31,16 @@ async function alignVideo(minutes: string, seconds: string) {
   await pressButtons('confirm-button');
 }
 
+test('opens on Retry after storage could not be read', async () => {
+  const session = playMatch();
+  const { storage } = await launchApp(new FakeDevice(), { matches: [session] });
+  storage.shouldFailRead = true;
+  await pressButtons(`match-card-${session.match.id}`);
+  storage.shouldFailRead = false;
+  await pressButtons('retry-loading-button');
+  expect(screen.getByTestId('report-score')).toHaveTextContent('5 – 2');
+});
+
 test('shows the final score, the period scores and the lead chart', async () => {
   await openReport();
   expect(screen.getByTestId('report-score')).toHaveTextContent('5 – 2');

@@ -95,7 +95,7 @@ const MatchControl = memo(function MatchControl({ session, navigation }: MatchCo
               resultBar={resultBar}
               undoBar={undoBar}
             />
-            {session.match.playerCreditOn && !isFullscreen && <PlayerCreditHost session={session} />}
+            {session.match.playerCreditOn && <PlayerCreditHost session={session} />}
             {dialog && (
               <ControlDialogs session={session} dialog={dialog} onChange={setDialog} onEndMatch={endMatch} />
             )}
@@ -109,9 +109,9 @@ const MatchControl = memo(function MatchControl({ session, navigation }: MatchCo
 
 export function ControlScreen({ route, navigation }: ScreenProps<'Control'>): ReactElement {
   const { translate } = useTranslator();
-  const { session: newestSession, isMissing } = useMatchSession(route.params.matchId);
+  const { session: newestSession, ...loadState } = useMatchSession(route.params.matchId);
   // The preview draws a new score at once, and the buttons follow in a render that does not block it.
   const session = useDeferredValue(newestSession);
-  if (!session) return <MatchUnavailable title={translate('common.appName')} isMissing={isMissing} />;
+  if (!session) return <MatchUnavailable title={translate('common.appName')} {...loadState} />;
   return <MatchControl key={session.match.id} session={session} navigation={navigation} />;
 }

@@ -15,10 +15,10 @@ import { PinnedScore } from './PinnedScore';
 export function LogScreen({ route, navigation }: ScreenProps<'Log'>): ReactElement {
   const { matchId } = route.params;
   const { translate } = useTranslator();
-  const { session, isMissing } = useMatchSession(matchId);
+  const { session, ...loadState } = useMatchSession(matchId);
   const [dialog, setDialog] = useState<{ entry: MatchLogEntry | null } | null>(null);
   const title = translate('log.title');
-  if (!session) return <MatchUnavailable title={title} isMissing={isMissing} />;
+  if (!session) return <MatchUnavailable title={title} {...loadState} />;
 
   const isLive = isInProgress(session.match);
   const canAddEvent = isLive && session.steps.length > 0 && listCorrectionChoices(session).length > 0;

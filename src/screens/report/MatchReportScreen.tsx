@@ -143,7 +143,7 @@ export function MatchReportScreen({ route, navigation }: ScreenProps<'MatchRepor
   const { matchId } = route.params;
   const { matches } = useStores();
   const { translate } = useTranslator();
-  const { session, isMissing } = useMatchSession(matchId);
+  const { session, status, retryLoading } = useMatchSession(matchId);
   const [isLeaving, setIsLeaving] = useState(false);
 
   function deleteMatch(): void {
@@ -153,6 +153,12 @@ export function MatchReportScreen({ route, navigation }: ScreenProps<'MatchRepor
   }
 
   if (!session)
-    return <MatchUnavailable title={translate('report.title')} isMissing={isMissing && !isLeaving} />;
+    return (
+      <MatchUnavailable
+        title={translate('report.title')}
+        status={isLeaving ? 'loading' : status}
+        retryLoading={retryLoading}
+      />
+    );
   return <LoadedReport key={matchId} session={session} navigation={navigation} onDelete={deleteMatch} />;
 }

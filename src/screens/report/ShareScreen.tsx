@@ -45,9 +45,9 @@ function MatchShareView({ session }: { session: MatchSession }): ReactElement {
 
 export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
   const { translate } = useTranslator();
-  const { session, isMissing } = useMatchSession(route.params.matchId);
+  const { session, ...loadState } = useMatchSession(route.params.matchId);
   const title = translate('common.share');
-  if (!session) return <MatchUnavailable title={title} isMissing={isMissing} />;
+  if (!session) return <MatchUnavailable title={title} {...loadState} />;
   return (
     <Screen title={title} testID="share-screen">
       <MatchShareView session={session} />
