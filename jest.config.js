@@ -1,11 +1,5 @@
 const ESM_PACKAGES = ['uuid', 'make-plural'];
-const REACT_NATIVE_PACKAGES = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@expo',
-  '@react-navigation',
-];
+const REACT_NATIVE_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation'];
 
 function createNodeProject(displayName, testMatch, overrides) {
   return {
