@@ -19,6 +19,6 @@ it('loads the text, digit and icon fonts', async () => {
     'Heebo-Regular',
     'Heebo-Bold',
     'DSEG7Classic-Bold',
-    'material-community',
+    'Icons',
   ]);
 });
