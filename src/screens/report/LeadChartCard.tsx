@@ -43,7 +43,7 @@ export function LeadChartCard({
                 {
                   left: toPercent(x),
                   top: toPercent(y),
-                  width: toPercent(width),
+                  right: toPercent(1 - x - width),
                   height: toPercent(height),
                   backgroundColor: getItem(sideColors, sideIndex),
                 },
@@ -86,7 +86,8 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between', rowGap: 0 },
   plot: { gap: spacing.xs },
   bars: { height: CHART_HEIGHT },
-  bar: { position: 'absolute' },
+  // The overlap closes the gaps that rounding leaves between bars.
+  bar: { position: 'absolute', marginRight: -0.5 },
   gridLine: { position: 'absolute', backgroundColor: colors.fieldBorder },
   axis: { top: CHART_HEIGHT / 2, width: '100%', height: StyleSheet.hairlineWidth },
   divider: { width: StyleSheet.hairlineWidth, height: CHART_HEIGHT },
