@@ -69,6 +69,11 @@ describe('the TV', () => {
     expect(new Set(pages.flat()).size).toBe(32);
   });
 
+  it('shows all three byes of five entrants over its pages', async () => {
+    const pages = await readTvPages(new CompetitionDriver('knockout', 5), 'bracket-bye', 2);
+    expect(pages.flat()).toEqual(Array(3).fill('Bye'));
+  });
+
   it('lists a round of 64 as fixtures, without its byes', async () => {
     const pages = await readTvPages(new CompetitionDriver('knockout', 34), 'board-fixture-name', 2);
     expect(pages).toEqual(Array(2).fill(['Team 32', 'Team 33', 'Team 31', 'Team 34']));
